@@ -1,0 +1,21 @@
+import { Fraction, type FractionInput } from './fraction';
+
+/** Model grant agreement, Article 6.2.A.1. */
+export const DAYS_PER_YEAR = 215;
+export const HOURS_PER_DAY = 8;
+
+export function calculateDayEquivalents(hours: FractionInput): Fraction {
+  return Fraction.from(hours).divide(HOURS_PER_DAY);
+}
+
+export function calculateDailyRate(annualCostEur: FractionInput): Fraction {
+  return Fraction.from(annualCostEur).divide(DAYS_PER_YEAR);
+}
+
+/** Unrounded: the caller rounds once, at the total. */
+export function calculatePersonnelCost(
+  annualCostEur: FractionInput,
+  hours: FractionInput,
+): Fraction {
+  return calculateDailyRate(annualCostEur).multiply(calculateDayEquivalents(hours));
+}
