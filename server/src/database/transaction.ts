@@ -1,0 +1,23 @@
+import type { Pool } from 'pg';
+import type { Queryable } from './query';
+
+export async function runInTransaction<Result>(
+  pool: Pool,
+  operation: (database: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await operation(client);
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // A connection that cannot roll back is destroyed instead of returning to the pool.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+}

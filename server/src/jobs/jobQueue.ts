@@ -1,0 +1,71 @@
+import type { Pool } from 'pg';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Queryable } from '../database/query';
+import type { Dependencies, Email, EmailQueue } from '../dependencies';
+
+export const EMAIL_QUEUE_NAME = 'send-email';
+// With backoff from 30 seconds, 12 retries outlast an SMTP outage of more than a day.
+const EMAIL_RETRY_OPTIONS = { retryLimit: 12, retryDelay: 30, retryBackoff: true };
+const EMAIL_POLLING_SECONDS = 0.5;
+
+/** pg-boss runs each occurrence once, however many server processes there are. */
+export interface ScheduledJob {
+  name: string;
+  /** In UTC. */
+  cron: string;
+  run(dependencies: Dependencies): Promise<void>;
+}
+
+function toBossDatabase(database: Queryable): PgBoss.Db {
+  return { executeSql: (sql, values) => database.query(sql, values) };
+}
+
+/**
+ * Part of migrating, not of starting: processes that create a queue at the same time deadlock, and
+ * `send` to a queue that does not exist silently returns null.
+ */
+export async function createQueues(
+  databaseUrl: string,
+  scheduledJobs: readonly ScheduledJob[],
+): Promise<void> {
+  const boss = new PgBoss({ connectionString: databaseUrl, supervise: false });
+  await boss.start();
+  for (const name of [EMAIL_QUEUE_NAME, ...scheduledJobs.map((job) => job.name)]) {
+    await boss.createQueue(name);
+  }
+  await boss.stop({ graceful: false });
+}
+
+export async function startJobQueue(pool: Pool, logger: Logger): Promise<PgBoss> {
+  const boss = new PgBoss({ db: toBossDatabase(pool), migrate: false });
+  boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
+  await boss.start();
+  return boss;
+}
+
+export function createEmailQueue(boss: PgBoss): EmailQueue {
+  return {
+    async enqueueEmail(database, email) {
+      const options = { ...EMAIL_RETRY_OPTIONS, db: toBossDatabase(database) };
+      await boss.send(EMAIL_QUEUE_NAME, email, options);
+    },
+  };
+}
+
+export async function startWorkers(
+  boss: PgBoss,
+  dependencies: Dependencies,
+  scheduledJobs: readonly ScheduledJob[],
+): Promise<void> {
+  const workOptions = { pollingIntervalSeconds: EMAIL_POLLING_SECONDS };
+  await boss.work<Email>(EMAIL_QUEUE_NAME, workOptions, async (jobs) => {
+    for (const job of jobs) {
+      await dependencies.mailer.sendEmail(job.data);
+    }
+  });
+  for (const job of scheduledJobs) {
+    await boss.schedule(job.name, job.cron);
+    await boss.work(job.name, () => job.run(dependencies));
+  }
+}

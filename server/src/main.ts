@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { promisify } from 'node:util';
+import { createApp } from './app';
+import { readEnvironment, serverEnvironmentSchema } from './configuration';
+import { createPool } from './database/pool';
+import type { Dependencies } from './dependencies';
+import { createRateLimiter } from './http/rateLimiter';
+import { createEmailQueue, startJobQueue, startWorkers } from './jobs/jobQueue';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mailer';
+import { scheduledJobs } from './modules';
+
+const environment = readEnvironment(serverEnvironmentSchema);
+const logger = createLogger(environment.LOG_LEVEL);
+const pool = createPool(environment.DATABASE_URL, logger);
+const boss = await startJobQueue(pool, logger);
+
+const dependencies: Dependencies = {
+  pool,
+  logger,
+  clock: { getTime: () => new Date() },
+  mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+  emailQueue: createEmailQueue(boss),
+  rateLimiter: createRateLimiter(pool),
+  attachmentDirectory: environment.ATTACHMENT_DIRECTORY,
+};
+await startWorkers(boss, dependencies, scheduledJobs);
+
+const app = createApp(dependencies, {
+  corsOrigins: environment.CORS_ORIGINS,
+  trustedProxies: environment.TRUSTED_PROXIES,
+});
+const server = app.listen(environment.PORT, environment.HOST);
+await once(server, 'listening');
+logger.info({ address: server.address() }, 'Listening');
+
+await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+await promisify(server.close.bind(server))();
+await boss.stop();
+await pool.end();

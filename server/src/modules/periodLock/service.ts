@@ -1,0 +1,54 @@
+import type { RequestContext } from '../../http/context';
+import { NotFoundError, RuleError } from '../../http/errors';
+import { selectAdministrators } from '../access/queries';
+import { appendAuditEvent } from '../audit/auditLog';
+import { findPeriodOfDate, resetReadyStatements, type CostScope } from './queries';
+
+// Every write that affects costs calls this module, after it has taken the project's lock.
+
+export async function assertPeriodOpen(
+  { database }: RequestContext,
+  projectId: string,
+  date: string,
+): Promise<void> {
+  const period = await findPeriodOfDate(database, projectId, date);
+  if (!period) {
+    throw new NotFoundError('project');
+  }
+  if (period.isSubmitted) {
+    throw new RuleError(
+      'PERIOD_LOCKED',
+      `Period ${period.index} has been submitted, so its records can no longer be changed.`,
+    );
+  }
+}
+
+/**
+ * Puts the ready statements that overlap `scope` back to draft, and tells the administrators.
+ * `reason` is a sentence for them, such as "A cost was added.", and must not contain pay.
+ */
+export async function invalidateStatements(
+  context: RequestContext,
+  scope: CostScope,
+  reason: string,
+): Promise<void> {
+  const statements = await resetReadyStatements(context.database, scope, reason);
+  for (const { periodId, periodIndex, projectId, acronym } of statements) {
+    await appendAuditEvent(context, {
+      entityType: 'statement',
+      entityId: `${periodId}/${scope.orgId}`,
+      action: 'invalidated',
+      projectId,
+      orgId: scope.orgId,
+      oldValues: { status: 'ready' },
+      newValues: { status: 'draft', reason },
+    });
+    for (const { email } of await selectAdministrators(context.database, scope.orgId)) {
+      await context.enqueueEmail({
+        to: email,
+        subject: `${acronym}: your period ${periodIndex} statement is a draft again`,
+        text: `${reason}\n\nOpen the statement in Consorta, check it and mark it ready again.`,
+      });
+    }
+  }
+}
