@@ -1,0 +1,20 @@
+import type { Handler } from '../handler';
+import { accountHandlers } from './accounts';
+import { peopleHandlers } from './people';
+import { personnelHandlers } from './personnel';
+import { planHandlers } from './plan';
+import { projectHandlers } from './projects';
+import { reportHandlers } from './reports';
+import { taskHandlers } from './tasks';
+import { timesheetHandlers } from './timesheets';
+
+export const handlers: Handler[] = [
+  ...accountHandlers,
+  ...peopleHandlers,
+  ...personnelHandlers,
+  ...planHandlers,
+  ...projectHandlers,
+  ...reportHandlers,
+  ...taskHandlers,
+  ...timesheetHandlers,
+];

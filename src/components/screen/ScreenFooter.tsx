@@ -1,0 +1,55 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/theme';
+import { AppIcon, type IconName } from '../AppIcon';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+
+type Props = {
+  /** Why the action is disabled, or what it will do. */
+  hint?: { icon: IconName; text: string };
+  errorMessage?: string;
+  /** One or two buttons, which share the width. */
+  children?: ReactNode;
+};
+
+export function ScreenFooter({ hint, errorMessage, children }: Props) {
+  const borderColor = usePalette().border;
+  const buttons = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={[styles.footer, { borderColor }]}>
+      {errorMessage ? <Notice tone="danger" title={errorMessage} /> : null}
+      {hint && (
+        <View style={styles.hint}>
+          <AppIcon name={hint.icon} size={14} tone="secondary" />
+          <AppText variant="caption" tone="secondary" style={styles.hintText}>
+            {hint.text}
+          </AppText>
+        </View>
+      )}
+      {buttons.length > 0 && (
+        <View style={styles.buttons}>
+          {buttons.map((button) => (
+            <View key={button.key} style={styles.button}>
+              {button}
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+  },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  hintText: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  button: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { AppButton, type ButtonVariant } from '../AppButton';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+import { useAsyncAction } from '../useAsyncAction';
+import { AppSheet } from './AppSheet';
+
+type Props = {
+  title: string;
+  /** The consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: ButtonVariant;
+  needsConnection?: boolean;
+  /** The sheet closes when this resolves, and shows the error when it rejects. */
+  onConfirm(): Promise<unknown> | void;
+  onClose(): void;
+  children?: ReactNode;
+};
+
+export function ConfirmationSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  variant = 'primary',
+  needsConnection = true,
+  onConfirm,
+  onClose,
+  children,
+}: Props) {
+  const confirmation = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+
+  return (
+    <AppSheet title={title} onClose={onClose}>
+      <AppText tone="secondary">{message}</AppText>
+      {children}
+      {confirmation.errorMessage ? (
+        <Notice tone="danger" title={confirmation.errorMessage} />
+      ) : null}
+      <AppButton
+        label={confirmLabel}
+        variant={variant}
+        needsConnection={needsConnection}
+        isLoading={confirmation.isRunning}
+        onPress={confirmation.run}
+      />
+      <AppButton label={cancelLabel} variant="text" onPress={onClose} />
+    </AppSheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { isAxiosError } from 'axios';
+import { toApiError } from './lib/apiError';
+import { httpClient } from './lib/httpClient';
+import { registerServices } from './services/registry';
+import type { Services } from './services/types';
+import { useConnectionStore } from './store/connectionStore';
+import { endSession, useSessionStore } from './store/sessionStore';
+
+function getAuthorizationHeader(): string | undefined {
+  const { session } = useSessionStore.getState();
+  return session && `Bearer ${session.accessToken}`;
+}
+
+async function handleRequestFailure(error: unknown): Promise<never> {
+  if (!isAxiosError(error)) {
+    throw error;
+  }
+  const apiError = toApiError(error);
+  useConnectionStore.setState({ isServerReachable: apiError.status !== undefined });
+  // A late answer to an earlier session's request must not end the current session.
+  const sentHeader = error.config?.headers.Authorization;
+  if (apiError.status === 401 && sentHeader && sentHeader === getAuthorizationHeader()) {
+    await endSession('expired');
+  }
+  throw apiError;
+}
+
+httpClient.interceptors.request.use(
+  (config) => {
+    config.headers.Authorization = getAuthorizationHeader();
+    return config;
+  },
+  null,
+  // The request then carries the token of the session that sent it.
+  { synchronous: true },
+);
+
+httpClient.interceptors.response.use((response) => {
+  useConnectionStore.setState({ isServerReachable: true });
+  return response;
+}, handleRequestFailure);
+
+/** An entry point calls this once, before it renders <App>. */
+export function configureApp({ apiUrl, services }: { apiUrl: string; services: Services }): void {
+  httpClient.defaults.baseURL = apiUrl;
+  registerServices(services);
+}

@@ -1,0 +1,36 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import type { Schema } from '../lib/apiContract';
+import { sendRequest, sendWrite } from '../lib/httpClient';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
+
+const projectListQuery = queryOptions({
+  queryKey: ['projects'],
+  queryFn: async () => (await sendRequest('get', '/projects', {})).items,
+  ...PERSISTED_QUERY_OPTIONS,
+});
+
+function getProjectQuery(projectId: string) {
+  return queryOptions({
+    queryKey: ['projects', projectId],
+    queryFn: () => sendRequest('get', '/projects/{projectId}', { path: { projectId } }),
+    // The list holds whole projects, so a project opens at once, and offline too.
+    initialData: () =>
+      queryClient.getQueryData(projectListQuery.queryKey)?.find(({ id }) => id === projectId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export function useProjects() {
+  return useQuery(projectListQuery);
+}
+
+export function useProject(projectId: string) {
+  return useQuery(getProjectQuery(projectId));
+}
+
+export function useCreateProject() {
+  return useMutation({
+    mutationFn: (body: Schema<'ProjectInput'>) => sendWrite('post', '/projects', { body }),
+    onSuccess: (project) => queryClient.setQueryData(getProjectQuery(project.id).queryKey, project),
+  });
+}

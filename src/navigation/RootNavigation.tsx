@@ -1,0 +1,76 @@
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { onboardingScreens, signInScreens } from '../screens/auth/screens';
+import { peopleScreens } from '../screens/people/screens';
+import { personnelScreens } from '../screens/personnel/screens';
+import { planScreens } from '../screens/plan/screens';
+import { projectScreens } from '../screens/projects/screens';
+import { reportScreens } from '../screens/reports/screens';
+import { settingsScreens } from '../screens/settings/screens';
+import { approvalScreens } from '../screens/approvals/screens';
+import { offlineScreens } from '../screens/offline/screens';
+import { timesheetScreens } from '../screens/timesheets/screens';
+import { useSessionStore } from '../store/sessionStore';
+import { useAppTheme } from '../theme/theme';
+import { MainTabs } from './MainTabs';
+import { ScreenProviders } from './ScreenProviders';
+
+function useSessionStage(): 'signedOut' | 'onboarding' | 'ready' {
+  return useSessionStore(({ session }) => {
+    if (!session) {
+      return 'signedOut';
+    }
+    // Support agents need no organisation.
+    const { displayName, orgId, isSupportAgent } = session.user;
+    return displayName && (orgId || isSupportAgent) ? 'ready' : 'onboarding';
+  });
+}
+
+const useIsSignedOut = () => useSessionStage() === 'signedOut';
+const useIsOnboarding = () => useSessionStage() === 'onboarding';
+const useIsReady = () => useSessionStage() === 'ready';
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false, title: 'Consorta' },
+  screenLayout: ({ children }) => <ScreenProviders>{children}</ScreenProviders>,
+  groups: {
+    Ready: {
+      if: useIsReady,
+      screens: {
+        Tabs: MainTabs,
+        ...projectScreens,
+        ...planScreens,
+        ...peopleScreens,
+        ...timesheetScreens,
+        ...approvalScreens,
+        ...personnelScreens,
+        ...reportScreens,
+        ...offlineScreens,
+        ...settingsScreens,
+      },
+    },
+    Onboarding: { if: useIsOnboarding, screens: onboardingScreens },
+    SignedOut: { if: useIsSignedOut, screens: signInScreens },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's interface
+  interface RootNavigator extends RootStackType {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+// A screen's link is its name in kebab case, with its parameters, all strings, in the query:
+// consorta://project-home?projectId=…
+const LINKING = {
+  enabled: 'auto' as const,
+  prefixes: ['consorta://'],
+  config: { initialRouteName: 'Tabs' },
+};
+
+export function RootNavigation() {
+  return <Navigation theme={useAppTheme().navigationTheme} linking={LINKING} />;
+}

@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, type IconName } from '../components/AppIcon';
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
+import { CONTROL_HEIGHT, SPACING } from '../theme/metrics';
+import { usePalette } from '../theme/theme';
+
+const TAB_ICONS: Record<string, IconName> = {
+  Projects: 'briefcase',
+  Settings: 'settings',
+};
+
+/** Unlike the default tab bar, this one grows with the user's text size. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { tabBar, border } = usePalette();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: tabBar, borderColor: border, paddingBottom: insets.bottom },
+      ]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const tone = isSelected ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={key}
+            label={name}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <AppIcon name={TAB_ICONS[name] ?? 'ellipse'} size={24} tone={tone} />
+            <AppText variant="caption" tone={tone} numberOfLines={1}>
+              {name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -1,0 +1,7 @@
+import { CreateProjectScreen } from './CreateProjectScreen';
+import { ProjectOverviewScreen } from './ProjectOverviewScreen';
+
+export const projectScreens = {
+  CreateProject: CreateProjectScreen,
+  ProjectHome: ProjectOverviewScreen,
+};

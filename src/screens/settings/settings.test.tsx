@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { createAdministrator } from '../../../test/factories/accounts';
+import { fillField, pressButton, pressControl, pressSheetButton } from '../../../test/interactions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+
+beforeEach(() => renderApp({ user: createAdministrator(), link: 'settings' }));
+
+it('shows the app version', async () => {
+  expect(await screen.findByText('Consorta 1.2.3 · Test')).toBeOnTheScreen();
+});
+
+it('changes the display name', async () => {
+  await pressButton(/^Marta Lind/);
+  await fillField('Your name', 'Marta Berg');
+  await pressButton('Save');
+  expect(await screen.findByText('Marta Berg')).toBeOnTheScreen();
+});
+
+it('keeps the chosen appearance after a restart', async () => {
+  await pressControl('radio', 'Dark');
+  await restartApp('settings');
+  expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+it('returns to Sign-in after signing out', async () => {
+  await pressButton('Sign out');
+  await pressSheetButton('Sign out');
+  expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
+});
