@@ -1,0 +1,54 @@
+import { expect, test, type Page } from '@playwright/test';
+import path from 'node:path';
+import { getTestEnvironment } from '../../e2e/support/environment';
+import { ROOT_DIRECTORY } from '../stack/backend';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const SETTLE_DELAY_MS = 350;
+
+const DEVICES = [
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+];
+
+async function saveScreenshots(page: Page, name: string): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  for (const { width, height, insets } of DEVICES) {
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${width}`, `${name}.png`),
+      });
+    }
+  }
+}
+
+/** Saves the state that `prepareState` reaches: dark and light, at 390 and 320 points. */
+export function captureState(name: string, prepareState: (page: Page) => Promise<unknown>): void {
+  test(name, async ({ page }) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await prepareState(page);
+    await saveScreenshots(page, name);
+    expect(pageErrors).toEqual([]);
+  });
+}
+
+function matchApiPath(pathPattern: RegExp) {
+  const { apiUrl } = getTestEnvironment().backend;
+  return (url: URL) => url.origin === apiUrl && pathPattern.test(url.pathname);
+}
+
+/** Leaves the matching requests unanswered, for a loading state. */
+export async function stallRequests(page: Page, pathPattern: RegExp): Promise<void> {
+  await page.route(matchApiPath(pathPattern), () => {});
+}
+
+/** Answers the matching requests with 500, for an error state. */
+export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
+  const json = { code: 'INTERNAL_ERROR', message: 'Something went wrong on our side. Try again.' };
+  await page.route(matchApiPath(pathPattern), (route) => route.fulfill({ status: 500, json }));
+}
