@@ -39,6 +39,14 @@ export function findProjectCalendar(database: Queryable, projectId: string) {
   );
 }
 
+export function findPartner(database: Queryable, projectId: string, orgId: string) {
+  return queryOptionalRow<{ number: number }>(
+    database,
+    'SELECT number FROM partners WHERE project_id = $1 AND org_id = $2',
+    [projectId, orgId],
+  );
+}
+
 export function selectPeriods(database: Queryable, projectIds: readonly string[]) {
   return queryRows<ReportingPeriod>(
     database,
