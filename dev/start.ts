@@ -11,12 +11,11 @@ import { EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from './stack/preview';
 const PREVIEW_URL = `http://localhost:${DEV_PORTS.preview}`;
 
 /** A phone reaches this computer by its address on the local network. */
-function getPhoneApiUrl(): string {
+function getLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((address) => address?.family === 'IPv4' && !address.internal);
-  const defaultUrl = `http://${lanInterface?.address ?? 'localhost'}:${DEV_PORTS.api}`;
-  return process.env.EXPO_PUBLIC_API_URL ?? defaultUrl;
+  return lanInterface?.address ?? 'localhost';
 }
 
 function printSummary(phoneApiUrl: string): void {
@@ -25,7 +24,7 @@ function printSummary(phoneApiUrl: string): void {
   );
   console.log(`
 Browser preview  ${PREVIEW_URL}
-Metro (phone)    http://localhost:${DEV_PORTS.metro}
+Metro (phone)    http://${getLanAddress()}:${DEV_PORTS.metro}
 Server           ${phoneApiUrl}
 
 Test logins (the sign-in code is printed here):
@@ -80,7 +79,8 @@ async function startDevelopment(): Promise<void> {
     isLoadingDemoData = false;
   }
 
-  const phoneApiUrl = getPhoneApiUrl();
+  const phoneApiUrl =
+    process.env.EXPO_PUBLIC_API_URL ?? `http://${getLanAddress()}:${DEV_PORTS.api}`;
   printSummary(phoneApiUrl);
   await runMetroServers(phoneApiUrl);
   await stopBackend();

@@ -12,6 +12,7 @@ export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };
