@@ -14,25 +14,20 @@ export interface AuditEvent {
   newValues?: object;
 }
 
-export async function appendAuditEvent(
+export function appendAuditEvents(
   { database, user, now }: RequestContext,
-  event: AuditEvent,
+  events: readonly AuditEvent[],
 ): Promise<void> {
-  await executeStatement(
+  return executeStatement(
     database,
     `INSERT INTO audit_events (occurred_at, actor_id, entity_type, entity_id, action, project_id,
        org_id, old_values, new_values)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-    [
-      now,
-      user.id,
-      event.entityType,
-      event.entityId,
-      event.action,
-      event.projectId,
-      event.orgId,
-      JSON.stringify(event.oldValues),
-      JSON.stringify(event.newValues),
-    ],
+     SELECT $1, $2, * FROM json_to_recordset($3) AS ("entityType" text, "entityId" text,
+       action text, "projectId" uuid, "orgId" uuid, "oldValues" jsonb, "newValues" jsonb)`,
+    [now, user.id, JSON.stringify(events)],
   );
+}
+
+export function appendAuditEvent(context: RequestContext, event: AuditEvent): Promise<void> {
+  return appendAuditEvents(context, [event]);
 }
