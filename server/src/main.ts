@@ -10,6 +10,9 @@ import { createLogger } from './logger';
 import { createSmtpMailer } from './mailer';
 import { scheduledJobs } from './modules';
 
+// Node's default of five minutes would cut off a 10 MB upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
+
 const environment = readEnvironment(serverEnvironmentSchema);
 const logger = createLogger(environment.LOG_LEVEL);
 const pool = createPool(environment.DATABASE_URL, logger);
@@ -31,6 +34,7 @@ const app = createApp(dependencies, {
   trustedProxies: environment.TRUSTED_PROXIES,
 });
 const server = app.listen(environment.PORT, environment.HOST);
+server.requestTimeout = REQUEST_TIMEOUT_MS;
 await once(server, 'listening');
 logger.info({ address: server.address() }, 'Listening');
 

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir, userInfo } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
 import type { TestProject } from 'vitest/node';
 import { migrateDatabase } from '../src/migrate';
@@ -7,6 +9,7 @@ import { migrateDatabase } from '../src/migrate';
 declare module 'vitest' {
   export interface ProvidedContext {
     databaseUrl: string;
+    attachmentDirectory: string;
   }
 }
 
@@ -37,5 +40,10 @@ export default async function setUpDatabase(project: TestProject) {
     throw error;
   }
   project.provide('databaseUrl', getDatabaseUrl(databaseName));
-  return dropDatabase;
+  const attachmentDirectory = await mkdtemp(join(tmpdir(), 'consorta-test-'));
+  project.provide('attachmentDirectory', attachmentDirectory);
+  return async () => {
+    await dropDatabase();
+    await rm(attachmentDirectory, { recursive: true });
+  };
 }

@@ -1,6 +1,4 @@
 import { once } from 'node:events';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import request from 'supertest';
 import { inject, onTestFinished } from 'vitest';
 import { createApp } from '../src/app';
@@ -32,7 +30,7 @@ export const dependencies: Dependencies = {
   },
   emailQueue: createEmailQueue(await startJobQueue(pool, logger)),
   rateLimiter: createRateLimiter(pool),
-  attachmentDirectory: join(tmpdir(), new URL(databaseUrl).pathname),
+  attachmentDirectory: inject('attachmentDirectory'),
 };
 
 const app = createApp(dependencies, { corsOrigins: [], trustedProxies: ['loopback'] });
