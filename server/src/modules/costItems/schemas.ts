@@ -1,0 +1,74 @@
+import {
+  ACCOUNTING_REFERENCE_RULE,
+  COST_CATEGORIES,
+  COST_DESCRIPTION_RULE,
+  SUPPLIER_RULE,
+} from '@consorta/domain/costItemRules';
+import { z } from 'zod';
+import { currencyAmountInputSchema } from '../../http/currencySchemas';
+import {
+  calendarDateSchema,
+  createListSchema,
+  createTextSchema,
+  decimalSchema,
+  idSchema,
+  versionSchema,
+} from '../../http/schemas';
+
+const costCategorySchema = z.enum(COST_CATEGORIES, 'Choose a category.');
+
+export const costItemSchema = z
+  .object({
+    id: idSchema,
+    projectId: idSchema,
+    orgId: idSchema,
+    category: costCategorySchema,
+    date: z.iso.date(),
+    description: z.string(),
+    amount: decimalSchema,
+    currency: z.string(),
+    fxRate: decimalSchema,
+    amountEur: decimalSchema.describe('Rounded for display. Totals use the exact value'),
+    supplier: z.string(),
+    accountingReference: z.string(),
+    workPackageId: idSchema.nullable(),
+    version: versionSchema,
+  })
+  .meta({ id: 'CostItem' });
+export type CostItem = z.infer<typeof costItemSchema>;
+
+export const costItemListSchema = createListSchema(costItemSchema)
+  .extend({
+    totalEur: decimalSchema,
+    roundingEur: decimalSchema.describe("totalEur minus the sum of the items' amountEur"),
+  })
+  .meta({ id: 'CostItemList' });
+export type CostItemList = z.infer<typeof costItemListSchema>;
+
+const costItemFieldsSchema = currencyAmountInputSchema.safeExtend({
+  category: costCategorySchema,
+  date: calendarDateSchema,
+  description: createTextSchema(COST_DESCRIPTION_RULE),
+  supplier: createTextSchema(SUPPLIER_RULE).optional(),
+  accountingReference: createTextSchema(ACCOUNTING_REFERENCE_RULE).optional(),
+  workPackageId: idSchema.nullable().optional(),
+});
+
+export const costItemInputSchema = costItemFieldsSchema.meta({ id: 'CostItemInput' });
+export type CostItemInput = z.infer<typeof costItemInputSchema>;
+
+/** A cost item's input with every default applied. */
+export type CostItemValues = Required<CostItemInput>;
+
+export const costItemUpdateSchema = costItemFieldsSchema
+  .safeExtend({ version: versionSchema })
+  .meta({ id: 'CostItemUpdate' });
+export type CostItemUpdate = z.infer<typeof costItemUpdateSchema>;
+
+export const costItemFilterSchema = z.object({
+  periodId: idSchema.optional(),
+  category: costCategorySchema.optional(),
+});
+export type CostItemFilter = z.infer<typeof costItemFilterSchema>;
+
+export const costItemParamsSchema = z.object({ costItemId: idSchema });

@@ -1,0 +1,161 @@
+import { isDeepStrictEqual } from 'node:util';
+import { sumCostItems } from '@consorta/domain/costItemRules';
+import { calculateEurValue, normaliseCurrencyAmount } from '@consorta/domain/currency';
+import { formatCalendarDate, getProjectMonth } from '../../calendar';
+import { acquireLocks } from '../../database/locks';
+import type { RequestContext } from '../../http/context';
+import { assertCurrentVersion, NotFoundError, RuleError } from '../../http/errors';
+import { requireAdministrator, requireProjectRole } from '../access/service';
+import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
+import { assertPeriodOpen, invalidateStatements } from '../periodLock/service';
+import { findPeriod, findProjectCalendar } from '../projects/queries';
+import * as queries from './queries';
+import type {
+  CostItem,
+  CostItemFilter,
+  CostItemInput,
+  CostItemList,
+  CostItemUpdate,
+  CostItemValues,
+} from './schemas';
+
+function toCostItem(row: queries.CostItemRow): CostItem {
+  return { ...row, amountEur: calculateEurValue(row).toFixed(2) };
+}
+
+function toCostItemValues(input: CostItemInput): CostItemValues {
+  return {
+    ...normaliseCurrencyAmount(input),
+    category: input.category,
+    date: input.date,
+    description: input.description,
+    supplier: input.supplier ?? '',
+    accountingReference: input.accountingReference ?? '',
+    workPackageId: input.workPackageId ?? null,
+  };
+}
+
+async function assertValidInProject(
+  context: RequestContext,
+  projectId: string,
+  { date, workPackageId }: CostItemValues,
+): Promise<void> {
+  const project = await findProjectCalendar(context.database, projectId);
+  if (!project) {
+    throw new NotFoundError('project');
+  }
+  const { endDate } = getProjectMonth(project.startDate, project.durationMonths);
+  if (date < project.startDate || date > endDate) {
+    const range = `${formatCalendarDate(project.startDate)} to ${formatCalendarDate(endDate)}`;
+    throw new RuleError('DATE_OUTSIDE_PROJECT', `Choose a date in the project: ${range}.`, 'date');
+  }
+  await assertPeriodOpen(context, projectId, date);
+  if (
+    workPackageId &&
+    !(await queries.hasWorkPackage(context.database, projectId, workPackageId))
+  ) {
+    throw new RuleError('INVALID_INPUT', 'Choose a work package of this project.', 'workPackageId');
+  }
+}
+
+function auditCostItem(
+  context: RequestContext,
+  { id, projectId, orgId }: queries.CostItemRow,
+  change: Pick<AuditEvent, 'action' | 'oldValues' | 'newValues'>,
+): Promise<void> {
+  const event = { entityType: 'costItem', entityId: id, projectId, orgId, ...change };
+  return appendAuditEvent(context, event);
+}
+
+function invalidateStatementOfItem(
+  context: RequestContext,
+  { projectId, orgId, date }: queries.CostItemRow,
+  reason: string,
+): Promise<void> {
+  const scope = { projectId, orgId, startDate: date, endDate: date };
+  return invalidateStatements(context, scope, reason);
+}
+
+export async function listCostItems(
+  context: RequestContext,
+  projectId: string,
+  filter: CostItemFilter,
+): Promise<CostItemList> {
+  const membership = await requireProjectRole(context, projectId, 'partnerAdmin');
+  if (filter.periodId) {
+    const period = await findPeriod(context.database, filter.periodId);
+    if (period?.projectId !== projectId) {
+      throw new NotFoundError('reporting period');
+    }
+  }
+  const rows = await queries.selectCostItems(context.database, membership, filter);
+  return { items: rows.map(toCostItem), ...sumCostItems(rows) };
+}
+
+export async function getCostItem(context: RequestContext, costItemId: string): Promise<CostItem> {
+  const row = await queries.findCostItem(context.database, costItemId);
+  if (!row) {
+    throw new NotFoundError('cost');
+  }
+  requireAdministrator(context, row.orgId);
+  return toCostItem(row);
+}
+
+/** Authorises the user, takes the locks, and returns the item as it is under them. */
+async function lockEditableItem(context: RequestContext, costItemId: string) {
+  const { projectId } = await getCostItem(context, costItemId);
+  await acquireLocks(context.database, { sharedProjectIds: [projectId] });
+  const row = await queries.findCostItemForUpdate(context.database, costItemId);
+  if (!row) {
+    throw new NotFoundError('cost');
+  }
+  await assertPeriodOpen(context, projectId, row.date);
+  return row;
+}
+
+export async function createCostItem(
+  context: RequestContext,
+  projectId: string,
+  input: CostItemInput,
+): Promise<CostItem> {
+  await requireProjectRole(context, projectId, 'partnerAdmin');
+  await acquireLocks(context.database, { sharedProjectIds: [projectId] });
+  // The partner may have been removed while this request waited for the lock.
+  const membership = await requireProjectRole(context, projectId, 'partnerAdmin');
+
+  const newValues = toCostItemValues(input);
+  await assertValidInProject(context, projectId, newValues);
+  const row = await queries.insertCostItem(context.database, membership, newValues);
+  await auditCostItem(context, row, { action: 'created', newValues });
+  await invalidateStatementOfItem(context, row, 'A cost was added.');
+  return toCostItem(row);
+}
+
+export async function updateCostItem(
+  context: RequestContext,
+  costItemId: string,
+  input: CostItemUpdate,
+): Promise<CostItem> {
+  const oldRow = await lockEditableItem(context, costItemId);
+  assertCurrentVersion('cost', oldRow.version, input.version);
+  const oldValues = toCostItemValues(oldRow);
+  const newValues = toCostItemValues(input);
+  if (isDeepStrictEqual(oldValues, newValues)) {
+    return toCostItem(oldRow);
+  }
+
+  await assertValidInProject(context, oldRow.projectId, newValues);
+  const newRow = await queries.updateCostItem(context.database, costItemId, newValues);
+  await auditCostItem(context, newRow, { action: 'updated', oldValues, newValues });
+  // A new date can move the cost to another period.
+  await invalidateStatementOfItem(context, oldRow, 'A cost was changed.');
+  await invalidateStatementOfItem(context, newRow, 'A cost was changed.');
+  return toCostItem(newRow);
+}
+
+export async function deleteCostItem(context: RequestContext, costItemId: string): Promise<void> {
+  const row = await lockEditableItem(context, costItemId);
+  await queries.deleteCostItem(context.database, costItemId);
+  await auditCostItem(context, row, { action: 'deleted', oldValues: toCostItemValues(row) });
+  await invalidateStatementOfItem(context, row, 'A cost was deleted.');
+}
