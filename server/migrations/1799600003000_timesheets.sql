@@ -11,6 +11,8 @@ CREATE TABLE timesheets (
   status text NOT NULL DEFAULT 'draft'
     CHECK (status IN ('draft', 'submitted', 'approved', 'returned')),
   comment text NOT NULL DEFAULT '',
+  -- The person's signature, and that of the approver who approved or returned the month.
+  -- An approved month with reviewed_by = user_id is self-approved.
   submitted_at timestamptz,
   reviewed_at timestamptz,
   reviewed_by uuid REFERENCES users,
@@ -43,3 +45,31 @@ CREATE INDEX timesheet_totals_work_package ON timesheet_totals (work_package_id)
 
 CREATE TRIGGER timesheets_period_lock BEFORE INSERT OR UPDATE OR DELETE ON timesheets
   FOR EACH ROW EXECUTE FUNCTION enforce_period_lock('start_date');
+
+-- For tables with a timesheet_id column. It runs once per statement, not once per row.
+CREATE FUNCTION enforce_timesheet_period_lock() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM assert_period_open(find_period_id(project_id, start_date))
+  FROM timesheets WHERE id = ANY (ARRAY(SELECT DISTINCT timesheet_id FROM changed_rows));
+  RETURN NULL;
+END;
+$$;
+
+-- PostgreSQL allows only one event on a trigger that has a transition table.
+CREATE TRIGGER period_lock_insert AFTER INSERT ON timesheet_entries
+  REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+CREATE TRIGGER period_lock_update_old AFTER UPDATE ON timesheet_entries
+  REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+CREATE TRIGGER period_lock_update_new AFTER UPDATE ON timesheet_entries
+  REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+CREATE TRIGGER period_lock_delete AFTER DELETE ON timesheet_entries
+  REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+
+CREATE TRIGGER period_lock_insert AFTER INSERT ON timesheet_totals
+  REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+CREATE TRIGGER period_lock_update_old AFTER UPDATE ON timesheet_totals
+  REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+CREATE TRIGGER period_lock_update_new AFTER UPDATE ON timesheet_totals
+  REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();
+CREATE TRIGGER period_lock_delete AFTER DELETE ON timesheet_totals
+  REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION enforce_timesheet_period_lock();

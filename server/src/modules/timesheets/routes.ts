@@ -1,3 +1,118 @@
-import type { Route } from '../../http/route';
+import { defineRoute } from '../../http/route';
+import { createListSchema, projectParamsSchema } from '../../http/schemas';
+import {
+  approveTimesheet,
+  approveTimesheets,
+  returnTimesheet,
+  submitTimesheet,
+} from './approvalService';
+import {
+  approvalBatchSchema,
+  personParamsSchema,
+  returnInputSchema,
+  timesheetInputSchema,
+  timesheetMonthSchema,
+  timesheetOverviewSchema,
+  timesheetParamsSchema,
+  timesheetSummarySchema,
+  versionInputSchema,
+  versionQuerySchema,
+} from './schemas';
+import {
+  deleteTimesheet,
+  getOverview,
+  getTimesheet,
+  listTimesheets,
+  saveTimesheet,
+} from './service';
 
-export const timesheetRoutes: Route[] = [];
+const MONTH_PATH = '/projects/{projectId}/timesheets/{userId}/{month}';
+
+export const timesheetRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/projects/{projectId}/timesheets',
+    operationId: 'getTimesheetOverview',
+    summary: "Lists the people of the user's organisation and their saved months (approver)",
+    params: projectParamsSchema,
+    response: timesheetOverviewSchema,
+    handle: (context, { params }) => getOverview(context, params.projectId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/projects/{projectId}/timesheets/approve',
+    operationId: 'approveTimesheets',
+    summary: 'Approves several timesheets, all or none (approver)',
+    params: projectParamsSchema,
+    body: approvalBatchSchema,
+    handle: (context, { params, body }) => approveTimesheets(context, params.projectId, body.items),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/projects/{projectId}/timesheets/{userId}',
+    operationId: 'listTimesheets',
+    summary: "Lists a person's saved months (the person or their approver)",
+    params: personParamsSchema,
+    response: createListSchema(timesheetSummarySchema),
+    handle: async (context, { params }) => ({ items: await listTimesheets(context, params) }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: MONTH_PATH,
+    operationId: 'getTimesheet',
+    summary: 'Reads a month; an unsaved one is an empty draft (the person or their approver)',
+    params: timesheetParamsSchema,
+    response: timesheetMonthSchema,
+    handle: (context, { params }) => getTimesheet(context, params),
+  }),
+  defineRoute({
+    method: 'put',
+    path: MONTH_PATH,
+    operationId: 'saveTimesheet',
+    summary: "Replaces the entries of the user's draft or returned month",
+    params: timesheetParamsSchema,
+    body: timesheetInputSchema,
+    response: timesheetMonthSchema,
+    handle: (context, { params, body }) => saveTimesheet(context, params, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: MONTH_PATH,
+    operationId: 'deleteTimesheet',
+    summary: "Deletes the user's draft",
+    params: timesheetParamsSchema,
+    query: versionQuerySchema,
+    response: timesheetMonthSchema,
+    handle: (context, { params, query }) => deleteTimesheet(context, params, query.version),
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${MONTH_PATH}/submit`,
+    operationId: 'submitTimesheet',
+    summary: "Signs the user's month and submits it for approval",
+    params: timesheetParamsSchema,
+    body: versionInputSchema,
+    response: timesheetMonthSchema,
+    handle: (context, { params, body }) => submitTimesheet(context, params, body.version),
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${MONTH_PATH}/approve`,
+    operationId: 'approveTimesheet',
+    summary: 'Approves a submitted month (approver)',
+    params: timesheetParamsSchema,
+    body: versionInputSchema,
+    response: timesheetMonthSchema,
+    handle: (context, { params, body }) => approveTimesheet(context, params, body.version),
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${MONTH_PATH}/return`,
+    operationId: 'returnTimesheet',
+    summary: 'Returns a submitted or approved month with a comment (approver)',
+    params: timesheetParamsSchema,
+    body: returnInputSchema,
+    response: timesheetMonthSchema,
+    handle: (context, { params, body }) => returnTimesheet(context, params, body),
+  }),
+];

@@ -1,0 +1,218 @@
+import type { ApprovalStatus } from '@consorta/domain/approvalStatus';
+import type { TimesheetEntry, WorkPackageMonths } from '@consorta/domain/timesheetRules';
+import { executeStatement, queryRows, type Queryable } from '../../database/query';
+import type { ProjectMembership } from '../access/queries';
+import type { TimesheetOverview, TimesheetSummary } from './schemas';
+
+export interface TimesheetKey {
+  userId: string;
+  month: string;
+}
+
+export interface Signatures {
+  status: ApprovalStatus;
+  comment: string;
+  submittedAt: string | null;
+  reviewedAt: string | null;
+  reviewedBy: string | null;
+}
+
+export interface TimesheetRow extends Signatures {
+  id: string | null;
+  userId: string;
+  monthKey: string;
+  version: number;
+  displayName: string;
+  reviewerName: string | null;
+  projectStartDate: string;
+  durationMonths: number;
+  periodIndex: number;
+  isLocked: boolean;
+  entries: TimesheetEntry[];
+  workPackages: WorkPackageMonths[];
+  otherHoursByYear: Record<string, string>;
+  otherHoursByDate: Record<string, string>;
+  annualCostsByYear: Record<string, string>;
+}
+
+/**
+ * Everything that reading or checking a month needs, in one query: a row for each of `keys` whose
+ * person is or was in the viewer's organisation, whether or not the month has been saved.
+ *
+ * A project month starts within the calendar month of its key, so the query selects the two
+ * calendar months and years that it can touch, and the caller narrows them. Hours recorded at
+ * another organisation are included only for the person themselves.
+ */
+export function selectTimesheets(
+  database: Queryable,
+  viewer: ProjectMembership,
+  keys: readonly TimesheetKey[],
+) {
+  return queryRows<TimesheetRow>(
+    database,
+    `SELECT timesheets.id, members.user_id AS "userId", keys.month AS "monthKey",
+       coalesce(timesheets.version, 0) AS version, coalesce(timesheets.status, 'draft') AS status,
+       coalesce(timesheets.comment, '') AS comment, timesheets.submitted_at AS "submittedAt",
+       timesheets.reviewed_at AS "reviewedAt", timesheets.reviewed_by AS "reviewedBy",
+       people.display_name AS "displayName", reviewers.display_name AS "reviewerName",
+       projects.start_date AS "projectStartDate", projects.duration_months AS "durationMonths",
+       periods.index AS "periodIndex", periods.submitted_at IS NOT NULL AS "isLocked",
+       (
+         SELECT coalesce(json_agg(json_build_object('date', date, 'wpId', work_package_id,
+           'hours', trim_scale(hours)::text) ORDER BY date, work_package_id), '[]')
+         FROM timesheet_entries WHERE timesheet_id = timesheets.id
+       ) AS entries,
+       (
+         SELECT coalesce(json_agg(json_build_object('id', id, 'number', number,
+           'startMonth', start_month, 'endMonth', end_month)), '[]')
+         FROM work_packages WHERE project_id = $1
+       ) AS "workPackages",
+       (
+         SELECT coalesce(json_object_agg(year, trim_scale(hours)::text), '{}') FROM (
+           SELECT year, sum(hours) AS hours FROM timesheet_totals
+           WHERE timesheet_id = ANY(others.year_ids) GROUP BY year
+         ) years
+       ) AS "otherHoursByYear",
+       (
+         SELECT coalesce(json_object_agg(date, trim_scale(hours)::text), '{}') FROM (
+           SELECT date, sum(hours) AS hours FROM timesheet_entries
+           WHERE timesheet_id = ANY(others.month_ids) GROUP BY date
+         ) dates
+       ) AS "otherHoursByDate",
+       (
+         SELECT coalesce(json_object_agg(year, annual_cost_eur::text), '{}')
+         FROM personnel_rates WHERE org_id = $2 AND user_id = members.user_id
+       ) AS "annualCostsByYear"
+     FROM unnest($4::uuid[], $5::text[]) AS keys (user_id, month)
+     CROSS JOIN LATERAL to_date(keys.month, 'YYYY-MM') AS first_day
+     JOIN organisation_members members ON members.org_id = $2 AND members.user_id = keys.user_id
+     JOIN users people ON people.id = members.user_id
+     JOIN partners ON partners.project_id = $1 AND partners.org_id = $2
+     JOIN projects ON projects.id = partners.project_id
+     JOIN reporting_periods periods
+       ON periods.id = (SELECT find_period_id($1, (first_day + interval '1 month')::date - 1))
+     LEFT JOIN timesheets ON timesheets.project_id = $1 AND timesheets.org_id = $2
+       AND timesheets.user_id = members.user_id
+       AND timesheets.start_date >= first_day
+       AND timesheets.start_date < first_day + interval '1 month'
+     LEFT JOIN users reviewers ON reviewers.id = timesheets.reviewed_by
+     CROSS JOIN LATERAL (
+       SELECT array_agg(other.id) AS year_ids, array_agg(other.id) FILTER (
+         WHERE other.end_date >= first_day AND other.start_date < first_day + interval '2 months'
+       ) AS month_ids
+       FROM timesheets other
+       WHERE other.user_id = members.user_id AND other.id IS DISTINCT FROM timesheets.id
+         AND (other.org_id = $2 OR other.user_id = $3)
+         AND other.start_date > first_day - interval '13 months'
+         AND other.start_date < first_day + interval '13 months'
+     ) others`,
+    [
+      viewer.projectId,
+      viewer.orgId,
+      viewer.userId,
+      keys.map((key) => key.userId),
+      keys.map((key) => key.month),
+    ],
+  );
+}
+
+/** The organisation's saved months in the project, or only those of `userId` when it is given. */
+export function selectSummaries(database: Queryable, viewer: ProjectMembership, userId?: string) {
+  return queryRows<TimesheetSummary>(
+    database,
+    `SELECT user_id AS "userId", to_char(timesheets.start_date, 'YYYY-MM') AS "monthKey", status,
+       version, periods.submitted_at IS NOT NULL AS "isLocked",
+       (
+         SELECT trim_scale(coalesce(sum(hours), 0)) FROM timesheet_totals
+         WHERE timesheet_id = timesheets.id
+       ) AS "totalHours"
+     FROM timesheets
+     JOIN reporting_periods periods ON periods.project_id = timesheets.project_id
+       AND timesheets.start_date BETWEEN periods.start_date AND periods.end_date
+     WHERE timesheets.project_id = $1 AND org_id = $2 AND ($3::uuid IS NULL OR user_id = $3)
+     ORDER BY timesheets.start_date, user_id`,
+    [viewer.projectId, viewer.orgId, userId],
+  );
+}
+
+export function selectPeople(database: Queryable, viewer: ProjectMembership) {
+  return queryRows<TimesheetOverview['people'][number]>(
+    database,
+    `SELECT users.id AS "userId", display_name AS "displayName",
+       bool_or(is_on_project) AS "isOnProject"
+     FROM (
+       SELECT user_id, true FROM project_memberships WHERE project_id = $1 AND org_id = $2
+       UNION
+       SELECT user_id, false FROM timesheets WHERE project_id = $1 AND org_id = $2
+     ) AS people (user_id, is_on_project)
+     JOIN users ON users.id = people.user_id
+     GROUP BY users.id ORDER BY lower(display_name), users.id`,
+    [viewer.projectId, viewer.orgId],
+  );
+}
+
+/** Writes the timesheet, its entries and their totals in one statement, skipping unchanged rows. */
+export function upsertTimesheet(
+  database: Queryable,
+  owner: ProjectMembership,
+  timesheet: { id: string; startDate: string; endDate: string; entries: TimesheetEntry[] },
+) {
+  return executeStatement(
+    database,
+    `WITH new_entries AS (
+       SELECT * FROM json_to_recordset($7) AS (date date, "wpId" uuid, hours numeric)
+     ), new_totals AS (
+       SELECT "wpId", extract(year FROM date) AS year, sum(hours) AS hours
+       FROM new_entries GROUP BY 1, 2
+     ), deleted_entries AS (
+       DELETE FROM timesheet_entries WHERE timesheet_id = $1
+         AND (date, work_package_id) NOT IN (SELECT date, "wpId" FROM new_entries)
+     ), upserted_entries AS (
+       INSERT INTO timesheet_entries (timesheet_id, date, work_package_id, hours)
+       SELECT $1, date, "wpId", hours FROM new_entries
+       ON CONFLICT (timesheet_id, date, work_package_id) DO UPDATE SET hours = excluded.hours
+         WHERE timesheet_entries.hours <> excluded.hours
+     ), deleted_totals AS (
+       DELETE FROM timesheet_totals WHERE timesheet_id = $1
+         AND (work_package_id, year) NOT IN (SELECT "wpId", year FROM new_totals)
+     ), upserted_totals AS (
+       INSERT INTO timesheet_totals (timesheet_id, work_package_id, year, hours)
+       SELECT $1, "wpId", year, hours FROM new_totals
+       ON CONFLICT (timesheet_id, work_package_id, year) DO UPDATE SET hours = excluded.hours
+         WHERE timesheet_totals.hours <> excluded.hours
+     )
+     INSERT INTO timesheets (id, project_id, org_id, user_id, start_date, end_date)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (id) DO UPDATE SET start_date = excluded.start_date, end_date = excluded.end_date,
+       version = timesheets.version + 1`,
+    [
+      timesheet.id,
+      owner.projectId,
+      owner.orgId,
+      owner.userId,
+      timesheet.startDate,
+      timesheet.endDate,
+      JSON.stringify(timesheet.entries),
+    ],
+  );
+}
+
+export function updateSignatures(
+  database: Queryable,
+  timesheets: readonly (Signatures & { id: string | null })[],
+) {
+  return executeStatement(
+    database,
+    `UPDATE timesheets SET status = changes.status, comment = changes.comment,
+       submitted_at = changes."submittedAt", reviewed_at = changes."reviewedAt",
+       reviewed_by = changes."reviewedBy", version = version + 1
+     FROM json_to_recordset($1) AS changes (id uuid, status text, comment text,
+       "submittedAt" timestamptz, "reviewedAt" timestamptz, "reviewedBy" uuid)
+     WHERE timesheets.id = changes.id`,
+    [JSON.stringify(timesheets)],
+  );
+}
+
+export function deleteTimesheet(database: Queryable, id: string) {
+  return executeStatement(database, 'DELETE FROM timesheets WHERE id = $1', [id]);
+}
