@@ -28,13 +28,18 @@ export function calculateEurValue({ amount, fxRate }: Omit<CurrencyAmount, 'curr
 }
 
 /** Turns "1 EUR = 12.5 SEK" into "1 SEK = 0.08 EUR", or back. `rate` must not be zero. */
-export function invertFxRate(rate: FractionInput, decimalPlaces = FX_RATE_DECIMAL_PLACES): string {
-  return Fraction.from(1).divide(rate).toDecimalString(decimalPlaces);
+export function invertFxRate(rate: FractionInput): string {
+  return Fraction.from(1).divide(rate).toDecimalString(FX_RATE_DECIMAL_PLACES);
 }
 
 /** "SEK 1,250.00". */
 export function formatCurrencyAmount({ amount, currency }: Omit<CurrencyAmount, 'fxRate'>): string {
   return `${currency} ${groupThousands(Fraction.from(amount).toFixed(AMOUNT_DECIMAL_PLACES))}`;
+}
+
+/** "1 SEK = 0.0875 EUR". */
+export function formatFxRate({ currency, fxRate }: Omit<CurrencyAmount, 'amount'>): string {
+  return `1 ${currency} = ${formatQuantity(fxRate, FX_RATE_DECIMAL_PLACES)} ${EURO}`;
 }
 
 export function validateCurrency(currency: string): string | undefined {
