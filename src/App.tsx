@@ -30,7 +30,7 @@ function useIsDarkScheme(isSignedIn: boolean): boolean {
 function AppContent() {
   const userId = useSessionStore((state) => state.session?.user.id);
   const isDark = useIsDarkScheme(userId !== undefined);
-  useAppLifecycle();
+  useAppLifecycle(userId);
   useProfileRefresh(userId);
   useEffect(() => hideSplashScreen(), []);
 

@@ -1,6 +1,8 @@
 import { isAxiosError } from 'axios';
-import { toApiError } from './lib/apiError';
+import { ApiError, toApiError } from './lib/apiError';
 import { httpClient } from './lib/httpClient';
+import { RECORD_KINDS } from './offline/kinds';
+import { registerRecordKinds } from './offline/recordKind';
 import { registerServices } from './services/registry';
 import type { Services } from './services/types';
 import { useConnectionStore } from './store/connectionStore';
@@ -37,6 +39,11 @@ httpClient.interceptors.request.use(
 
 httpClient.interceptors.response.use((response) => {
   useConnectionStore.setState({ isServerReachable: true });
+  // An answer to one account's request must not reach the cache of the next.
+  const sentHeader = response.config.headers.Authorization;
+  if (sentHeader && sentHeader !== getAuthorizationHeader()) {
+    throw new ApiError(401, 'SESSION_ENDED', 'You were signed out. Sign in again.');
+  }
   return response;
 }, handleRequestFailure);
 
@@ -44,4 +51,5 @@ httpClient.interceptors.response.use((response) => {
 export function configureApp({ apiUrl, services }: { apiUrl: string; services: Services }): void {
   httpClient.defaults.baseURL = apiUrl;
   registerServices(services);
+  registerRecordKinds(RECORD_KINDS);
 }

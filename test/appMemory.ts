@@ -1,4 +1,4 @@
-import { queryClient } from '../src/lib/queryClient';
+import { closeAccountData } from '../src/offline/accountData';
 import { useConnectionStore } from '../src/store/connectionStore';
 import { usePreferencesStore } from '../src/store/preferencesStore';
 import { useSessionStore } from '../src/store/sessionStore';
@@ -10,5 +10,5 @@ export function clearAppMemory(): void {
   useConnectionStore.setState(useConnectionStore.getInitialState(), true);
   usePreferencesStore.setState(usePreferencesStore.getInitialState(), true);
   hideSnackbar();
-  queryClient.clear();
+  closeAccountData();
 }

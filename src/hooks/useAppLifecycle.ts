@@ -1,7 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { sendRequest } from '../lib/httpClient';
+import { flushOfflineQueue } from '../offline/offlineQueue';
+import { saveQueryCache } from '../offline/persistedQueries';
 import { getServices } from '../services/registry';
 import { useConnectionStatus, useConnectionStore } from '../store/connectionStore';
 
@@ -12,18 +14,32 @@ function updateConnection(isConnected: boolean): void {
     useConnectionStore.setState({ isConnected, isServerReachable: true });
   }
   onlineManager.setOnline(isConnected);
+  flushOfflineQueue();
 }
 
-/** Follows the connection and the foreground state, so that data refreshes when either returns. */
-export function useAppLifecycle(): void {
+function updateAppState(state: AppStateStatus): void {
+  focusManager.setFocused(state === 'active');
+  // Also on the way to the background, where timers stop and the system may end the process.
+  flushOfflineQueue();
+  if (state !== 'active') {
+    void saveQueryCache();
+  }
+}
+
+function resumeRequests(): void {
+  focusManager.onFocus();
+  flushOfflineQueue();
+}
+
+/** Refreshes data and flushes the offline queue when the connection or the foreground returns. */
+export function useAppLifecycle(userId: string | undefined): void {
   const connectionStatus = useConnectionStatus();
 
-  useEffect(() => getServices().subscribeToConnection(updateConnection), []);
+  // A subscription reports the current state first, which flushes the queue of a new session.
+  useEffect(() => getServices().subscribeToConnection(updateConnection), [userId]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', updateAppState);
     return () => subscription.remove();
   }, []);
 
@@ -31,12 +47,8 @@ export function useAppLifecycle(): void {
     if (connectionStatus !== 'unreachable') {
       return;
     }
-    // The response interceptor records the outcome. An answer refreshes the queries that failed.
-    const checkHealth = () =>
-      sendRequest('get', '/health', {}).then(
-        () => focusManager.onFocus(),
-        () => {},
-      );
+    // The response interceptor records the outcome. An answer repeats the requests that failed.
+    const checkHealth = () => sendRequest('get', '/health', {}).then(resumeRequests, () => {});
     const interval = setInterval(() => void checkHealth(), HEALTH_CHECK_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [connectionStatus]);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
 const KEY_PREFIX = 'consorta_';
+const UNREADABLE_MARKER = ':unreadable:';
 
 /** Format versions are part of the key. A new format gets a new key and migrates the old one. */
 export function getStorageKey(name: string, formatVersion: number, userId?: string): string {
@@ -21,10 +22,16 @@ export async function readStoredValue<Value>(
   try {
     return schema.parse(JSON.parse(text));
   } catch {
-    await AsyncStorage.setItem(`${key}:unreadable:${Date.now()}`, text);
+    await AsyncStorage.setItem(`${key}${UNREADABLE_MARKER}${Date.now()}`, text);
     await AsyncStorage.removeItem(key);
     return undefined;
   }
+}
+
+/** The keys that start with `prefix`, without those of values that were set aside. */
+export async function listStorageKeys(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix) && !key.includes(UNREADABLE_MARKER));
 }
 
 export function writeStoredValue(key: string, value: unknown): Promise<void> {

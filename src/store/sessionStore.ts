@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import type { Schema } from '../lib/apiContract';
-import { queryClient } from '../lib/queryClient';
 import {
   deleteStoredValue,
   getStorageKey,
   readStoredValue,
   writeStoredValue,
 } from '../lib/storage';
+import { closeAccountData, deleteAccountData, openAccountData } from '../offline/accountData';
+import { resetQueryCache } from '../offline/persistedQueries';
 import { getServices } from '../services/registry';
 
 type User = Schema<'User'>;
@@ -49,12 +50,16 @@ export async function restoreSession(): Promise<void> {
     readStoredValue(PROFILE_STORAGE_KEY, storedProfileSchema),
   ]);
   const session = accessToken && user ? { accessToken, user } : undefined;
+  if (session) {
+    await openAccountData(session.user);
+  }
   useSessionStore.setState({ session, hasExpired: false });
 }
 
 export async function startSession(session: Session): Promise<void> {
   await getServices().tokenStore.writeToken(session.accessToken);
   await writeStoredValue(PROFILE_STORAGE_KEY, session.user);
+  await openAccountData(session.user);
   useSessionStore.setState({ session, hasExpired: false });
 }
 
@@ -63,16 +68,17 @@ export async function storeProfile(user: User): Promise<void> {
   if (session?.user.id !== user.id) {
     return;
   }
-  if (session.user.orgId !== user.orgId) {
-    queryClient.removeQueries({ type: 'inactive' });
-  }
+  const cacheReset = session.user.orgId === user.orgId ? undefined : resetQueryCache(user);
   useSessionStore.setState({ session: { ...session, user } });
-  await writeStoredValue(PROFILE_STORAGE_KEY, user);
+  await Promise.all([writeStoredValue(PROFILE_STORAGE_KEY, user), cacheReset]);
 }
 
+/** An expired session keeps the account's drafts, queue and cache for its next sign-in. */
 export async function endSession(reason: 'signedOut' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: undefined, hasExpired: reason === 'expired' });
-  queryClient.clear();
-  await deleteStoredValue(PROFILE_STORAGE_KEY);
-  await getServices().tokenStore.deleteToken();
+  await Promise.all([
+    reason === 'signedOut' ? deleteAccountData() : closeAccountData(),
+    deleteStoredValue(PROFILE_STORAGE_KEY),
+    getServices().tokenStore.deleteToken(),
+  ]);
 }

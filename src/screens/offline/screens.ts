@@ -1,1 +1,5 @@
-export const offlineScreens = {};
+import { OfflineQueueScreen } from './OfflineQueueScreen';
+
+export const offlineScreens = {
+  OfflineQueue: OfflineQueueScreen,
+};

@@ -1,0 +1,3 @@
+import type { RecordKind } from '../recordKind';
+
+export const RECORD_KINDS: readonly RecordKind[] = [];
