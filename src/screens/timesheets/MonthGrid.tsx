@@ -1,0 +1,86 @@
+import type { TimesheetEntry } from '@consorta/domain/timesheetRules';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { Schema } from '../../lib/apiContract';
+import { getWeekday, listDates, type DateRange } from '../../lib/calendar';
+import { SPACING } from '../../theme/metrics';
+import { DayCell, type DaySegment } from './DayCell';
+
+const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+type Props = {
+  month: DateRange;
+  entries: readonly TimesheetEntry[];
+  workPackages: readonly Pick<Schema<'WorkPackage'>, 'id' | 'number'>[];
+  /** Invites hours on empty weekdays. Otherwise only days with hours can be selected. */
+  isEditable?: boolean;
+  selectedDate?: string;
+  /** Must keep its identity between renders, or every day renders again. */
+  onSelectDate?(date: string): void;
+};
+
+/** Rows from Monday to Sunday. The cells before and after the month are undefined. */
+function listWeeks(month: DateRange): (string | undefined)[][] {
+  const dates = listDates(month);
+  const offset = getWeekday(month.startDate) - 1;
+  const weekCount = Math.ceil((offset + dates.length) / WEEKDAY_LABELS.length);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    WEEKDAY_LABELS.map(
+      (_label, index) => dates[weekIndex * WEEKDAY_LABELS.length + index - offset],
+    ),
+  );
+}
+
+export function MonthGrid(props: Props) {
+  const { month, entries, workPackages, isEditable = false, selectedDate, onSelectDate } = props;
+  const spansTwoMonths = month.startDate.slice(0, 7) !== month.endDate.slice(0, 7);
+
+  function listSegments(date: string): DaySegment[] {
+    return entries
+      .filter((entry) => entry.date === date)
+      .map(({ wpId, hours }) => ({
+        workPackageNumber: workPackages.find(({ id }) => id === wpId)?.number,
+        hours,
+      }))
+      .sort((first, second) => (first.workPackageNumber ?? 0) - (second.workPackageNumber ?? 0));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAY_LABELS.map((label) => (
+          <View key={label} style={styles.column}>
+            <AppText variant="caption" tone="muted" align="center" maxFontSizeMultiplier={1.2}>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {listWeeks(month).map((week, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {week.map((date, index) => (
+            <View key={date ?? index} style={styles.column}>
+              {date && (
+                <DayCell
+                  date={date}
+                  segments={listSegments(date)}
+                  showsMonthName={spansTwoMonths && date.endsWith('-01')}
+                  isEditable={isEditable}
+                  isSelected={date === selectedDate}
+                  onSelect={onSelectDate}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.sm, paddingTop: SPACING.md },
+  week: { flexDirection: 'row', gap: 3 },
+  column: { flex: 1, minWidth: 0 },
+});
