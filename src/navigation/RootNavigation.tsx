@@ -1,5 +1,6 @@
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { attachmentScreens } from '../screens/attachments/screens';
 import { onboardingScreens, signInScreens } from '../screens/auth/screens';
 import { peopleScreens } from '../screens/people/screens';
 import { personnelScreens } from '../screens/personnel/screens';
@@ -10,6 +11,7 @@ import { settingsScreens } from '../screens/settings/screens';
 import { approvalScreens } from '../screens/approvals/screens';
 import { offlineScreens } from '../screens/offline/screens';
 import { timesheetScreens } from '../screens/timesheets/screens';
+import { tripScreens } from '../screens/trips/screens';
 import { useSessionStore } from '../store/sessionStore';
 import { useAppTheme } from '../theme/theme';
 import { MainTabs } from './MainTabs';
@@ -44,6 +46,8 @@ const RootStack = createNativeStackNavigator({
         ...timesheetScreens,
         ...approvalScreens,
         ...personnelScreens,
+        ...tripScreens,
+        ...attachmentScreens,
         ...reportScreens,
         ...offlineScreens,
         ...settingsScreens,

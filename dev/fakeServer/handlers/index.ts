@@ -1,5 +1,6 @@
 import type { Handler } from '../handler';
 import { accountHandlers } from './accounts';
+import { attachmentHandlers } from './attachments';
 import { peopleHandlers } from './people';
 import { personnelHandlers } from './personnel';
 import { planHandlers } from './plan';
@@ -7,9 +8,11 @@ import { projectHandlers } from './projects';
 import { reportHandlers } from './reports';
 import { taskHandlers } from './tasks';
 import { timesheetHandlers } from './timesheets';
+import { tripHandlers } from './trips';
 
 export const handlers: Handler[] = [
   ...accountHandlers,
+  ...attachmentHandlers,
   ...peopleHandlers,
   ...personnelHandlers,
   ...planHandlers,
@@ -17,4 +20,5 @@ export const handlers: Handler[] = [
   ...reportHandlers,
   ...taskHandlers,
   ...timesheetHandlers,
+  ...tripHandlers,
 ];

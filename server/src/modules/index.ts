@@ -1,9 +1,12 @@
 import type { Route } from '../http/route';
 import { deleteExpiredRecordsJob } from '../jobs/deleteExpiredRecords';
 import type { ScheduledJob } from '../jobs/jobQueue';
+import { deleteUnusedAttachmentsJob } from './attachments/cleanupJob';
+import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
 import { costItemRoutes } from './costItems/routes';
 import { deliverableRoutes } from './deliverables/routes';
+import { expenseReportRoutes } from './expenseReports/routes';
 import { healthRoutes } from './health/routes';
 import { inviteRoutes } from './invites/routes';
 import { memberRoutes } from './members/routes';
@@ -15,13 +18,16 @@ import { projectRoutes } from './projects/routes';
 import { statementRoutes } from './statements/routes';
 import { taskRoutes } from './tasks/routes';
 import { timesheetRoutes } from './timesheets/routes';
+import { tripRoutes } from './trips/routes';
 import { userRoutes } from './users/routes';
 import { workPackageRoutes } from './workPackages/routes';
 
 export const routes: Route[] = [
+  ...attachmentRoutes,
   ...authRoutes,
   ...costItemRoutes,
   ...deliverableRoutes,
+  ...expenseReportRoutes,
   ...healthRoutes,
   ...inviteRoutes,
   ...memberRoutes,
@@ -33,8 +39,9 @@ export const routes: Route[] = [
   ...statementRoutes,
   ...taskRoutes,
   ...timesheetRoutes,
+  ...tripRoutes,
   ...userRoutes,
   ...workPackageRoutes,
 ];
 
-export const scheduledJobs: ScheduledJob[] = [deleteExpiredRecordsJob];
+export const scheduledJobs: ScheduledJob[] = [deleteExpiredRecordsJob, deleteUnusedAttachmentsJob];

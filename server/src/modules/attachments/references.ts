@@ -1,0 +1,33 @@
+/** A kind of record that holds files. To add one, append an entry to `ATTACHMENT_REFERENCES`. */
+interface AttachmentReference {
+  /** `FROM … WHERE …`: the records that refer to the row `attachments`. */
+  source: string;
+  /** Whether the user with the ID `$1` may read such a record. */
+  readCondition: string;
+}
+
+const ATTACHMENT_REFERENCES: AttachmentReference[] = [
+  {
+    source: `FROM expense_items items
+      JOIN expense_report_details reports ON reports.id = items.report_id
+      WHERE items.attachment_id = attachments.id`,
+    readCondition: `EXISTS (
+      SELECT FROM project_memberships
+      WHERE project_id = reports.project_id AND org_id = reports.org_id AND user_id = $1
+        AND (can_approve OR user_id = reports.filed_by))`,
+  },
+];
+
+function joinExistenceTests(toSubquery: (reference: AttachmentReference) => string): string {
+  const tests = ATTACHMENT_REFERENCES.map(
+    (reference) => `EXISTS (SELECT ${toSubquery(reference)})`,
+  );
+  return `(${tests.join(' OR ')})`;
+}
+
+export const IS_REFERENCED_SQL = joinExistenceTests(({ source }) => source);
+
+/** Until a record refers to it, a file is readable by its owner alone. `$1` is the user's ID. */
+export const IS_READABLE_SQL = `(
+  ${joinExistenceTests(({ source, readCondition }) => `${source} AND (${readCondition})`)}
+  OR (attachments.owner_id = $1 AND NOT ${IS_REFERENCED_SQL}))`;
