@@ -1,23 +1,26 @@
-import { signInAccount, type ApiAccount } from '../stack/apiAccount';
+import type { ApiAccount } from '../stack/apiAccount';
 import type { Backend } from '../stack/backend';
-import { DEMO_LOGINS, type DemoLoginName } from './logins';
+import { createCosts } from './costs';
+import { createDeliverables } from './deliverables';
+import type { DemoLoginName } from './logins';
+import { createPeople } from './organisations';
+import { createProjects } from './projects';
+import { createReports } from './reports';
+import { createTimesheets } from './timesheets';
 
 /** Creates the demo consortium through the API, and returns the accounts of DEMO_LOGINS. */
 export async function loadDemoData(backend: Backend): Promise<Record<DemoLoginName, ApiAccount>> {
-  const coordinator = await signInAccount(backend, DEMO_LOGINS.coordinator.email);
-  await coordinator.sendRequest('patch', '/me', { body: { displayName: 'Marta Lind' } });
-  await coordinator.sendRequest('post', '/organisations', {
-    body: { legalName: 'Nordvik Energy AB', shortName: 'Nordvik Energy', country: 'SE' },
-  });
-  await coordinator.sendRequest('post', '/projects', {
-    body: {
-      acronym: 'GRIDX',
-      title: 'Flexible grids for island communities',
-      grantNumber: '101234567',
-      startDate: '2025-12-01',
-      durationMonths: 36,
-      periodEndMonths: [12, 24, 36],
-    },
-  });
-  return { coordinator };
+  const people = await createPeople(backend);
+  const projects = await createProjects(people);
+  await createDeliverables(projects.gridx);
+  await createCosts(people, projects);
+  await createTimesheets(people, projects);
+  await createReports(people, projects);
+  return {
+    coordinator: people.marta,
+    partnerAdministrator: people.tiago,
+    supervisor: people.amara,
+    staff: people.jonas,
+    staffAtDayCap: people.elin,
+  };
 }

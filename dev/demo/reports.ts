@@ -1,0 +1,42 @@
+import type { DemoPeople, DemoPerson } from './organisations';
+import { getNumberedItem, type DemoProject, type DemoProjects } from './projects';
+
+const STATEMENT_PATH = '/periods/{periodId}/statements/{orgId}';
+
+function getFirstPeriodId(project: DemoProject): string {
+  return getNumberedItem(project.periods, 1).id;
+}
+
+async function markStatementReady(project: DemoProject, { orgId, sendRequest }: DemoPerson) {
+  const path = { periodId: getFirstPeriodId(project), orgId };
+  const { totalEur } = await sendRequest('get', STATEMENT_PATH, { path });
+  const body = { expectedTotalEur: totalEur };
+  await sendRequest('post', `${STATEMENT_PATH}/mark-ready`, { path, body });
+}
+
+async function submitFirstPeriod(project: DemoProject): Promise<void> {
+  const { sendRequest } = project.coordinator;
+  const path = { periodId: getFirstPeriodId(project) };
+  const { totalEur } = await sendRequest('get', '/periods/{periodId}/report', { path });
+  await sendRequest('post', '/periods/{periodId}/submit', {
+    path,
+    body: { expectedTotalEur: totalEur },
+  });
+}
+
+/** Runs last: a later change to any cost would put a ready statement back to draft. */
+export async function createReports(people: DemoPeople, { gridx, heatloop }: DemoProjects) {
+  const { marta, tiago, piet, tereza, eleni } = people;
+  for (const administrator of [piet, tereza, eleni]) {
+    await markStatementReady(gridx, administrator);
+  }
+  await markStatementReady(gridx, tiago);
+  await marta.sendRequest('post', `${STATEMENT_PATH}/return`, {
+    path: { periodId: getFirstPeriodId(gridx), orgId: tiago.orgId },
+    body: { comment: 'Please claim only the depreciation of the equipment, not its full price.' },
+  });
+
+  await markStatementReady(heatloop, piet);
+  await markStatementReady(heatloop, marta);
+  await submitFirstPeriod(heatloop);
+}
