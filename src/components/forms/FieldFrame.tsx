@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 
 type Props = {
   label: string;
+  isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
   /** Beside the label, such as "12 / 120". */
@@ -14,19 +15,21 @@ type Props = {
 };
 
 /** A field's label above it, and its error or hint below it. */
-export function FieldFrame({ label, hint, errorMessage, counter, children }: Props) {
+export function FieldFrame({ label, isLabelHidden, hint, errorMessage, counter, children }: Props) {
   return (
     <View style={styles.frame}>
-      <View style={styles.labelRow}>
-        <AppText variant="label" style={styles.label}>
-          {label}
-        </AppText>
-        {counter !== undefined && (
-          <AppText variant="caption" tone="muted" isFigure>
-            {counter}
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <AppText variant="label" style={styles.label}>
+            {label}
           </AppText>
-        )}
-      </View>
+          {counter !== undefined && (
+            <AppText variant="caption" tone="muted" isFigure>
+              {counter}
+            </AppText>
+          )}
+        </View>
+      )}
       {children}
       {errorMessage ? (
         <AppText variant="caption" tone="danger" role="alert" aria-live="polite">

@@ -1,5 +1,5 @@
 import { formatQuantity } from '@consorta/domain/numberFormat';
-import { use, useState, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { getServices } from '../../services/registry';
 import { SPACING } from '../../theme/metrics';
@@ -12,6 +12,10 @@ import { FieldFrame, useFieldBoxStyle } from './FieldFrame';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
+  /** For a field under a heading that names it. Screen readers still get the label. */
+  isLabelHidden?: boolean;
+  /** A button beside the field. */
+  trailing?: ReactNode;
   hint?: string;
   errorMessage?: string;
   icon?: IconName;
@@ -24,6 +28,8 @@ export type TextFieldProps = TextInputProps & {
 
 export function TextField({
   label,
+  isLabelHidden,
+  trailing,
   hint,
   errorMessage,
   icon,
@@ -61,25 +67,36 @@ export function TextField({
   };
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage} counter={counter}>
-      <View style={boxStyle}>
-        {icon && <AppIcon name={icon} tone="muted" />}
-        {isInSheet ? (
-          <SheetTextInput {...sharedProps} />
-        ) : (
-          <TextInput ref={inputRef} {...sharedProps} />
-        )}
-        {suffix !== undefined && (
-          <AppText variant="label" tone="muted">
-            {suffix}
-          </AppText>
-        )}
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      errorMessage={errorMessage}
+      counter={counter}
+    >
+      <View style={styles.row}>
+        <View style={[boxStyle, styles.box]}>
+          {icon && <AppIcon name={icon} tone="muted" />}
+          {isInSheet ? (
+            <SheetTextInput {...sharedProps} />
+          ) : (
+            <TextInput ref={inputRef} {...sharedProps} />
+          )}
+          {suffix !== undefined && (
+            <AppText variant="label" tone="muted">
+              {suffix}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  box: { flex: 1 },
   input: {
     flex: 1,
     minWidth: 0,
