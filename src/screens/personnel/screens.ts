@@ -1,1 +1,9 @@
-export const personnelScreens = {};
+import { CostItemsScreen } from '../costItems/CostItemsScreen';
+import { EditCostItemScreen } from '../costItems/EditCostItemScreen';
+import { PersonnelRatesScreen } from './PersonnelRatesScreen';
+
+export const personnelScreens = {
+  PersonnelRates: PersonnelRatesScreen,
+  CostItems: CostItemsScreen,
+  EditCostItem: EditCostItemScreen,
+};

@@ -1,0 +1,92 @@
+import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
+import { useWatch, type Control } from 'react-hook-form';
+import { CurrencyAmountFields } from '../../components/forms/CurrencyAmountFields';
+import { FormChipField } from '../../components/forms/FormChipField';
+import { FormDateField } from '../../components/forms/FormDateField';
+import { FormSelectField } from '../../components/forms/FormSelectField';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useCostItems } from '../../hooks/costItems';
+import { useWorkPackages } from '../../hooks/workPackages';
+import type { Schema } from '../../lib/apiContract';
+import type { DateRange } from '../../lib/calendar';
+import { COST_CATEGORY_APPEARANCES } from './costCategories';
+import { findPeriodOfDate, type CostItemFormOutput, type CostItemFormValues } from './costItemForm';
+
+const CATEGORY_OPTIONS = COST_CATEGORIES.map((value) => ({
+  value,
+  ...COST_CATEGORY_APPEARANCES[value],
+}));
+
+type Props = {
+  control: Control<CostItemFormValues, unknown, CostItemFormOutput>;
+  project: Schema<'Project'>;
+  periodId: string;
+  selectableDates: DateRange;
+};
+
+export function CostItemFields({ control, project, periodId, selectableDates }: Props) {
+  const [category, date] = useWatch({ control, name: ['category', 'date'] });
+  const workPackages = useWorkPackages(project.id).data ?? [];
+  const periodItems = useCostItems(project.id, periodId).data?.items ?? [];
+  const periodOfDate = findPeriodOfDate(project, date);
+
+  return (
+    <>
+      <FormChipField
+        control={control}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        hint={CATEGORY_OPTIONS.find(({ value }) => value === category)?.description}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What was bought"
+      />
+      <FormDateField
+        control={control}
+        name="date"
+        label="Date"
+        hint={periodOfDate && `Counts in period ${periodOfDate.index}.`}
+        minimumDate={selectableDates.startDate}
+        maximumDate={selectableDates.endDate}
+      />
+      <CurrencyAmountFields
+        control={control}
+        getSuggestedFxRate={(currency) =>
+          periodItems.find((item) => item.currency === currency)?.fxRate
+        }
+      />
+      <FormTextField
+        control={control}
+        name="supplier"
+        label="Supplier (optional)"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="accountingReference"
+        label="Accounting reference (optional)"
+        hint="The invoice or voucher number, so that an auditor can find it in your books."
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {workPackages.length > 0 && (
+        <FormSelectField
+          control={control}
+          name="workPackageId"
+          label="Work package (optional)"
+          options={[
+            { value: '', label: 'None' },
+            ...workPackages.map(({ id, number, title }) => ({
+              value: id,
+              label: `WP${number} ${title}`,
+            })),
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  ACCOUNTING_REFERENCE_RULE,
+  COST_CATEGORIES,
+  COST_DESCRIPTION_RULE,
+  SUPPLIER_RULE,
+} from '@consorta/domain/costItemRules';
+import { z } from 'zod';
+import {
+  currencyAmountFormSchema,
+  toCurrencyAmountFormValues,
+} from '../../components/forms/currencyAmountForm';
+import type { Schema } from '../../lib/apiContract';
+import { getToday, type DateRange } from '../../lib/calendar';
+import { createTextSchema } from '../../lib/formSchemas';
+
+export const costItemFormSchema = z
+  .object({
+    category: z.string().pipe(z.enum(COST_CATEGORIES, 'Choose a category.')),
+    date: z.string().min(1, 'Choose a date.'),
+    description: createTextSchema(COST_DESCRIPTION_RULE),
+    supplier: createTextSchema(SUPPLIER_RULE),
+    accountingReference: createTextSchema(ACCOUNTING_REFERENCE_RULE),
+    workPackageId: z.string().transform((id) => id || null),
+  })
+  .and(currencyAmountFormSchema);
+
+export type CostItemFormValues = z.input<typeof costItemFormSchema>;
+export type CostItemFormOutput = z.output<typeof costItemFormSchema>;
+
+export function findPeriodOfDate({ periods }: Schema<'Project'>, date: string) {
+  return periods.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+}
+
+/** Outside `period`, the date stays empty: a guessed date could be saved unnoticed. */
+export function getNewCostItemValues(period: DateRange, category = ''): CostItemFormValues {
+  const today = getToday();
+  return {
+    category,
+    date: period.startDate <= today && today <= period.endDate ? today : '',
+    description: '',
+    supplier: '',
+    accountingReference: '',
+    workPackageId: '',
+    ...toCurrencyAmountFormValues(),
+  };
+}
+
+export function toCostItemFormValues(costItem: Schema<'CostItem'>): CostItemFormValues {
+  return {
+    category: costItem.category,
+    date: costItem.date,
+    description: costItem.description,
+    supplier: costItem.supplier,
+    accountingReference: costItem.accountingReference,
+    workPackageId: costItem.workPackageId ?? '',
+    ...toCurrencyAmountFormValues(costItem),
+  };
+}

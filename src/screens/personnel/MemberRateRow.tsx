@@ -1,0 +1,60 @@
+import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
+import { AppText } from '../../components/AppText';
+import { CaptionedFigure } from '../../components/CaptionedFigure';
+import { ListRow } from '../../components/ListRow';
+import { Monogram } from '../../components/Monogram';
+import { StatusBadge } from '../../components/StatusBadge';
+import type { StatusAppearance } from '../../components/statuses';
+import type { Schema } from '../../lib/apiContract';
+
+type MemberRate = Schema<'MemberRate'>;
+
+export function getMemberName({ displayName, email }: MemberRate): string {
+  return displayName || email;
+}
+
+type Props = {
+  member: MemberRate;
+  onPress(): void;
+};
+
+export function MemberRateRow({ member, onPress }: Props) {
+  const { rate, hours, isActive, hasHoursWithoutRate } = member;
+  const name = getMemberName(member);
+  const rowProps = {
+    title: isActive ? name : `${name} (left)`,
+    leading: <Monogram name={name} />,
+    onPress,
+  };
+
+  if (rate) {
+    const dailyRate = formatEuros(rate.dailyRateEur);
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={`${formatEuros(rate.annualCostEur)} a year`}
+        trailing={<CaptionedFigure value={dailyRate} caption="a day" />}
+        statusLabel={`${dailyRate} a day`}
+      />
+    );
+  }
+
+  const missingRateStatus: StatusAppearance = {
+    label: `${formatQuantity(hours)} h without a rate`,
+    icon: 'warning',
+    tone: 'warning',
+  };
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={hasHoursWithoutRate ? undefined : 'No rate yet'}
+      detail={hasHoursWithoutRate && <StatusBadge status={missingRateStatus} isInline />}
+      statusLabel={hasHoursWithoutRate ? missingRateStatus.label : undefined}
+      trailing={
+        <AppText variant="label" tone="accent">
+          Add
+        </AppText>
+      }
+    />
+  );
+}

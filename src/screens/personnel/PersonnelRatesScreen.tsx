@@ -1,0 +1,98 @@
+import { formatCount } from '@consorta/domain/numberFormat';
+import { DAYS_PER_YEAR } from '@consorta/domain/personnelCost';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import { HeaderStepper } from '../../components/screen/HeaderStepper';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { EmptyState } from '../../components/states/EmptyState';
+import { QueryFallback } from '../../components/states/QueryFallback';
+import { useMemberRates } from '../../hooks/personnelRates';
+import { useCurrentUser } from '../../hooks/session';
+import type { Schema } from '../../lib/apiContract';
+import { getToday, getYear } from '../../lib/calendar';
+import { AnnualCostSheet } from './AnnualCostSheet';
+import { MemberRateRow } from './MemberRateRow';
+
+type MemberRate = Schema<'MemberRate'>;
+
+type ListProps = {
+  members: readonly MemberRate[];
+  year: number;
+  onSelect(member: MemberRate): void;
+};
+
+function MemberRateList({ members, year, onSelect }: ListProps) {
+  const blockingMembers = members.filter((member) => member.hasHoursWithoutRate);
+  const otherMembers = members.filter((member) => !member.hasHoursWithoutRate);
+  const blockingCountText = formatCount(blockingMembers.length, 'person has', 'people have');
+  return (
+    <ScreenList
+      items={[...blockingMembers, ...otherMembers]}
+      getKey={(member) => member.userId}
+      renderItem={(member) => <MemberRateRow member={member} onPress={() => onSelect(member)} />}
+      header={
+        blockingMembers.length > 0 && (
+          <Notice
+            tone="warning"
+            title={`${blockingCountText} hours in ${year} but no rate`}
+            message="A statement cannot be marked ready while approved hours have no rate."
+          />
+        )
+      }
+      footer={
+        <AppText variant="secondary" tone="muted" align="center">
+          The daily rate is the annual cost ÷ {DAYS_PER_YEAR}. Only the person and your
+          organisation’s administrators can see it.
+        </AppText>
+      }
+      emptyState={
+        <EmptyState
+          icon="people"
+          title="No staff yet"
+          message="Invite your colleagues from Settings, then enter their annual costs here."
+        />
+      }
+    />
+  );
+}
+
+type Props = StaticScreenProps<{ year?: string } | undefined>;
+
+export function PersonnelRatesScreen({ route }: Props) {
+  const { organisation } = useCurrentUser();
+  const [year, setYear] = useState(() => Number(route.params?.year) || getYear(getToday()));
+  const [selectedMember, setSelectedMember] = useState<MemberRate>();
+  const ratesQuery = useMemberRates(year);
+
+  const header = (
+    <ScreenHeader title="Personnel rates" subtitle={organisation?.shortName}>
+      <HeaderStepper
+        label={String(year)}
+        unit="year"
+        onPrevious={() => setYear(year - 1)}
+        onNext={() => setYear(year + 1)}
+      />
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      {ratesQuery.data ? (
+        <MemberRateList members={ratesQuery.data} year={year} onSelect={setSelectedMember} />
+      ) : (
+        <QueryFallback queries={[ratesQuery]} />
+      )}
+      {selectedMember && (
+        <AnnualCostSheet
+          member={selectedMember}
+          year={year}
+          onClose={() => setSelectedMember(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
