@@ -23,6 +23,8 @@ test('acceptance check 1: a fresh install leads to the empty Projects list', asy
   await pressButton(page, 'Continue');
 
   await fillField(page, 'Your name', 'Marta Lind');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Create organisation');
   await fillField(page, 'Legal name', 'Nordvik Energy AB');
   await fillField(page, 'Short name', 'Nordvik');
   await selectOption(page, 'Country', 'Austria');

@@ -6,3 +6,8 @@ captureState('settings', async (page) => {
   await openApp(page, { account: getDemoAccount('coordinator'), link: 'settings' });
   await getText(page, 'Appearance').waitFor();
 });
+
+captureState('settings-organisation', async (page) => {
+  await openApp(page, { account: getDemoAccount('coordinator'), link: 'edit-organisation' });
+  await getText(page, 'Legal name').waitFor();
+});

@@ -23,8 +23,8 @@ export function validateInviteCode(code: string): string | undefined {
   return undefined;
 }
 
-/** In two groups, for reading aloud: "K7QM-4XRD". */
+/** In two groups, for reading aloud: "K7QM 4XRD". */
 export function formatInviteCode(code: string): string {
   const groupLength = INVITE_CODE_LENGTH / 2;
-  return `${code.slice(0, groupLength)}-${code.slice(groupLength)}`;
+  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`;
 }

@@ -48,3 +48,10 @@ export async function createPartnerAdministrator(
   await administrator.sendRequest('post', '/invites/accept', { body: { code } });
   return administrator;
 }
+
+export function deactivateMember(administrator: MemberAccount, member: MemberAccount) {
+  return administrator.sendRequest('patch', '/organisations/{orgId}/members/{userId}', {
+    path: { orgId: member.orgId, userId: member.id },
+    body: { isActive: false },
+  });
+}

@@ -18,17 +18,17 @@ export function useMembers() {
   return useQuery(getMemberListQuery(useOrganisationId()));
 }
 
-export function useUpdateMember(userId: string) {
+export function useUpdateMember() {
   const orgId = useOrganisationId();
   return useMutation({
-    mutationFn: (body: Schema<'MemberUpdate'>) =>
+    mutationFn: ({ userId, ...body }: Schema<'MemberUpdate'> & { userId: string }) =>
       sendWrite('patch', '/organisations/{orgId}/members/{userId}', {
         path: { orgId, userId },
         body,
       }),
     onSuccess: (member) =>
       queryClient.setQueryData(getMemberListQuery(orgId).queryKey, (members) =>
-        members?.map((item) => (item.userId === userId ? member : item)),
+        members?.map((item) => (item.userId === member.userId ? member : item)),
       ),
   });
 }

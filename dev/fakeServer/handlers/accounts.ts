@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Schema } from '../../../src/lib/apiContract';
 import { Collection } from '../collection';
-import { defineHandler, FakeHttpError } from '../handler';
+import { assertVersion, defineHandler, FakeHttpError } from '../handler';
 
 type User = Schema<'User'>;
 
@@ -60,6 +60,12 @@ export const accountHandlers = [
   defineHandler('post', '/organisations', ({ user, body }) => {
     const organisation = { id: randomUUID(), version: 1, ...body };
     users.set(user.id, { ...user, orgId: organisation.id, organisation, isAdministrator: true });
+    return organisation;
+  }),
+  defineHandler('put', '/organisations/{orgId}', ({ user, body }) => {
+    assertVersion(user.organisation ?? body, body.version);
+    const organisation = { ...body, id: user.orgId ?? '', version: body.version + 1 };
+    users.set(user.id, { ...user, organisation });
     return organisation;
   }),
 ];

@@ -1,48 +1,34 @@
-import {
-  MAX_DISPLAY_NAME_LENGTH,
-  MAX_LEGAL_NAME_LENGTH,
-  MAX_SHORT_NAME_LENGTH,
-} from '@consorta/domain/accountRules';
-import { COUNTRY_NAMES, validateCountryCode } from '@consorta/domain/countries';
-import { z } from 'zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { AppButton } from '../../components/AppButton';
-import { FormSelectField } from '../../components/forms/FormSelectField';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { useAppForm } from '../../components/forms/useAppForm';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import { PromptCard } from '../../components/PromptCard';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { useCreateOrganisation } from '../../hooks/organisations';
-import { useCurrentUser, useSignOut, useUpdateProfile } from '../../hooks/session';
-import { applyRule, createTextSchema } from '../../lib/formSchemas';
+import { Section } from '../../components/Section';
+import { useCurrentUser, useSignOut } from '../../hooks/session';
+import { InviteCodeCard } from '../people/InviteCodeCard';
+import { useLinkedInviteCode } from '../people/inviteLink';
+import { DisplayNameField, useDisplayNameForm } from '../settings/DisplayNameField';
 
-const COUNTRY_OPTIONS = [...COUNTRY_NAMES].map(([value, label]) => ({ value, label }));
+function SetupHeader() {
+  const { email } = useCurrentUser();
+  return <ScreenHeader variant="tab" title="Welcome" subtitle={email} />;
+}
 
-const accountSetupSchema = z.object({
-  displayName: createTextSchema({ maxLength: MAX_DISPLAY_NAME_LENGTH }),
-  legalName: createTextSchema({ maxLength: MAX_LEGAL_NAME_LENGTH }),
-  shortName: createTextSchema({ maxLength: MAX_SHORT_NAME_LENGTH }),
-  country: z.string().check(applyRule(validateCountryCode)),
-});
-
-export function AccountSetupScreen() {
-  const user = useCurrentUser();
-  const profileUpdate = useUpdateProfile();
-  const organisationCreation = useCreateOrganisation();
+function SwitchAccountButton() {
   const signOut = useSignOut();
-  const { control, ...form } = useAppForm({
-    schema: accountSetupSchema,
-    defaultValues: { displayName: user.displayName, legalName: '', shortName: '', country: '' },
-    async onSubmit({ displayName, ...organisation }) {
-      await profileUpdate.mutateAsync({ displayName });
-      await organisationCreation.mutateAsync(organisation);
-    },
-  });
+  return <AppButton label="Use another email" variant="text" onPress={() => signOut.mutate()} />;
+}
 
+function NameStep() {
+  const form = useDisplayNameForm();
   return (
     <Screen
-      header={<ScreenHeader variant="tab" title="Welcome" subtitle={user.email} />}
+      header={<SetupHeader />}
       footer={
         <ScreenFooter errorMessage={form.errorMessage}>
           <AppButton
@@ -55,29 +41,67 @@ export function AccountSetupScreen() {
       }
     >
       <ScreenScrollView isForm>
-        <FormTextField
-          control={control}
-          name="displayName"
-          label="Your name"
-          hint="As it should appear on your timesheets."
-          autoComplete="name"
-          autoCapitalize="words"
-        />
-        <FormTextField
-          control={control}
-          name="legalName"
-          label="Legal name"
-          hint="Your organisation's name in the grant agreement."
-        />
-        <FormTextField control={control} name="shortName" label="Short name" />
-        <FormSelectField
-          control={control}
-          name="country"
-          label="Country"
-          options={COUNTRY_OPTIONS}
-        />
-        <AppButton label="Use another email" variant="text" onPress={() => signOut.mutate()} />
+        <AppText variant="title" role="heading">
+          What is your name?
+        </AppText>
+        <DisplayNameField form={form} />
+        <SwitchAccountButton />
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+type OrganisationStepProps = {
+  isReturningUser: boolean;
+  linkedCode: string | undefined;
+};
+
+function OrganisationStep({ isReturningUser, linkedCode }: OrganisationStepProps) {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<SetupHeader />}>
+      <ScreenScrollView>
+        {isReturningUser && (
+          <Notice
+            tone="info"
+            title="You are not in an organisation"
+            message="If you were deactivated, your records are kept, and an administrator there can reactivate you."
+          />
+        )}
+        <Section title="Where do you work?">
+          <InviteCodeCard
+            key={linkedCode}
+            initialCode={linkedCode}
+            onOrganisationRequired={({ code, projectAcronym }) =>
+              navigation.navigate('CreateOrganisation', { code, acronym: projectAcronym ?? '' })
+            }
+          />
+          <PromptCard
+            icon="business"
+            title="Create organisation"
+            message="If you are the first here from your workplace. You become its administrator."
+          >
+            <AppButton
+              label="Create organisation"
+              icon="add"
+              onPress={() => navigation.navigate('CreateOrganisation')}
+            />
+          </PromptCard>
+        </Section>
+        <SwitchAccountButton />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+/** The navigator leaves this screen as soon as the profile is complete. */
+export function AccountSetupScreen() {
+  const hasName = useCurrentUser().displayName !== '';
+  const [isReturningUser] = useState(hasName);
+  const linkedCode = useLinkedInviteCode();
+  return hasName ? (
+    <OrganisationStep isReturningUser={isReturningUser} linkedCode={linkedCode} />
+  ) : (
+    <NameStep />
   );
 }

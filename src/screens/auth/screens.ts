@@ -1,6 +1,7 @@
+import { AccountSetupScreen } from './AccountSetupScreen';
+import { CreateOrganisationScreen } from './CreateOrganisationScreen';
 import { SignInCodeScreen } from './SignInCodeScreen';
 import { SignInScreen } from './SignInScreen';
-import { AccountSetupScreen } from './AccountSetupScreen';
 
 export const signInScreens = {
   SignIn: SignInScreen,
@@ -9,4 +10,5 @@ export const signInScreens = {
 
 export const onboardingScreens = {
   Onboarding: AccountSetupScreen,
+  CreateOrganisation: CreateOrganisationScreen,
 };

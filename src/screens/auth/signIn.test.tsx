@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
-import { accessTokens, FAKE_SIGN_IN_CODE } from '../../../dev/fakeServer/handlers/accounts';
+import {
+  accessTokens,
+  FAKE_SIGN_IN_CODE,
+  insertUser,
+} from '../../../dev/fakeServer/handlers/accounts';
+import { insertInvite } from '../../../dev/fakeServer/handlers/people';
 import { createAdministrator } from '../../../test/factories/accounts';
+import { createProject } from '../../../test/factories/projects';
 import { fakeServices } from '../../../test/fakeServices';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, pressSheetButton, selectOption } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 
 async function signInWithCode(email, code = FAKE_SIGN_IN_CODE) {
@@ -62,5 +68,69 @@ describe('when the server answers 401', () => {
   it('deletes the token', async () => {
     await screen.findByLabelText('Work email');
     expect(await fakeServices.tokenStore.readToken()).toBeNull();
+  });
+});
+
+describe('Onboarding', () => {
+  async function enterName({ isSupportAgent = false, link = '' } = {}) {
+    await renderApp({ user: insertUser({ email: 'new@example.org', isSupportAgent }), link });
+    await fillField('Your name', 'Piet Smit');
+    await pressButton('Continue');
+  }
+
+  async function enterInviteCode(code) {
+    await enterName();
+    await fillField('Invite code', code);
+    await pressButton('Join');
+  }
+
+  async function fillOrganisationForm() {
+    await fillField('Legal name', 'Brenholt Systems BV');
+    await fillField('Short name', 'Brenholt');
+    await selectOption('Country', 'Austria');
+  }
+
+  async function reachPartnerForm() {
+    const coordinator = createAdministrator();
+    await enterInviteCode(insertInvite(coordinator, 'partner', createProject(coordinator).id).code);
+    await fillOrganisationForm();
+  }
+
+  it('creates an organisation', async () => {
+    await enterName();
+    await pressButton('Create organisation');
+    await fillOrganisationForm();
+    await pressButton('Continue');
+    expect(await screen.findByRole('button', { name: 'Create project' })).toBeOnTheScreen();
+  });
+
+  it('joins an organisation with a staff code', async () => {
+    await enterInviteCode(insertInvite(createAdministrator(), 'staff').code);
+    await pressSheetButton('Join organisation');
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+  });
+
+  it('creates the organisation for a partner code, then joins the project', async () => {
+    await reachPartnerForm();
+    await pressButton('Create and join');
+    expect(await screen.findByText('Brenholt joined GRIDX')).toBeOnTheScreen();
+  });
+
+  it('reports a partner code that is refused after the organisation was created', async () => {
+    const fault = { type: 'errorResponse', status: 422, code: 'INVITE_USED', message: 'Used.' };
+    fakeServer.injectFault('post', '/invites/accept', fault);
+    await reachPartnerForm();
+    await pressButton('Create and join');
+    expect(await screen.findByText('Used.')).toBeOnTheScreen();
+  });
+
+  it('fills in the code of the link that opened the app', async () => {
+    await enterName({ link: 'enter-invite-code?code=K7QM4XR2' });
+    expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7QM4XR2');
+  });
+
+  it('asks a support agent only for a name', async () => {
+    await enterName({ isSupportAgent: true });
+    expect(await screen.findByText('Settings')).toBeOnTheScreen();
   });
 });

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { AppButton } from '../../components/AppButton';
-import type { IconName } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
+import { PromptCard } from '../../components/PromptCard';
 import { useCurrentUser } from '../../hooks/session';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
+import { InviteCodeCard } from '../people/InviteCodeCard';
 
 function ProjectStackIllustration() {
   const { surface, surfaceSelected, border, borderInput, progressFill } = usePalette();
@@ -22,33 +20,10 @@ function ProjectStackIllustration() {
       <Rect x={17} y={34} width={56} height={10} rx={5} fill={borderInput} />
       <Rect x={149} y={32} width={36} height={14} rx={7} fill={surfaceSelected} />
       <Rect x={17} y={51} width={104} height={6} rx={3} fill={surfaceSelected} />
-      <Rect x={17} y={67} width={168} height={6} rx={3} fill={surfaceSelected} />
+      <Rect x={74} y={67} width={54} height={6} rx={3} fill={surfaceSelected} />
+      <Rect x={131} y={67} width={54} height={6} rx={3} fill={surfaceSelected} />
       <Rect x={17} y={67} width={54} height={6} rx={3} fill={progressFill} />
     </Svg>
-  );
-}
-
-type PromptProps = {
-  icon: IconName;
-  title: string;
-  message: string;
-  children: ReactNode;
-};
-
-function PromptCard({ icon, title, message, children }: PromptProps) {
-  return (
-    <Card style={styles.prompt}>
-      <View style={styles.promptHeading}>
-        <IconTile icon={icon} size={44} />
-        <View style={styles.promptText}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="secondary" tone="secondary">
-            {message}
-          </AppText>
-        </View>
-      </View>
-      {children}
-    </Card>
   );
 }
 
@@ -66,7 +41,7 @@ export function EmptyProjects() {
         <AppText variant="secondary" tone="secondary" align="center">
           {isAdministrator
             ? 'Start your own, or join your consortium.'
-            : 'Ask your administrator to add you to a project.'}
+            : 'Ask an administrator to add you to a project, or enter a code.'}
         </AppText>
       </View>
       {isAdministrator && (
@@ -82,6 +57,9 @@ export function EmptyProjects() {
           />
         </PromptCard>
       )}
+      <InviteCodeCard
+        onJoined={({ projectId }) => projectId && navigation.navigate('ProjectHome', { projectId })}
+      />
     </View>
   );
 }
@@ -90,7 +68,4 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.md },
   introduction: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xxl },
   title: { marginTop: SPACING.md },
-  prompt: { gap: SPACING.lg },
-  promptHeading: { flexDirection: 'row', gap: SPACING.md },
-  promptText: { flex: 1, gap: 2 },
 });

@@ -16,7 +16,9 @@ import {
   type Preferences,
 } from '../../store/preferencesStore';
 import { showFailure } from '../../store/snackbarStore';
+import { OfflineQueueRow } from '../offline/OfflineQueueRow';
 import { DisplayNameSheet } from './DisplayNameSheet';
+import { OrganisationSection } from './OrganisationSection';
 import { SignOutButton } from './SignOutButton';
 
 const APPEARANCE_OPTIONS: ChipOption<Preferences['appearance']>[] = [
@@ -50,6 +52,7 @@ export function AccountScreen() {
             onPress={() => setIsEditingName(true)}
           />
         </ListCard>
+        <OrganisationSection />
         <Section title="Appearance">
           <Card>
             <ChipGroup
@@ -60,6 +63,9 @@ export function AccountScreen() {
             />
           </Card>
         </Section>
+        <ListCard>
+          <OfflineQueueRow />
+        </ListCard>
         <SignOutButton />
         <AppText variant="caption" tone="muted" align="center">
           Consorta {version} · {platform}

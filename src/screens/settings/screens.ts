@@ -1,1 +1,5 @@
-export const settingsScreens = {};
+import { EditOrganisationScreen } from './EditOrganisationScreen';
+
+export const settingsScreens = {
+  EditOrganisation: EditOrganisationScreen,
+};

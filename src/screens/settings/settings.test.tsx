@@ -27,3 +27,10 @@ it('returns to Sign-in after signing out', async () => {
   await pressSheetButton('Sign out');
   expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
 });
+
+it('renames the organisation', async () => {
+  await pressButton(/^Nordvik Energy AB/);
+  await fillField('Legal name', 'Nordvik Power AB');
+  await pressButton('Save');
+  expect(await screen.findByText('Nordvik Power AB')).toBeOnTheScreen();
+});

@@ -1,0 +1,42 @@
+import { COUNTRY_NAMES } from '@consorta/domain/countries';
+import { useNavigation } from '@react-navigation/native';
+import { ListCard } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useCurrentUser } from '../../hooks/session';
+
+export function OrganisationSection() {
+  const navigation = useNavigation();
+  const { organisation, isAdministrator } = useCurrentUser();
+  if (!organisation) {
+    return null;
+  }
+
+  return (
+    <Section title="Organisation" summary={isAdministrator ? 'Administrator' : 'Staff member'}>
+      <ListCard>
+        <ListRow
+          title={organisation.legalName}
+          subtitle={`${organisation.shortName} · ${COUNTRY_NAMES.get(organisation.country)}`}
+          leading={<IconTile icon="business" />}
+          onPress={isAdministrator ? () => navigation.navigate('EditOrganisation') : undefined}
+        />
+        {isAdministrator && (
+          <ListRow
+            title="Staff"
+            subtitle="Members, roles and invites"
+            leading={<IconTile icon="people" />}
+            onPress={() => navigation.navigate('Staff')}
+          />
+        )}
+        <ListRow
+          title="Enter invite code"
+          subtitle="Join another project"
+          leading={<IconTile icon="key" />}
+          onPress={() => navigation.navigate('EnterInviteCode')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
