@@ -1,3 +1,4 @@
 import type { RecordKind } from '../recordKind';
+import { timesheetKind } from './timesheetKind';
 
-export const RECORD_KINDS: readonly RecordKind[] = [];
+export const RECORD_KINDS: readonly RecordKind[] = [timesheetKind];

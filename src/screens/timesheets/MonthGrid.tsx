@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { Schema } from '../../lib/apiContract';
-import { getWeekday, listDates, type DateRange } from '../../lib/calendar';
+import type { DateRange } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
 import { DayCell, type DaySegment } from './DayCell';
+import { listWeeks } from './timesheetDays';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -19,18 +20,6 @@ type Props = {
   /** Must keep its identity between renders, or every day renders again. */
   onSelectDate?(date: string): void;
 };
-
-/** Rows from Monday to Sunday. The cells before and after the month are undefined. */
-function listWeeks(month: DateRange): (string | undefined)[][] {
-  const dates = listDates(month);
-  const offset = getWeekday(month.startDate) - 1;
-  const weekCount = Math.ceil((offset + dates.length) / WEEKDAY_LABELS.length);
-  return Array.from({ length: weekCount }, (_, weekIndex) =>
-    WEEKDAY_LABELS.map(
-      (_label, index) => dates[weekIndex * WEEKDAY_LABELS.length + index - offset],
-    ),
-  );
-}
 
 export function MonthGrid(props: Props) {
   const { month, entries, workPackages, isEditable = false, selectedDate, onSelectDate } = props;

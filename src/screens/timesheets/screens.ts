@@ -1,1 +1,7 @@
-export const timesheetScreens = {};
+import { TimesheetConflictScreen } from './TimesheetConflictScreen';
+import { TimesheetScreen } from './TimesheetScreen';
+
+export const timesheetScreens = {
+  Timesheet: TimesheetScreen,
+  TimesheetConflict: TimesheetConflictScreen,
+};

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { AppButton } from '../../components/AppButton';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
+import { STATUSES } from '../../components/statuses';
+import { getQueueBadge } from '../../hooks/offlineRecords';
+import { DaySheet } from './DaySheet';
+import { MonthFooter } from './MonthFooter';
+import { MonthGrid } from './MonthGrid';
+import { MonthNotices } from './MonthNotices';
+import { MonthSummary } from './MonthSummary';
+import { NoWorkPackages } from './NoWorkPackages';
+import { TimesheetHeader } from './TimesheetHeader';
+import { useMonthEditor, type MonthData } from './useMonthEditor';
+import { WorkPackageTotals } from './WorkPackageTotals';
+
+type Props = {
+  data: MonthData;
+  onSelectMonth(monthKey: string): void;
+};
+
+export function MonthEditorView({ data, onSelectMonth }: Props) {
+  const editor = useMonthEditor(data);
+  const { project, month, baseline, entries, visibleWorkPackages, isEditable } = editor;
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const savedStatus = editor.lockedByPeriodIndex === undefined ? baseline.status : 'locked';
+  const status = STATUSES[getQueueBadge(editor.queuedDraft?.status) ?? savedStatus];
+  const header = (
+    <TimesheetHeader
+      project={project}
+      month={month}
+      status={status}
+      onSelectMonth={onSelectMonth}
+    />
+  );
+
+  if (isEditable && visibleWorkPackages.length === 0 && entries.length === 0) {
+    return (
+      <Screen header={header}>
+        <NoWorkPackages project={project} hasWorkPackages={editor.workPackages.length > 0} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={<MonthFooter editor={editor} />}>
+      <ScreenScrollView>
+        <MonthNotices editor={editor} />
+        <WorkPackageTotals workPackages={visibleWorkPackages} entries={entries} />
+        <MonthGrid
+          month={month}
+          entries={entries}
+          workPackages={visibleWorkPackages}
+          isEditable={isEditable}
+          selectedDate={selectedDate}
+          onSelectDate={setSelectedDate}
+        />
+        <MonthSummary entries={entries} baseline={baseline} />
+        {isEditable && entries.length > 0 && (
+          <AppButton
+            label="Clear month"
+            icon="trash"
+            variant="dangerText"
+            onPress={() => setIsConfirmingClear(true)}
+          />
+        )}
+      </ScreenScrollView>
+      {selectedDate && (
+        <DaySheet
+          editor={editor}
+          date={selectedDate}
+          onSelectDate={setSelectedDate}
+          onClose={() => setSelectedDate(undefined)}
+        />
+      )}
+      {isConfirmingClear && (
+        <ConfirmationSheet
+          title="Clear this month?"
+          message={`All your ${project.acronym} hours in ${editor.monthName} are deleted.`}
+          confirmLabel="Delete the hours"
+          variant="danger"
+          needsConnection={false}
+          onConfirm={() => editor.saveEntries([])}
+          onClose={() => setIsConfirmingClear(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
+import { calculateDailyRate, calculateDayEquivalents } from '@consorta/domain/personnelCost';
+import {
+  calculateTimesheetCost,
+  calculateUsedDays,
+  sumHours,
+  type TimesheetEntry,
+  type YearLimit,
+} from '@consorta/domain/timesheetRules';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { UsageMeter } from '../../components/UsageMeter';
+import { SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/theme';
+import type { MonthBaseline } from './monthBaseline';
+
+type FigureProps = {
+  label: string;
+  value: string;
+  align?: 'right';
+};
+
+function Figure({ label, value, align }: FigureProps) {
+  return (
+    <View accessible style={align && styles.lastFigure}>
+      <AppText variant="caption" tone="muted" align={align}>
+        {label}
+      </AppText>
+      <AppText variant="amount" align={align}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+function YearMeter({ entries, limit }: { entries: readonly TimesheetEntry[]; limit: YearLimit }) {
+  const dangerColor = usePalette().status.danger.text;
+  const usedDays = calculateUsedDays(entries, limit);
+  const isAboveCap = usedDays.isGreaterThan(limit.dayCap);
+  const isAtCap = !usedDays.isLessThan(limit.dayCap);
+  return (
+    <View accessible style={styles.meter}>
+      <View style={styles.meterLabels}>
+        <AppText variant="secondary" tone="secondary">
+          {limit.year}, all projects
+        </AppText>
+        <AppText variant="label" tone={isAboveCap ? 'danger' : 'default'}>
+          {formatQuantity(usedDays)} of {formatQuantity(limit.dayCap)} days
+        </AppText>
+      </View>
+      <UsageMeter
+        ratio={isAtCap ? 1 : usedDays.divide(limit.dayCap).toNumber()}
+        color={isAboveCap ? dangerColor : undefined}
+      />
+    </View>
+  );
+}
+
+type Props = {
+  entries: readonly TimesheetEntry[];
+  baseline: MonthBaseline;
+};
+
+export function MonthSummary({ entries, baseline: { rates, years } }: Props) {
+  const hours = sumHours(entries);
+  const cost = calculateTimesheetCost(entries, rates);
+  const [firstRate, secondRate] = rates;
+  const costLabel =
+    firstRate && !secondRate
+      ? `Cost at ${formatEuros(calculateDailyRate(firstRate.annualCostEur))} a day`
+      : 'Cost';
+
+  return (
+    <Card>
+      <View style={styles.figures}>
+        <Figure label="Hours" value={formatQuantity(hours)} />
+        <Figure label="Days" value={formatQuantity(calculateDayEquivalents(hours))} />
+        {cost && <Figure label={costLabel} value={formatEuros(cost)} align="right" />}
+      </View>
+      <Divider bold />
+      {years.map((limit) => (
+        <YearMeter key={limit.year} entries={entries} limit={limit} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl, rowGap: SPACING.sm },
+  lastFigure: { flexGrow: 1 },
+  meter: { gap: SPACING.sm },
+  meterLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});
