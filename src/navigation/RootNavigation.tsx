@@ -8,6 +8,7 @@ import { planScreens } from '../screens/plan/screens';
 import { projectScreens } from '../screens/projects/screens';
 import { reportScreens } from '../screens/reports/screens';
 import { settingsScreens } from '../screens/settings/screens';
+import { supportScreens } from '../screens/support/screens';
 import { approvalScreens } from '../screens/approvals/screens';
 import { offlineScreens } from '../screens/offline/screens';
 import { timesheetScreens } from '../screens/timesheets/screens';
@@ -49,6 +50,7 @@ const RootStack = createNativeStackNavigator({
         ...tripScreens,
         ...attachmentScreens,
         ...reportScreens,
+        ...supportScreens,
         ...offlineScreens,
         ...settingsScreens,
       },

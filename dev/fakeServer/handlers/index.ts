@@ -6,6 +6,7 @@ import { personnelHandlers } from './personnel';
 import { planHandlers } from './plan';
 import { projectHandlers } from './projects';
 import { reportHandlers } from './reports';
+import { supportHandlers } from './support';
 import { taskHandlers } from './tasks';
 import { timesheetHandlers } from './timesheets';
 import { tripHandlers } from './trips';
@@ -18,6 +19,7 @@ export const handlers: Handler[] = [
   ...planHandlers,
   ...projectHandlers,
   ...reportHandlers,
+  ...supportHandlers,
   ...taskHandlers,
   ...timesheetHandlers,
   ...tripHandlers,

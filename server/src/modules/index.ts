@@ -16,6 +16,8 @@ import { periodReportRoutes } from './periodReports/routes';
 import { personnelRoutes } from './personnel/routes';
 import { projectRoutes } from './projects/routes';
 import { statementRoutes } from './statements/routes';
+import { closeResolvedRequestsJob } from './support/closingJob';
+import { supportRoutes } from './support/routes';
 import { taskRoutes } from './tasks/routes';
 import { timesheetRoutes } from './timesheets/routes';
 import { tripRoutes } from './trips/routes';
@@ -37,6 +39,7 @@ export const routes: Route[] = [
   ...personnelRoutes,
   ...projectRoutes,
   ...statementRoutes,
+  ...supportRoutes,
   ...taskRoutes,
   ...timesheetRoutes,
   ...tripRoutes,
@@ -44,4 +47,8 @@ export const routes: Route[] = [
   ...workPackageRoutes,
 ];
 
-export const scheduledJobs: ScheduledJob[] = [deleteExpiredRecordsJob, deleteUnusedAttachmentsJob];
+export const scheduledJobs: ScheduledJob[] = [
+  closeResolvedRequestsJob,
+  deleteExpiredRecordsJob,
+  deleteUnusedAttachmentsJob,
+];

@@ -8,6 +8,14 @@ interface AttachmentReference {
 
 const ATTACHMENT_REFERENCES: AttachmentReference[] = [
   {
+    source: `FROM support_message_attachments files
+      JOIN support_messages messages ON messages.id = files.message_id
+      JOIN support_requests requests ON requests.id = messages.request_id
+      WHERE files.attachment_id = attachments.id`,
+    readCondition: `requests.user_id = $1
+      OR EXISTS (SELECT FROM users WHERE id = $1 AND is_support_agent)`,
+  },
+  {
     source: `FROM expense_items items
       JOIN expense_report_details reports ON reports.id = items.report_id
       WHERE items.attachment_id = attachments.id`,
