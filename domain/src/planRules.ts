@@ -33,7 +33,7 @@ export interface MonthRange {
 }
 
 export function formatMonthNumbers({ startMonth, endMonth }: MonthRange): string {
-  return startMonth === endMonth ? `M${startMonth}` : `M${startMonth}–M${endMonth}`;
+  return startMonth === endMonth ? `month ${startMonth}` : `months ${startMonth}–${endMonth}`;
 }
 
 export function isMonthInRange(month: number, { startMonth, endMonth }: MonthRange): boolean {

@@ -3,7 +3,7 @@ import type { Schema } from '../lib/apiContract';
 import { sendRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
-const projectListQuery = queryOptions({
+export const projectListQuery = queryOptions({
   queryKey: ['projects'],
   queryFn: async () => (await sendRequest('get', '/projects', {})).items,
   ...PERSISTED_QUERY_OPTIONS,
@@ -32,5 +32,26 @@ export function useCreateProject() {
   return useMutation({
     mutationFn: (body: Schema<'ProjectInput'>) => sendWrite('post', '/projects', { body }),
     onSuccess: (project) => queryClient.setQueryData(getProjectQuery(project.id).queryKey, project),
+  });
+}
+
+export function useUpdateProject({ id: projectId, version }: Schema<'Project'>) {
+  return useMutation({
+    mutationFn: (input: Omit<Schema<'ProjectUpdate'>, 'version'>) =>
+      sendWrite('put', '/projects/{projectId}', {
+        path: { projectId },
+        body: { ...input, version },
+      }),
+    onSuccess: (project) => queryClient.setQueryData(getProjectQuery(projectId).queryKey, project),
+  });
+}
+
+export function useDeleteProject(projectId: string) {
+  return useMutation({
+    mutationFn: () => sendWrite('delete', '/projects/{projectId}', { path: { projectId } }),
+    onSuccess: () =>
+      queryClient.setQueryData(projectListQuery.queryKey, (projects) =>
+        projects?.filter(({ id }) => id !== projectId),
+      ),
   });
 }

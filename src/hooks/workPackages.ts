@@ -5,7 +5,7 @@ import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 type WorkPackage = Schema<'WorkPackage'>;
 
-function getWorkPackagesQuery(projectId: string) {
+export function getWorkPackagesQuery(projectId: string) {
   return queryOptions({
     queryKey: ['workPackages', projectId],
     queryFn: async () =>

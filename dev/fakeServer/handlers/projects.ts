@@ -9,7 +9,7 @@ import {
   toCalendarDate,
 } from '../../../src/lib/calendar';
 import { Collection } from '../collection';
-import { defineHandler } from '../handler';
+import { assertVersion, defineHandler } from '../handler';
 
 type Project = Schema<'Project'>;
 
@@ -71,6 +71,14 @@ export const projectHandlers = [
   defineHandler('get', '/projects/{projectId}', ({ params }) =>
     projects.requireItem(params.projectId),
   ),
+  defineHandler('put', '/projects/{projectId}', ({ user, params, body }) => {
+    const { id, version } = projects.requireItem(params.projectId);
+    assertVersion({ version }, body.version);
+    return projects.saveItem(id, { ...buildProject(user, body, id), version: version + 1 });
+  }),
+  defineHandler('delete', '/projects/{projectId}', ({ params }) => {
+    projects.delete(projects.requireItem(params.projectId).id);
+  }),
   defineHandler('get', '/projects/{projectId}/periods', ({ params }) => ({
     items: projects.requireItem(params.projectId).periods,
   })),

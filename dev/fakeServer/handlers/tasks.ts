@@ -1,3 +1,4 @@
-import type { Handler } from '../handler';
+import { defineHandler } from '../handler';
 
-export const taskHandlers: Handler[] = [];
+// Deriving tasks is the real server's logic. A test that needs some calls setResponse.
+export const taskHandlers = [defineHandler('get', '/tasks', () => ({ items: [] }))];

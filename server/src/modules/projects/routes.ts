@@ -1,6 +1,12 @@
 import { defineRoute } from '../../http/route';
 import { createListSchema, projectParamsSchema } from '../../http/schemas';
-import { projectInputSchema, projectSchema, reportingPeriodSchema } from './schemas';
+import { deleteProject, updateProject } from './editService';
+import {
+  projectInputSchema,
+  projectSchema,
+  projectUpdateSchema,
+  reportingPeriodSchema,
+} from './schemas';
 import { createProject, getProject, listPeriods, listProjects } from './service';
 
 export const projectRoutes = [
@@ -30,6 +36,24 @@ export const projectRoutes = [
     params: projectParamsSchema,
     response: projectSchema,
     handle: (context, { params }) => getProject(context, params.projectId),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/projects/{projectId}',
+    operationId: 'updateProject',
+    summary: 'Edits a project, unless records would fall out of range (coordinator)',
+    params: projectParamsSchema,
+    body: projectUpdateSchema,
+    response: projectSchema,
+    handle: (context, { params, body }) => updateProject(context, params.projectId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/projects/{projectId}',
+    operationId: 'deleteProject',
+    summary: "Deletes a project without submissions or other partners' records (coordinator)",
+    params: projectParamsSchema,
+    handle: (context, { params }) => deleteProject(context, params.projectId),
   }),
   defineRoute({
     method: 'get',

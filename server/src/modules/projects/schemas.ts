@@ -74,5 +74,11 @@ export const projectInputSchema = z
   .meta({ id: 'ProjectInput' });
 export type ProjectInput = z.infer<typeof projectInputSchema>;
 
+export const projectUpdateSchema = projectInputSchema
+  .required()
+  .extend({ version: versionSchema })
+  .meta({ id: 'ProjectUpdate' });
+export type ProjectUpdate = z.infer<typeof projectUpdateSchema>;
+
 /** A project's input with every default applied. */
 export type ProjectPlan = Required<ProjectInput>;

@@ -19,7 +19,7 @@ function toProject(row: queries.ProjectRow, allPeriods: readonly ReportingPeriod
   };
 }
 
-function toProjectPlan(input: ProjectInput, now: Date): ProjectPlan {
+export function toProjectPlan(input: ProjectInput, now: Date): ProjectPlan {
   const {
     title = '',
     startDate = `${getMonthKey(getToday(now))}-01`,

@@ -65,6 +65,8 @@ export function selectRecordsOfWorkPackage(database: Queryable, id: string) {
        WHERE work_package_id = $1
        UNION
        SELECT 'cost', org_id, description, date FROM cost_items WHERE work_package_id = $1
+       UNION
+       SELECT 'trip', org_id, destination, start_date FROM trips WHERE work_package_id = $1
      ) records JOIN organisations ON organisations.id = org_id
      ORDER BY date, short_name, name`,
     [id],

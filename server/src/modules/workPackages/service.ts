@@ -67,7 +67,7 @@ async function assertRecordsStayInRange(
         .map((record) => describeRecord(record, orgId)),
       ...deliverables
         .filter(({ dueMonth }) => !isMonthInRange(dueMonth, range))
-        .map(({ number, dueMonth }) => `${number} (M${dueMonth})`),
+        .map(({ number, dueMonth }) => `${number} (due in month ${dueMonth})`),
     ],
     'RECORDS_OUT_OF_RANGE',
     `These records would be outside ${formatMonthNumbers(range)}`,

@@ -1,0 +1,39 @@
+import { formatCount } from '@consorta/domain/numberFormat';
+import { queryRows } from '../../../database/query';
+import { listAdministeredProjects, type DerivedTask, type TaskScope } from '../taskFamily';
+
+/** For administrators: people who have hours in an open period, and no rate for that year. */
+export async function listMissingRateTasks(scope: TaskScope): Promise<DerivedTask[]> {
+  const rows = await queryRows<{
+    projectId: string;
+    year: number;
+    personCount: number;
+    firstName: string;
+    hasApprovedHours: boolean;
+  }>(
+    scope.database,
+    `SELECT timesheets.project_id AS "projectId", totals.year,
+       count(DISTINCT user_id)::integer AS "personCount", min(display_name) AS "firstName",
+       bool_or(status = 'approved') AS "hasApprovedHours"
+     FROM timesheets
+     JOIN timesheet_totals totals ON timesheet_id = timesheets.id
+     JOIN users ON users.id = user_id
+     JOIN reporting_periods periods ON periods.project_id = timesheets.project_id
+       AND timesheets.start_date BETWEEN periods.start_date AND periods.end_date
+     WHERE timesheets.project_id = ANY($1) AND org_id = $2 AND periods.submitted_at IS NULL
+       AND NOT EXISTS (
+         SELECT FROM personnel_rates rates
+         WHERE (rates.org_id, rates.user_id, rates.year) = ($2, timesheets.user_id, totals.year)
+       )
+     GROUP BY timesheets.project_id, totals.year
+     ORDER BY totals.year`,
+    [listAdministeredProjects(scope).map(({ id }) => id), scope.orgId],
+  );
+  return rows.map(({ projectId, year, personCount, firstName, hasApprovedHours }) => ({
+    projectId,
+    title: `Enter ${formatCount(personCount, 'personnel rate')} for ${year}`,
+    detail: `${personCount === 1 ? `${firstName} has` : `${personCount} people have`} hours without a rate`,
+    urgency: hasApprovedHours ? 'attention' : 'normal',
+    target: { type: 'personnelRates', year },
+  }));
+}

@@ -1,0 +1,45 @@
+import { getToday } from '../../calendar';
+import type { RequestContext } from '../../http/context';
+import { listProjects } from '../projects/service';
+import { listExpenseApprovalTasks, listTimesheetApprovalTasks } from './families/approvals';
+import { listDeliverableTasks } from './families/deliverables';
+import { listMissingRateTasks } from './families/rates';
+import { listReportingTasks } from './families/reporting';
+import { listSetUpTasks } from './families/setUp';
+import { listTimesheetTasks } from './families/timesheets';
+import { listTripTasks } from './families/trips';
+import { TASK_URGENCIES, type Task } from './schemas';
+import type { DerivedTask, TaskFamily } from './taskFamily';
+
+/** Tasks of equal urgency are listed in this order. */
+const TASK_FAMILIES: TaskFamily[] = [
+  listSetUpTasks,
+  listReportingTasks,
+  listTimesheetTasks,
+  listTimesheetApprovalTasks,
+  listExpenseApprovalTasks,
+  listMissingRateTasks,
+  listTripTasks,
+  listDeliverableTasks,
+];
+
+/** Tasks are derived from the records and never stored, so each ends when its work is done. */
+export async function listTasks(context: RequestContext): Promise<Task[]> {
+  const { database, user, now } = context;
+  const projects = await listProjects(context);
+  if (user.orgId === null || projects.length === 0) {
+    return [];
+  }
+  const scope = { database, userId: user.id, orgId: user.orgId, today: getToday(now), projects };
+  const tasks: DerivedTask[] = [];
+  // One after another, so that a request holds one connection of the pool at a time.
+  for (const listFamilyTasks of TASK_FAMILIES) {
+    tasks.push(...(await listFamilyTasks(scope)));
+  }
+  return TASK_URGENCIES.flatMap((urgency) => tasks.filter((task) => task.urgency === urgency)).map(
+    (task) => ({
+      ...task,
+      id: [task.projectId, ...Object.values<string | number>(task.target)].join('/'),
+    }),
+  );
+}
