@@ -4,7 +4,7 @@ import type { RequestContext } from '../../http/context';
 import { ForbiddenError, RuleError } from '../../http/errors';
 import type { ProjectMembership } from '../access/queries';
 import { isSoleApprover, requireApprover } from '../access/service';
-import { appendAuditEvent } from '../audit/auditLog';
+import { appendAuditEvents } from '../audit/auditLog';
 import { invalidateStatements } from '../periodLock/service';
 import { updateSignatures, type Signatures } from './queries';
 import {
@@ -37,16 +37,16 @@ async function signRecords(
     context.database,
     records.map((record) => ({ id: record.id, ...getSignatures(record), ...changes })),
   );
-  for (const record of records) {
-    await appendAuditEvent(
-      context,
+  await appendAuditEvents(
+    context,
+    records.map((record) =>
       createAuditEvent(signer, record, {
         action: changes.status,
         oldValues: getSignatures(record),
         newValues: { ...getSignatures(record), ...changes },
       }),
-    );
-  }
+    ),
+  );
 }
 
 async function invalidateStatementsOfRecords(
