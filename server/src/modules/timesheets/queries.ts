@@ -19,6 +19,7 @@ export interface Signatures {
 
 export interface TimesheetRow extends Signatures {
   id: string | null;
+  projectId: string;
   userId: string;
   monthKey: string;
   version: number;
@@ -50,7 +51,8 @@ export function selectTimesheets(
 ) {
   return queryRows<TimesheetRow>(
     database,
-    `SELECT timesheets.id, members.user_id AS "userId", keys.month AS "monthKey",
+    `SELECT timesheets.id, projects.id AS "projectId", members.user_id AS "userId",
+       keys.month AS "monthKey",
        coalesce(timesheets.version, 0) AS version, coalesce(timesheets.status, 'draft') AS status,
        coalesce(timesheets.comment, '') AS comment, timesheets.submitted_at AS "submittedAt",
        timesheets.reviewed_at AS "reviewedAt", timesheets.reviewed_by AS "reviewedBy",
@@ -83,7 +85,8 @@ export function selectTimesheets(
          SELECT coalesce(json_object_agg(year, annual_cost_eur::text), '{}')
          FROM personnel_rates WHERE org_id = $2 AND user_id = members.user_id
        ) AS "annualCostsByYear"
-     FROM unnest($4::uuid[], $5::text[]) AS keys (user_id, month)
+     -- The subqueries hide the arrays' length; otherwise PostgreSQL plans again on every call.
+     FROM unnest((SELECT $4::uuid[]), (SELECT $5::text[])) AS keys (user_id, month)
      CROSS JOIN LATERAL to_date(keys.month, 'YYYY-MM') AS first_day
      JOIN organisation_members members ON members.org_id = $2 AND members.user_id = keys.user_id
      JOIN users people ON people.id = members.user_id

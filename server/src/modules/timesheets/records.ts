@@ -53,43 +53,61 @@ export async function readRecord(
   return findRecord(await selectTimesheets(database, viewer, [key]), key);
 }
 
-/** Locks and reads the timesheets, and refuses unless each one's state allows `action`. */
-export async function lockRecords(
-  context: RequestContext,
-  viewer: ProjectMembership,
-  references: readonly TimesheetReference[],
-  action: ApprovalAction,
-): Promise<TimesheetRecord[]> {
-  await acquireLocks(context.database, {
-    sharedProjectIds: [viewer.projectId],
-    userIds: [...new Set(references.map((reference) => reference.userId))],
-  });
-  const rows = await selectTimesheets(context.database, viewer, references);
-
-  const records = [];
-  for (const reference of references) {
-    const record = findRecord(rows, reference);
-    // The row carries the period's state, so an open period costs no further query.
-    if (record.isLocked) {
-      await assertPeriodOpen(context, viewer.projectId, record.startDate);
-    }
-    assertCurrentVersion('timesheet', record.version, reference.version);
-    const message = validateApprovalAction('timesheet', record.status, action);
-    if (message) {
-      throw new RuleError('INVALID_STATUS', message);
-    }
-    records.push(record);
-  }
-  return records;
+function lockPeople(
+  { database }: RequestContext,
+  { projectId }: ProjectMembership,
+  keys: readonly TimesheetKey[],
+): Promise<void> {
+  const userIds = [...new Set(keys.map((key) => key.userId))];
+  return acquireLocks(database, { sharedProjectIds: [projectId], userIds });
 }
 
+async function assertActionAllowed(
+  context: RequestContext,
+  record: TimesheetRecord,
+  requestVersion: number,
+  action: ApprovalAction,
+): Promise<void> {
+  // The record carries its period's state, so an open period costs no further query.
+  if (record.isLocked) {
+    await assertPeriodOpen(context, record.projectId, record.startDate);
+  }
+  assertCurrentVersion('timesheet', record.version, requestVersion);
+  const message = validateApprovalAction('timesheet', record.status, action);
+  if (message) {
+    throw new RuleError('INVALID_STATUS', message);
+  }
+}
+
+/** Locks and reads the timesheet, and refuses unless its period, version and status allow `action`. */
 export async function lockRecord(
   context: RequestContext,
   viewer: ProjectMembership,
   reference: TimesheetReference,
   action: ApprovalAction,
 ): Promise<TimesheetRecord> {
-  return findRecord(await lockRecords(context, viewer, [reference], action), reference);
+  await lockPeople(context, viewer, [reference]);
+  const record = await readRecord(context, viewer, reference);
+  await assertActionAllowed(context, record, reference.version, action);
+  return record;
+}
+
+/** As lockRecord, with the same two queries for any number of timesheets. */
+export async function lockRecords(
+  context: RequestContext,
+  viewer: ProjectMembership,
+  references: readonly TimesheetReference[],
+  action: ApprovalAction,
+): Promise<TimesheetRecord[]> {
+  await lockPeople(context, viewer, references);
+  const rows = await selectTimesheets(context.database, viewer, references);
+  const records = [];
+  for (const reference of references) {
+    const record = findRecord(rows, reference);
+    await assertActionAllowed(context, record, reference.version, action);
+    records.push(record);
+  }
+  return records;
 }
 
 /** The entity ID is the month's address, so its history continues after a draft is deleted. */

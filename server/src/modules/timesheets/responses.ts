@@ -29,12 +29,11 @@ async function canViewerApprove(
 
 function toTimesheetWithoutCost(
   record: TimesheetRecord,
-  projectId: string,
   canApprove: boolean,
 ): TimesheetWithoutCost {
   return {
     id: record.id,
-    projectId,
+    projectId: record.projectId,
     userId: record.userId,
     displayName: record.displayName,
     year: getYear(record.startDate),
@@ -84,7 +83,7 @@ export async function createTimesheetResponse(
   record: TimesheetRecord,
 ): Promise<TimesheetMonth> {
   const canApprove = await canViewerApprove(context, viewer, record);
-  const timesheet = toTimesheetWithoutCost(record, viewer.projectId, canApprove);
+  const timesheet = toTimesheetWithoutCost(record, canApprove);
   const canSeePay = record.userId === viewer.userId || context.user.isAdministrator;
   return canSeePay ? addCost(timesheet, record) : timesheet;
 }
