@@ -1,1 +1,7 @@
-export const approvalScreens = {};
+import { TimesheetApprovalsScreen } from './TimesheetApprovalsScreen';
+import { TimesheetReviewScreen } from './TimesheetReviewScreen';
+
+export const approvalScreens = {
+  TimesheetApprovals: TimesheetApprovalsScreen,
+  TimesheetReview: TimesheetReviewScreen,
+};

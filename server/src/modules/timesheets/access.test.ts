@@ -1,8 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import { createAdministrator, deactivateMember } from '../../../test/factories/accounts';
 import { setAnnualCost } from '../../../test/factories/costs';
-import { createPartnerAdministrator, createStaffMember, lockPeriod, setUpProject } from '../../../test/factories/projects';
-import { createApprovedTimesheet, createDraftTimesheet, createEntries, createSubmittedTimesheet, getTimesheetPath, sendTimesheet, sendTimesheetAction, setUpTimesheet } from '../../../test/factories/timesheets';
+import {
+  createPartnerAdministrator,
+  createStaffMember,
+  lockPeriod,
+  setUpProject,
+} from '../../../test/factories/projects';
+import {
+  createApprovedTimesheet,
+  createDraftTimesheet,
+  createEntries,
+  createSubmittedTimesheet,
+  getTimesheetPath,
+  sendTimesheet,
+  sendTimesheetAction,
+  setUpTimesheet,
+} from '../../../test/factories/timesheets';
 import { pool } from '../../../test/testServer';
 
 describe('pay', () => {
@@ -26,7 +40,10 @@ describe('pay', () => {
     "is absent from a supervisor's response to %s",
     async (action) => {
       const setup = await setUpTimesheet();
-      await setAnnualCost(setup.coordinator, setup.member, { year: 2026, annualCostEur: '64500.00' });
+      await setAnnualCost(setup.coordinator, setup.member, {
+        year: 2026,
+        annualCostEur: '64500.00',
+      });
       const timesheet = await createSubmittedTimesheet(setup);
       const supervisor = await createStaffMember(setup.project, setup.member, { canApprove: true });
 

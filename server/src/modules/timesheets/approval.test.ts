@@ -100,7 +100,9 @@ describe('approving', () => {
   it('rejects a draft', async () => {
     const setup = await setUpTimesheet();
 
-    await sendTimesheetAction(setup.approver, await createDraftTimesheet(setup), 'approve').expect(422);
+    await sendTimesheetAction(setup.approver, await createDraftTimesheet(setup), 'approve').expect(
+      422,
+    );
   });
 
   it('rejects staff who are not supervisors', async () => {
@@ -185,7 +187,11 @@ describe('returning', () => {
     const timesheet = await createSubmittedTimesheet(setup);
     await sendTimesheetAction(setup.approver, timesheet, 'return');
 
-    const response = await sendTimesheetAction(setup.member, { ...timesheet, version: 3 }, 'submit');
+    const response = await sendTimesheetAction(
+      setup.member,
+      { ...timesheet, version: 3 },
+      'submit',
+    );
 
     expect(response.body).toMatchObject({ status: 'submitted', comment: '', reviewedBy: null });
   });

@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { setAnnualCost } from '../../../test/factories/costs';
 import { createWorkPackage, lockPeriod } from '../../../test/factories/projects';
-import { createDraftTimesheet, createEntries, createSubmittedTimesheet, getTimesheetPath, sendTimesheet, setUpTimesheet } from '../../../test/factories/timesheets';
+import {
+  createDraftTimesheet,
+  createEntries,
+  createSubmittedTimesheet,
+  getTimesheetPath,
+  sendTimesheet,
+  setUpTimesheet,
+} from '../../../test/factories/timesheets';
 import { pool } from '../../../test/testServer';
 import { queryRows } from '../../database/query';
 import type { TimesheetMonth } from './schemas';
@@ -170,4 +177,3 @@ describe('a project that starts mid-month', () => {
     expect(response.body).toMatchObject({ lockedByPeriodIndex });
   });
 });
-

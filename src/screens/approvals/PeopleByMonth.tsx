@@ -1,0 +1,135 @@
+import { APPROVAL_STATUSES } from '@consorta/domain/approvalStatus';
+import { formatQuantity } from '@consorta/domain/numberFormat';
+import { sumHours } from '@consorta/domain/timesheetRules';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { EmptyState } from '../../components/states/EmptyState';
+import { StatusBadge } from '../../components/StatusBadge';
+import { STATUSES } from '../../components/statuses';
+import type { Schema } from '../../lib/apiContract';
+import { formatCalendarDate, formatProjectMonth } from '../../lib/calendar';
+import { findPeriodOfMonth } from '../../lib/projectProgress';
+import { SPACING } from '../../theme/metrics';
+import { MonthCell } from './MonthCell';
+
+type Overview = Schema<'TimesheetOverview'>;
+
+type Props = {
+  project: Schema<'Project'>;
+  overview: Overview;
+  /** The columns. */
+  months: readonly Schema<'ProjectMonth'>[];
+  onOpen(summary: Schema<'TimesheetSummary'>): void;
+};
+
+function MonthHeadings({ project, months }: Pick<Props, 'project' | 'months'>) {
+  return (
+    <View aria-hidden style={styles.headings}>
+      {months.map((month) => (
+        <View key={month.key} style={styles.heading}>
+          {findPeriodOfMonth(project, month.number)?.status === 'submitted' && (
+            <AppIcon name={STATUSES.locked.icon} size={11} tone="muted" />
+          )}
+          <AppText variant="caption" tone="secondary">
+            {formatCalendarDate(month.startDate, 'MMM')}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function PersonRow({
+  person,
+  overview,
+  months,
+  onOpen,
+}: Props & { person: Overview['people'][number] }) {
+  const items = overview.items.filter((item) => item.userId === person.userId);
+  const cells = months.map((month) => ({
+    month,
+    summary: items.find((item) => item.monthKey === month.key),
+  }));
+  const totalHours = sumHours(cells.map(({ summary }) => ({ hours: summary?.totalHours ?? '0' })));
+
+  return (
+    <View style={styles.person}>
+      <View style={styles.personHeading}>
+        <AppText variant="label" numberOfLines={1} style={styles.name}>
+          {person.displayName}
+        </AppText>
+        <AppText variant="caption" tone="muted" isFigure>
+          {`${person.isOnProject ? '' : 'Left the project · '}${formatQuantity(totalHours)} h`}
+        </AppText>
+      </View>
+      <View style={styles.cells}>
+        {cells.map(({ month, summary }) => (
+          <MonthCell
+            key={month.key}
+            label={`${person.displayName}, ${formatProjectMonth(month)}`}
+            summary={summary}
+            onOpen={onOpen}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The month headings stay in view while the people scroll. */
+export function PeopleByMonth(props: Props) {
+  return (
+    <>
+      <MonthHeadings project={props.project} months={props.months} />
+      <ScreenList
+        items={props.overview.people}
+        getKey={(person) => person.userId}
+        renderItem={(person) => <PersonRow {...props} person={person} />}
+        footer={
+          <View style={styles.legend}>
+            {APPROVAL_STATUSES.map((status) => (
+              <StatusBadge key={status} status={STATUSES[status]} isInline />
+            ))}
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon="people"
+            title="Nobody is on this project"
+            message="People appear here when an administrator assigns them."
+          />
+        }
+      />
+    </>
+  );
+}
+
+const CARD_BORDER_WIDTH = 1;
+
+const styles = StyleSheet.create({
+  headings: {
+    flexDirection: 'row',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.lg + CARD_BORDER_WIDTH + SPACING.sm,
+  },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  person: { gap: SPACING.xs, padding: SPACING.sm },
+  personHeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+  name: { flex: 1 },
+  cells: { flexDirection: 'row' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
+});
