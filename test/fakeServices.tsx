@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import { fakeServer } from '../dev/fakeServer/fakeServer';
 import type { DatePickerProps, Services } from '../src/services/types';
+import { fakeFileServices, resetFakeFileServices } from './fakeFileServices';
 
 let storedToken: string | null = null;
 let isConnected = true;
@@ -13,6 +14,7 @@ function FakeDatePicker({ value, onSelect }: DatePickerProps) {
 }
 
 export const fakeServices: Services = {
+  ...fakeFileServices,
   appInfo: { version: '1.2.3', platform: 'Test' },
   tokenStore: {
     readToken: async () => storedToken,
@@ -47,4 +49,5 @@ export function setConnection(hasConnection: boolean): void {
 export function resetFakeServices(): void {
   storedToken = null;
   isConnected = true;
+  resetFakeFileServices();
 }

@@ -38,3 +38,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Fonts are not loaded in tests.
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+// It calls its native module when it is imported.
+jest.mock('react-native-pdf', () => jest.fn(() => null));

@@ -3,9 +3,11 @@ import { TextInput } from 'react-native';
 import appConfig from '../../app.json';
 import type { Services } from '../../src/services/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileServices } from './browserFileServices';
 import { TOKEN_STORAGE_KEY } from './storageKeys';
 
 export const browserServices: Services = {
+  ...browserFileServices,
   appInfo: { version: appConfig.expo.version, platform: 'Browser preview' },
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_STORAGE_KEY),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { FileServices } from './fileTypes';
 
 type Unsubscribe = () => void;
 
@@ -19,7 +20,7 @@ export interface DatePickerProps {
 }
 
 /** The device capabilities that the app uses. The entry point supplies them. */
-export interface Services {
+export interface Services extends FileServices {
   appInfo: { version: string; platform: string };
   tokenStore: TokenStore;
   createId(): string;

@@ -1,1 +1,5 @@
-export const attachmentScreens = {};
+import { AttachmentViewerScreen } from './AttachmentViewerScreen';
+
+export const attachmentScreens = {
+  AttachmentViewer: AttachmentViewerScreen,
+};

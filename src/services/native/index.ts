@@ -6,7 +6,10 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { BackHandler, Platform, Share } from 'react-native';
 import type { Services } from '../types';
+import { nativeFilePicker } from './filePicker';
+import { nativeFileStore } from './fileStore';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativePdfView } from './NativePdfView';
 import { secureTokenStore } from './tokenStore';
 
 // By default NetInfo probes a Google address on iOS. Only our own server's answer matters.
@@ -18,6 +21,8 @@ export const nativeServices: Services = {
     platform: Platform.OS === 'ios' ? `iOS ${Platform.Version}` : `Android API ${Platform.Version}`,
   },
   tokenStore: secureTokenStore,
+  filePicker: nativeFilePicker,
+  fileStore: nativeFileStore,
   createId: randomUUID,
   async copyText(text) {
     await setStringAsync(text);
@@ -40,5 +45,6 @@ export const nativeServices: Services = {
     return () => subscription.remove();
   },
   DatePicker: NativeDatePicker,
+  PdfView: NativePdfView,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -1,0 +1,105 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { SPACING } from '../../theme/metrics';
+import { IconButton } from '../IconButton';
+
+const MAX_SCALE = 8;
+const ZOOM_STEP = 2;
+
+type Props = {
+  uri: string;
+  label: string;
+  onError(): void;
+};
+
+/** Fills its parent. Zooms by pinching, by a double tap, or with buttons. */
+export function ZoomableImage({ uri, label, onError }: Props) {
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const scale = useSharedValue(1);
+  // In the image's unscaled points, so that zooming keeps the centre of the view in place.
+  const offset = useSharedValue({ x: 0, y: 0 });
+
+  function getBoundedOffset() {
+    'worklet';
+    const maxRatio = (1 - 1 / scale.get()) / 2;
+    return {
+      x: clamp(offset.get().x, -width * maxRatio, width * maxRatio),
+      y: clamp(offset.get().y, -height * maxRatio, height * maxRatio),
+    };
+  }
+
+  function zoomBy(factor: number) {
+    scale.set(withTiming(clamp(scale.get() * factor, 1, MAX_SCALE)));
+  }
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+    }),
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        const { x, y } = getBoundedOffset();
+        offset.set({ x: x + changeX / scale.get(), y: y + changeY / scale.get() });
+      }),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .onEnd(({ x, y }) => {
+        const isZoomed = scale.get() > 1;
+        if (!isZoomed) {
+          offset.set({ x: width / 2 - x, y: height / 2 - y });
+        }
+        scale.set(withTiming(isZoomed ? 1 : ZOOM_STEP));
+      }),
+  );
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const { x, y } = getBoundedOffset();
+    return { transform: [{ scale: scale.get() }, { translateX: x }, { translateY: y }] };
+  });
+
+  return (
+    <View style={styles.viewport} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, zoomStyle]}>
+            <Image
+              source={uri}
+              accessible
+              accessibilityLabel={label}
+              contentFit="contain"
+              allowDownscaling={false}
+              cachePolicy="none"
+              onError={onError}
+              style={styles.fill}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.buttons}>
+        <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  buttons: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
+});

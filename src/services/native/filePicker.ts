@@ -1,0 +1,66 @@
+import { ATTACHMENT_MIME_TYPES, findMimeTypeOfFileName } from '@consorta/domain/attachmentRules';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import type { FilePicker, PickedFile } from '../fileTypes';
+
+const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: ['images'],
+  // Below 1, photos are encoded again, which brings them well under the size limit.
+  quality: 0.7,
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+// The asset's `mimeType` and `fileSize` can describe the original instead of the returned file.
+function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, fileName }) => ({
+    uri,
+    fileName: fileName?.replace(/\.\w+$/, '') || 'Photo',
+    mimeType: findMimeTypeOfFileName(uri),
+    sizeBytes: new File(uri).size,
+  }));
+}
+
+async function takePhoto() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) {
+    return 'permissionDenied';
+  }
+  const photos = toPickedPhotos(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
+  // Android names a new photo after its temporary file.
+  return photos.map((photo) => ({ ...photo, fileName: 'Photo' }));
+}
+
+async function pickPhotos(maxCount: number) {
+  // Access that is limited to selected photos counts as granted.
+  const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+  if (!granted) {
+    return 'permissionDenied';
+  }
+  const selection = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
+  return toPickedPhotos(
+    await ImagePicker.launchImageLibraryAsync({ ...IMAGE_OPTIONS, ...selection }),
+  );
+}
+
+async function pickDocuments(maxCount: number): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({
+    type: [...ATTACHMENT_MIME_TYPES, 'image/heif'],
+    multiple: maxCount > 1,
+  });
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    uri,
+    fileName: name,
+    mimeType,
+    sizeBytes: new File(uri).size,
+  }));
+}
+
+const PICKERS = { camera: takePhoto, photoLibrary: pickPhotos, documents: pickDocuments };
+
+export const nativeFilePicker: FilePicker = {
+  pickFiles: (source, maxCount) => PICKERS[source](maxCount),
+  openSystemSettings: () => Linking.openSettings(),
+};

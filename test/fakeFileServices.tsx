@@ -1,0 +1,78 @@
+import { Text } from 'react-native';
+import { fakeServer } from '../dev/fakeServer/fakeServer';
+import type { FileServices, PickedFile, Transfer } from '../src/services/fileTypes';
+
+/** The IDs of the files on the phone. */
+export const cachedFileIds = new Set<string>();
+export const durableFileIds = new Set<string>();
+
+let nextPick: PickedFile[] | 'permissionDenied' = [];
+
+/** Sets what the pickers return from now on. Each file is by default a small JPEG. */
+export function setPickerResult(result: Partial<PickedFile>[] | 'permissionDenied'): void {
+  const photo = { uri: 'file:///picked', fileName: 'receipt.jpg', mimeType: 'image/jpeg' };
+  nextPick =
+    result === 'permissionDenied'
+      ? result
+      : result.map((file) => ({ ...photo, sizeBytes: 245_760, ...file }));
+}
+
+async function sendTransfer(method: string, { url, headers, signal }: Transfer, body?: string) {
+  const request = {
+    method,
+    url: url.replace(/^https:\/\/[^/]+/, ''),
+    body,
+    authorization: headers.Authorization,
+  };
+  const response = await Promise.race([
+    fakeServer.handleRequest(request),
+    new Promise<undefined>((resolve) => signal.addEventListener('abort', () => resolve(undefined))),
+  ]);
+  if (!response) {
+    throw new Error(`Transfer received no response: url=${url}`);
+  }
+  return response;
+}
+
+export const fakeFileServices: FileServices = {
+  filePicker: {
+    pickFiles: async () => nextPick,
+    openSystemSettings: jest.fn(async () => {}),
+  },
+  fileStore: {
+    async importFile(_sourceUri, { id }) {
+      cachedFileIds.add(id);
+    },
+    async findFileUri({ id }) {
+      return cachedFileIds.has(id) || durableFileIds.has(id) ? `file:///${id}` : undefined;
+    },
+    async createDurableCopy({ id }) {
+      if (cachedFileIds.has(id)) {
+        durableFileIds.add(id);
+      }
+    },
+    async deleteDurableCopy({ id }) {
+      durableFileIds.delete(id);
+    },
+    clearCache: async () => cachedFileIds.clear(),
+    async uploadFile(uri, transfer) {
+      const { status, body } = await sendTransfer('put', transfer, `Content of ${uri}`);
+      return { status, body: JSON.stringify(body) };
+    },
+    async downloadFile({ id }, transfer) {
+      const { status } = await sendTransfer('get', transfer);
+      if (status === 200) {
+        cachedFileIds.add(id);
+      }
+      return status;
+    },
+    shareFile: jest.fn(async () => {}),
+  },
+  PdfView: ({ uri }) => <Text>PDF at {uri}</Text>,
+};
+
+export function resetFakeFileServices(): void {
+  cachedFileIds.clear();
+  durableFileIds.clear();
+  nextPick = [];
+}
