@@ -13,8 +13,11 @@ export function validateAnnualCost(annualCostEur: string): string | undefined {
     : undefined;
 }
 
-export function calculateDayEquivalents(hours: FractionInput): Fraction {
-  return Fraction.from(hours).divide(HOURS_PER_DAY);
+export function calculateDayEquivalents(
+  hours: FractionInput,
+  hoursPerDay: FractionInput = HOURS_PER_DAY,
+): Fraction {
+  return Fraction.from(hours).divide(hoursPerDay);
 }
 
 export function calculateDailyRate(annualCostEur: FractionInput): Fraction {
