@@ -4,6 +4,7 @@ import {
   COST_DESCRIPTION_RULE,
   SUPPLIER_RULE,
 } from '@consorta/domain/costItemRules';
+import { containsDate } from '@consorta/domain/dateRange';
 import { z } from 'zod';
 import {
   currencyAmountFormSchema,
@@ -28,7 +29,7 @@ export type CostItemFormValues = z.input<typeof costItemFormSchema>;
 export type CostItemFormOutput = z.output<typeof costItemFormSchema>;
 
 export function findPeriodOfDate({ periods }: Schema<'Project'>, date: string) {
-  return periods.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+  return periods.find((period) => containsDate(period, date));
 }
 
 /** Outside `period`, the date stays empty: a guessed date could be saved unnoticed. */
@@ -36,7 +37,7 @@ export function getNewCostItemValues(period: DateRange, category = ''): CostItem
   const today = getToday();
   return {
     category,
-    date: period.startDate <= today && today <= period.endDate ? today : '',
+    date: containsDate(period, today) ? today : '',
     description: '',
     supplier: '',
     accountingReference: '',
