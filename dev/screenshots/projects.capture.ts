@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
 import { createAdministrator, getDemoAccount } from '../../e2e/factories/accounts';
+import { createProject } from '../../e2e/factories/projects';
 import { fillField, getButton, getText, openApp, pressButton } from '../../e2e/support/app';
+import type { DemoLoginName } from '../demo/logins';
 import { captureState, failRequests, stallRequests } from './capture';
 
 captureState('projects-list', async (page) => {
@@ -39,8 +42,56 @@ captureState('projects-create-discard', async (page) => {
   await getText(page, 'Discard your changes?').waitFor();
 });
 
-captureState('projects-home', async (page) => {
-  await openApp(page, { account: getDemoAccount('coordinator') });
+async function openDemoProject(page: Page, loginName: DemoLoginName = 'coordinator') {
+  await openApp(page, { account: getDemoAccount(loginName) });
   await pressButton(page, /^GRIDX/);
-  await getText(page, 'Periods').waitFor();
+  await getButton(page, 'All partners').waitFor();
+}
+
+async function openNewProject(page: Page) {
+  const account = await createAdministrator();
+  const project = await createProject(account, { startDate: undefined });
+  await openApp(page, { account, link: `project-home?projectId=${project.id}` });
+  await getText(page, 'Add the work packages').waitFor();
+}
+
+function scrollToText(page: Page, text: string) {
+  return getText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+captureState('projects-add', async (page) => {
+  await openApp(page, { account: getDemoAccount('coordinator') });
+  await pressButton(page, 'Add a project');
+});
+
+captureState('projects-home', (page) => openDemoProject(page));
+
+captureState('projects-home-plan', async (page) => {
+  await openDemoProject(page);
+  await scrollToText(page, 'Work packages');
+});
+
+captureState('projects-home-organisation', async (page) => {
+  await openDemoProject(page);
+  await scrollToText(page, 'Your organisation');
+});
+
+captureState('projects-home-staff', (page) => openDemoProject(page, 'staff'));
+
+captureState('projects-home-new', openNewProject);
+
+captureState('projects-delete', async (page) => {
+  await openNewProject(page);
+  await pressButton(page, 'Project menu');
+  await pressButton(page, 'Delete project');
+});
+
+captureState('projects-edit-refused', async (page) => {
+  await openDemoProject(page);
+  await pressButton(page, 'Project menu');
+  await pressButton(page, /^Edit project/);
+  await fillField(page, 'Duration', '12');
+  await fillField(page, 'Reporting periods end in months', '12');
+  await pressButton(page, 'Save project');
+  await getText(page, /^These records would be outside/).waitFor();
 });

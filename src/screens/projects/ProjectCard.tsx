@@ -1,3 +1,4 @@
+import { formatCount } from '@consorta/domain/numberFormat';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
@@ -17,16 +18,25 @@ import { PeriodTrack } from './PeriodTrack';
 
 type Props = {
   project: Schema<'Project'>;
+  /** Undefined until the tasks have loaded. */
+  taskCount: number | undefined;
   onPress(): void;
 };
 
-export function ProjectCard({ project, onPress }: Props) {
+function describeTaskCount(taskCount: number): string {
+  return taskCount === 0 ? 'No open tasks' : formatCount(taskCount, 'open task');
+}
+
+export function ProjectCard({ project, taskCount, onPress }: Props) {
   const period = findPeriodOfMonth(project, countStartedMonths(project));
   const details = `${getRoleLabel(project)} · Grant ${project.grantNumber}`;
   const progress = describeProgress(project);
+  const tasks = taskCount === undefined ? '' : describeTaskCount(taskCount);
+  const taskTone = taskCount ? 'accent' : 'muted';
+  const label = [project.acronym, details, progress, tasks].filter(Boolean).join(', ');
 
   return (
-    <Touchable label={`${project.acronym}, ${details}, ${progress}`} onPress={onPress}>
+    <Touchable label={label} onPress={onPress}>
       <Card>
         <View style={styles.summary}>
           <View style={styles.row}>
@@ -56,7 +66,12 @@ export function ProjectCard({ project, onPress }: Props) {
           <AppText variant="label" style={styles.growingText}>
             {progress}
           </AppText>
-          <AppIcon name="chevron-forward" size={16} tone="muted" />
+          <View style={styles.row}>
+            <AppText variant="label" tone={taskTone}>
+              {tasks}
+            </AppText>
+            <AppIcon name="chevron-forward" size={16} tone={taskTone} />
+          </View>
         </View>
       </Card>
     </Touchable>

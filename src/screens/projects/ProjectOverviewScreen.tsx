@@ -1,12 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { ListCard } from '../../components/Card';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { useProject } from '../../hooks/projects';
-import { PeriodRow } from './PeriodRow';
+import { formatDateRange } from '../../lib/calendar';
+import { OpenTasksSection } from './OpenTasksSection';
+import { OrganisationSection } from './OrganisationSection';
+import { PeriodsSection } from './PeriodsSection';
+import { DeliverablesSection, PartnersSection, WorkPackagesSection } from './PlanSections';
+import { ProjectActions } from './ProjectActions';
 import { ProjectHeader } from './ProjectHeader';
+import { ProjectMenu } from './ProjectMenu';
 
 type Props = StaticScreenProps<{ projectId: string }>;
 
@@ -17,15 +24,24 @@ export function ProjectOverviewScreen({ route }: Props) {
     return <QueryFallbackScreen title="Project" queries={[projectQuery]} />;
   }
 
+  const menu = project.role === 'coordinator' && <ProjectMenu project={project} />;
   return (
-    <Screen header={<ProjectHeader project={project} />}>
+    <Screen header={<ProjectHeader project={project} trailing={menu} />}>
       <ScreenScrollView>
-        <Section title="Periods">
-          <ListCard>
-            {project.periods.map((period) => (
-              <PeriodRow key={period.id} period={period} />
-            ))}
-          </ListCard>
+        <ProjectActions project={project} />
+        <OpenTasksSection projectId={project.id} />
+        <PeriodsSection project={project} />
+        <WorkPackagesSection project={project} />
+        <DeliverablesSection project={project} />
+        <PartnersSection project={project} />
+        {project.canApprove && <OrganisationSection project={project} />}
+        <Section title="About">
+          <Card>
+            {project.title ? <AppText variant="secondary">{project.title}</AppText> : null}
+            <AppText variant="caption" tone="muted">
+              {formatDateRange(project)}
+            </AppText>
+          </Card>
         </Section>
       </ScreenScrollView>
     </Screen>

@@ -1,6 +1,5 @@
 import { formatCount } from '@consorta/domain/numberFormat';
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '../../components/IconButton';
 import { HeaderStats } from '../../components/screen/HeaderStats';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
@@ -8,8 +7,10 @@ import { ScreenList } from '../../components/screen/ScreenList';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useProjects } from '../../hooks/projects';
 import { useCurrentUser } from '../../hooks/session';
+import { useOpenTasks } from '../../hooks/tasks';
 import type { Schema } from '../../lib/apiContract';
 import { countDaysBetween, getToday } from '../../lib/calendar';
+import { AddProjectButton } from './AddProjectButton';
 import { EmptyProjects } from './EmptyProjects';
 import { ProjectCard } from './ProjectCard';
 
@@ -27,29 +28,25 @@ function getNextReportStat(projects: readonly Schema<'Project'>[]) {
   return { value: formatCount(Math.abs(dayCount), 'day'), label };
 }
 
+function getWelcomeText({ displayName, organisation }: Schema<'User'>): string {
+  const [firstName] = displayName.split(' ');
+  return [`Welcome, ${firstName}`, organisation?.legalName].filter(Boolean).join(' · ');
+}
+
 export function ProjectsScreen() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const projectsQuery = useProjects();
   const projects = projectsQuery.data;
+  const tasks = useOpenTasks().data;
   const hasProjects = projects !== undefined && projects.length > 0;
 
   const header = (
     <ScreenHeader
       variant="tab"
       title="Projects"
-      subtitle={user.organisation?.legalName}
-      trailing={
-        hasProjects &&
-        user.isAdministrator && (
-          <IconButton
-            icon="add"
-            label="Add a project"
-            variant="header"
-            onPress={() => navigation.navigate('CreateProject')}
-          />
-        )
-      }
+      subtitle={projects?.length === 0 ? getWelcomeText(user) : user.organisation?.legalName}
+      trailing={hasProjects && <AddProjectButton />}
     >
       {hasProjects && (
         <HeaderStats
@@ -57,6 +54,10 @@ export function ProjectsScreen() {
             {
               value: String(projects.length),
               label: projects.length === 1 ? 'Project' : 'Projects',
+            },
+            {
+              value: tasks ? String(tasks.length) : '–',
+              label: tasks?.length === 1 ? 'Open task' : 'Open tasks',
             },
             getNextReportStat(projects),
           ]}
@@ -75,6 +76,7 @@ export function ProjectsScreen() {
           renderItem={(project) => (
             <ProjectCard
               project={project}
+              taskCount={tasks?.filter(({ projectId }) => projectId === project.id).length}
               onPress={() => navigation.navigate('ProjectHome', { projectId: project.id })}
             />
           )}

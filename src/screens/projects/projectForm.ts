@@ -7,6 +7,7 @@ import {
   validatePeriodEndMonths,
 } from '@consorta/domain/projectRules';
 import { z } from 'zod';
+import type { Schema } from '../../lib/apiContract';
 import { applyRule, createTextSchema, integerSchema } from '../../lib/formSchemas';
 
 export const durationSchema = integerSchema.check(applyRule(validateDurationMonths));
@@ -37,3 +38,14 @@ export const projectFormSchema = z
 
 export type ProjectFormValues = z.input<typeof projectFormSchema>;
 export type ProjectFormOutput = z.output<typeof projectFormSchema>;
+
+export function getProjectValues(project: Schema<'Project'>): ProjectFormValues {
+  return {
+    acronym: project.acronym,
+    title: project.title,
+    grantNumber: project.grantNumber,
+    startDate: project.startDate,
+    durationMonths: String(project.durationMonths),
+    periodEndMonths: project.periodEndMonths.join(', '),
+  };
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { IconName } from '../../components/AppIcon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { StatusBadge } from '../../components/StatusBadge';
+import { STATUSES } from '../../components/statuses';
+import { useTimesheetQueueBadges } from '../../hooks/timesheets';
+import type { Schema } from '../../lib/apiContract';
+import type { StatusTone } from '../../theme/colors';
+
+type Task = Schema<'Task'>;
+
+const TARGET_ICONS: Record<Task['target']['type'], IconName> = {
+  newWorkPackage: 'layers',
+  newDeliverable: 'flag',
+  invitePartner: 'person-add',
+  team: 'people',
+  approvals: 'checkmark-done',
+  timesheet: 'time',
+  personnelRates: 'cash',
+  statement: 'calculator',
+  periodReport: 'document-text',
+  deliverable: 'flag',
+  expenseReport: 'airplane',
+  expenseReview: 'receipt',
+};
+
+const URGENCY_TONES: Record<Task['urgency'], StatusTone | undefined> = {
+  overdue: 'danger',
+  attention: 'warning',
+  normal: undefined,
+};
+
+type Props = {
+  task: Task;
+};
+
+export function TaskRow({ task: { projectId, title, detail, urgency, target } }: Props) {
+  const navigation = useNavigation();
+  const getQueueBadge = useTimesheetQueueBadges();
+  const queueBadge =
+    target.type === 'timesheet' ? getQueueBadge(projectId, target.month) : undefined;
+  const queueStatus = queueBadge && STATUSES[queueBadge];
+
+  function openTarget() {
+    switch (target.type) {
+      case 'newWorkPackage':
+        return navigation.navigate('EditWorkPackage', { projectId });
+      case 'newDeliverable':
+        return navigation.navigate('EditDeliverable', { projectId });
+      case 'invitePartner':
+        return navigation.navigate('InvitePartner', { projectId });
+      case 'team':
+        return navigation.navigate('ProjectTeam', { projectId });
+      case 'approvals':
+        return navigation.navigate('TimesheetApprovals', { projectId });
+      case 'timesheet':
+        return navigation.navigate('Timesheet', { projectId, month: target.month });
+      case 'personnelRates':
+        return navigation.navigate('PersonnelRates', { year: String(target.year) });
+      case 'statement':
+        return;
+      case 'periodReport':
+        return;
+      case 'deliverable':
+        return navigation.navigate('Deliverable', {
+          projectId,
+          deliverableId: target.deliverableId,
+        });
+      case 'expenseReport':
+        return;
+      case 'expenseReview':
+        return;
+    }
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={queueStatus ? undefined : detail}
+      detail={queueStatus && <StatusBadge status={queueStatus} isInline />}
+      statusLabel={queueStatus?.label}
+      leading={<IconTile icon={TARGET_ICONS[target.type]} tone={URGENCY_TONES[urgency]} />}
+      onPress={openTarget}
+    />
+  );
+}
