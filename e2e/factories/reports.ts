@@ -37,3 +37,11 @@ export async function submitPeriod({ sendRequest }: ApiAccount, project: Project
     body: { expectedTotalEur: report.readyTotalEur, excludedOrgIds },
   });
 }
+
+export function getStatementLink(project: Project, { orgId }: MemberAccount): string {
+  return `statement?projectId=${project.id}&periodId=${getPeriodId(project)}&orgId=${orgId}`;
+}
+
+export function getPeriodReportLink(project: Project): string {
+  return `period-report?projectId=${project.id}&periodId=${getPeriodId(project)}`;
+}

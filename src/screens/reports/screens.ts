@@ -1,1 +1,11 @@
-export const reportScreens = {};
+import { PeriodReportScreen } from './PeriodReportScreen';
+import { ReportsScreen } from './ReportsScreen';
+import { StatementBreakdownScreen } from './StatementBreakdownScreen';
+import { StatementScreen } from './StatementScreen';
+
+export const reportScreens = {
+  Reports: ReportsScreen,
+  Statement: StatementScreen,
+  StatementBreakdown: StatementBreakdownScreen,
+  PeriodReport: PeriodReportScreen,
+};

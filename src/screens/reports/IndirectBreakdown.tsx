@@ -1,0 +1,37 @@
+import { formatEuros } from '@consorta/domain/numberFormat';
+import {
+  INDIRECT_BASE_CATEGORIES,
+  INDIRECT_COST_PERCENTAGE,
+} from '@consorta/domain/statementFigures';
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import type { Schema } from '../../lib/apiContract';
+import { FigureRow } from './FigureRow';
+import { LineRow } from './LineRow';
+import { STATEMENT_LINES } from './statementLines';
+
+type Props = {
+  statement: Schema<'FinancialStatement'>;
+};
+
+export function IndirectBreakdown({ statement }: Props) {
+  return (
+    <ScreenScrollView>
+      <AppText variant="secondary" tone="secondary">
+        {STATEMENT_LINES.indirect.explanation}
+      </AppText>
+      <ListCard>
+        {INDIRECT_BASE_CATEGORIES.map((category) => (
+          <LineRow key={category} statement={statement} lineKey={category} />
+        ))}
+        <FigureRow variant="subtotal" title="Base" value={formatEuros(statement.indirectBaseEur)} />
+        <FigureRow
+          variant="total"
+          title={`${INDIRECT_COST_PERCENTAGE}% of the base`}
+          value={formatEuros(statement.indirectEur)}
+        />
+      </ListCard>
+    </ScreenScrollView>
+  );
+}

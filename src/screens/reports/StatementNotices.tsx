@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { Notice } from '../../components/Notice';
+import type { Schema } from '../../lib/apiContract';
+import { formatCalendarDate } from '../../lib/calendar';
+
+type Props = {
+  statement: Schema<'StatementResponse'>;
+  periodName: string;
+};
+
+export function StatusNotice({ statement, periodName }: Props) {
+  const { signature } = statement;
+  const signatureText = signature
+    ? `Marked ready by ${signature.signedByName} on ${formatCalendarDate(signature.signedAt)}`
+    : '';
+
+  if (statement.isExcluded) {
+    return (
+      <Notice
+        tone="neutral"
+        title={`${periodName} was submitted without this statement`}
+        message="It counts as zero, and the period’s records can no longer be changed."
+      />
+    );
+  }
+  if (statement.isLocked) {
+    return (
+      <Notice
+        tone="neutral"
+        title={`${periodName} has been submitted`}
+        message={`These figures are final. ${signatureText}.`}
+      />
+    );
+  }
+  if (statement.status === 'ready') {
+    return <Notice tone="success" title={signatureText} />;
+  }
+  if (statement.status === 'returned') {
+    return (
+      <Notice
+        tone="warning"
+        icon="arrow-undo"
+        title="Returned by the coordinator"
+        message={statement.comment}
+      />
+    );
+  }
+  if (statement.audience === 'partner' && statement.invalidationReason) {
+    return (
+      <Notice
+        tone="warning"
+        title="Back to draft"
+        message={`${statement.invalidationReason} Check the figures and mark it ready again.`}
+      />
+    );
+  }
+  return null;
+}
+
+export function MissingRateNotice({ statement }: Pick<Props, 'statement'>) {
+  const navigation = useNavigation();
+  const title = 'Approved hours have no rate';
+  if (statement.audience === 'coordinator') {
+    return <Notice tone="danger" title={title} message="Personnel costs are incomplete." />;
+  }
+
+  const rows = statement.breakdown.personnel.filter((row) => row.amountEur === null);
+  const people = rows.map(({ displayName, year }) => `${displayName} (${year})`).join(', ');
+  const year = rows[0]?.year.toString();
+  return (
+    <Notice
+      tone="danger"
+      title={title}
+      message={`The figures lack the cost of ${people}.`}
+      action={{ label: 'Add rate', onPress: () => navigation.navigate('PersonnelRates', { year }) }}
+    />
+  );
+}

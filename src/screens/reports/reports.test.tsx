@@ -1,0 +1,181 @@
+import { screen } from '@testing-library/react-native';
+import { fakeServer } from '../../../dev/fakeServer/fakeServer';
+import { saveStatement } from '../../../dev/fakeServer/handlers/reports';
+import { createAdministrator } from '../../../test/factories/accounts';
+import { createProject } from '../../../test/factories/projects';
+import { createStatement, PARTNER_ORGANISATION } from '../../../test/factories/reports';
+import { fillField, pressButton, pressSheetButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+
+const PERSONNEL_ROW = {
+  userId: 'user-2',
+  displayName: 'Jonas Weber',
+  year: 2026,
+  hours: '16',
+  dayEquivalents: '2',
+  annualCostEur: '64500.00',
+  dailyRateEur: '300.00',
+  amountEur: '600.00',
+};
+
+const UNAPPROVED_ITEMS = {
+  timesheets: { count: 2, hours: '40', valueEur: '1500.00', hoursWithoutRate: '0' },
+  expenseReports: { count: 1, valueEur: '148.20' },
+};
+
+function setUpPeriod({ periodIndex = 1, ...projectOverrides } = {}) {
+  const user = createAdministrator();
+  const project = createProject(user, projectOverrides);
+  const period = project.periods[periodIndex - 1];
+  const query = `projectId=${project.id}&periodId=${period.id}`;
+  return {
+    period,
+    openReports: () => renderApp({ user, link: `reports?projectId=${project.id}` }),
+    openStatement: ({ orgId }) => renderApp({ user, link: `statement?${query}&orgId=${orgId}` }),
+    openReport: () => renderApp({ user, link: `period-report?${query}` }),
+  };
+}
+
+async function openNewStatement(options = {}, breakdown = {}) {
+  const { period, openStatement } = setUpPeriod();
+  const draft = createStatement(period, options);
+  await openStatement(saveStatement({ ...draft, breakdown: { ...draft.breakdown, ...breakdown } }));
+  return period;
+}
+
+/** The coordinator is ready at 750.00, and the partner has a draft of 750.00. */
+async function openReportWithLatePartner(options = {}) {
+  const { period, openReport } = setUpPeriod(options);
+  createStatement(period, { status: 'ready' });
+  createStatement(period, { organisation: PARTNER_ORGANISATION, unapproved: UNAPPROVED_ITEMS });
+  await openReport();
+}
+
+describe('Reports', () => {
+  it("leads to the organisation's statement", async () => {
+    const { period, openReports } = setUpPeriod();
+    createStatement(period);
+    await openReports();
+    await pressButton(/^Financial statement, .*Period 1$/);
+    expect(await screen.findByLabelText('Personnel, €600.00')).toBeOnTheScreen();
+  });
+
+  it('does not offer the period report to a partner', async () => {
+    await setUpPeriod({ role: 'partnerAdmin' }).openReports();
+    await screen.findAllByText('Financial statement');
+    expect(screen.queryByText('Period report')).toBeNull();
+  });
+});
+
+describe('Financial statement', () => {
+  it('shows subcontracting under the direct costs', async () => {
+    await openNewStatement({ amounts: { personnel: ['8000'], subcontracting: ['2000'] } });
+    expect(
+      await screen.findByLabelText('Direct costs, €10,000.00, of which subcontracting, €2,000.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the value of unapproved timesheets', async () => {
+    await openNewStatement({ unapproved: UNAPPROVED_ITEMS });
+    expect(await screen.findByLabelText('2 timesheets, 40 h, €1,500.00')).toBeOnTheScreen();
+  });
+
+  it('is ready after the confirmation', async () => {
+    await openNewStatement();
+    await pressButton('Mark ready');
+    await pressSheetButton('Mark ready');
+    expect(await screen.findByText('Marked ready by Marta Lind on 12 Oct 2026')).toBeOnTheScreen();
+  });
+
+  it('shows the new total in the confirmation when it has changed', async () => {
+    const period = await openNewStatement();
+    await pressButton('Mark ready');
+    createStatement(period, { amounts: { personnel: ['800'] } });
+    await pressSheetButton('Mark ready');
+    expect(await screen.findByText(/^You confirm total costs of €1,000.00/)).toBeOnTheScreen();
+  });
+
+  it('disables Mark ready while a rate is missing', async () => {
+    const row = { ...PERSONNEL_ROW, annualCostEur: null, dailyRateEur: null, amountEur: null };
+    await openNewStatement({ hasMissingRates: true }, { personnel: [row] });
+    expect(await screen.findByRole('button', { name: 'Mark ready' })).toBeDisabled();
+  });
+
+  it("shows the coordinator's comment when it is returned", async () => {
+    await openNewStatement({ status: 'returned', comment: 'Check the travel costs.' });
+    expect(await screen.findByText('Check the travel costs.')).toBeOnTheScreen();
+  });
+
+  it('says why it is a draft again', async () => {
+    await openNewStatement({ invalidationReason: 'A cost was added.' });
+    expect(await screen.findByText(/^A cost was added\./)).toBeOnTheScreen();
+  });
+
+  it('has no actions once the period is submitted', async () => {
+    await openNewStatement({ status: 'ready', isLocked: true });
+    await screen.findByText('Period 1 has been submitted');
+    expect(screen.queryByRole('button', { name: /Add cost|Mark ready/ })).toBeNull();
+  });
+
+  it('is returned by the coordinator with a comment', async () => {
+    await openNewStatement({ organisation: PARTNER_ORGANISATION, status: 'ready' });
+    await pressButton('Return statement');
+    await fillField('Comment', 'Check the travel costs.');
+    await pressSheetButton('Return statement');
+    expect(await screen.findByText('Returned by the coordinator')).toBeOnTheScreen();
+  });
+});
+
+describe('Breakdown', () => {
+  it("shows each person's days and daily rate", async () => {
+    await openNewStatement({}, { personnel: [PERSONNEL_ROW] });
+    await pressButton('Personnel, €600.00');
+    expect(await screen.findByText(/2 days × €300.00/)).toBeOnTheScreen();
+  });
+
+  it('shows a rounding row when the rows differ from the total', async () => {
+    const amounts = { personnel: ['300.004', '300.004'] };
+    await openNewStatement({ amounts }, { personnel: [PERSONNEL_ROW] });
+    await pressButton('Personnel, €600.01');
+    expect(await screen.findByLabelText('Rounding, €0.01')).toBeOnTheScreen();
+  });
+});
+
+describe('Period report', () => {
+  it('shows the ready total and the expected total', async () => {
+    await openReportWithLatePartner();
+    expect(
+      await screen.findByLabelText('Ready total, €750.00, Expected total, €1,500.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts the days left after the period has ended', async () => {
+    await openReportWithLatePartner({ startDate: '2025-09-01' });
+    expect(await screen.findByText('18 days left')).toBeOnTheScreen();
+  });
+
+  it.each([
+    'The period runs until 31 Dec 2026',
+    'Not ready, and counted as zero: Brenholt.',
+    '2 timesheets and 1 expense report will not be in the report.',
+  ])('names a consequence before submitting: %s', async (expectedText) => {
+    await openReportWithLatePartner();
+    await pressButton('Submit period report');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('sends the ready total and the partners left out', async () => {
+    await openReportWithLatePartner();
+    await pressButton('Submit period report');
+    await pressSheetButton('Submit and lock');
+    await screen.findByText('Period 1 is locked');
+    expect(fakeServer.listRequests('post', '/periods/{periodId}/submit')).toMatchObject([
+      { body: { expectedTotalEur: '750.00', excludedOrgIds: ['organisation-2'] } },
+    ]);
+  });
+
+  it('cannot be submitted before the earlier period', async () => {
+    await openReportWithLatePartner({ periodIndex: 2 });
+    expect(await screen.findByRole('button', { name: 'Submit period report' })).toBeDisabled();
+  });
+});
