@@ -11,6 +11,7 @@ import { AppErrorBoundary } from './components/AppErrorBoundary';
 import { AppSnackbar } from './components/AppSnackbar';
 import { useProfileRefresh } from './hooks/session';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useOfflinePrefetch } from './hooks/useOfflinePrefetch';
 import { queryClient } from './lib/queryClient';
 import { RootNavigation } from './navigation/RootNavigation';
 import { restorePreferences, usePreferencesStore } from './store/preferencesStore';
@@ -32,6 +33,7 @@ function AppContent() {
   const isDark = useIsDarkScheme(userId !== undefined);
   useAppLifecycle(userId);
   useProfileRefresh(userId);
+  useOfflinePrefetch(userId);
   useEffect(() => hideSplashScreen(), []);
 
   return (

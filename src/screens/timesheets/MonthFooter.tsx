@@ -1,5 +1,6 @@
 import { formatCount } from '@consorta/domain/numberFormat';
 import { sumHours } from '@consorta/domain/timesheetRules';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppButton } from '../../components/AppButton';
 import type { IconName } from '../../components/AppIcon';
@@ -131,6 +132,28 @@ function describeSignature({ timesheet }: MonthEditor): { icon: IconName; text: 
   return { icon: 'lock-closed', text: 'This month is read-only' };
 }
 
+function ReadOnlyFooter({ editor }: Props) {
+  const navigation = useNavigation();
+  const { timesheet, project, month } = editor;
+  return (
+    <ScreenFooter hint={describeSignature(editor)}>
+      {timesheet?.canApprove && (
+        <AppButton
+          label="Review and approve"
+          variant="outline"
+          onPress={() =>
+            navigation.navigate('TimesheetReview', {
+              projectId: project.id,
+              userId: timesheet.userId,
+              month: month.key,
+            })
+          }
+        />
+      )}
+    </ScreenFooter>
+  );
+}
+
 export function MonthFooter({ editor }: Props) {
   if (editor.isEditable) {
     return <EditingFooter editor={editor} />;
@@ -138,5 +161,5 @@ export function MonthFooter({ editor }: Props) {
   if (editor.queuedDraft?.status === 'submitting') {
     return <WaitingFooter editor={editor} />;
   }
-  return <ScreenFooter hint={describeSignature(editor)} />;
+  return <ReadOnlyFooter editor={editor} />;
 }

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { HeaderStepper } from '../../components/screen/HeaderStepper';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { HeaderBadge } from '../../components/StatusBadge';
@@ -17,6 +19,7 @@ type Props = {
 };
 
 export function TimesheetHeader({ project, month, status, onSelectMonth }: Props) {
+  const navigation = useNavigation();
   const user = useCurrentUser();
 
   function createMonthSelector(monthNumber: number) {
@@ -45,6 +48,14 @@ export function TimesheetHeader({ project, month, status, onSelectMonth }: Props
             onNext={createMonthSelector(month.number + 1)}
           />
         </View>
+        {project.canApprove && (
+          <IconButton
+            icon="people"
+            label="Team timesheets"
+            variant="header"
+            onPress={() => navigation.navigate('TimesheetApprovals', { projectId: project.id })}
+          />
+        )}
       </View>
     </ScreenHeader>
   );

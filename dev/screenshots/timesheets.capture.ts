@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+import { createAdministrator } from '../../e2e/factories/accounts';
+import { createWorkPackage } from '../../e2e/factories/plan';
+import { createProject } from '../../e2e/factories/projects';
+import { markStatementReady, submitPeriod } from '../../e2e/factories/reports';
+import {
+  createApprovedTimesheet,
+  createDraftTimesheet,
+  createReturnedTimesheet,
+} from '../../e2e/factories/timesheets';
+import { fillField, getButton, getText, pressButton } from '../../e2e/support/app';
+import { openMonth } from '../../e2e/support/timesheetEditor';
+import { captureState } from './capture';
+import { createFilledMonth } from './timesheetScenario';
+
+async function openDraft(page: Page, month = '2025-09') {
+  const scenario = await createFilledMonth();
+  await createDraftTimesheet(scenario);
+  await openMonth(page, scenario, month);
+  await getButton(page, 'Fill weekdays').waitFor();
+}
+
+captureState('timesheet-draft', (page) => openDraft(page));
+
+captureState('timesheet-day', async (page) => {
+  await openDraft(page);
+  await pressButton(page, /^Thursday 4 September,/);
+});
+
+captureState('timesheet-day-limit', async (page) => {
+  await openDraft(page);
+  await pressButton(page, /^Thursday 4 September,/);
+  await fillField(page, 'Hours on WP1', '22,5');
+  await getText(page, 'Not sent').waitFor();
+});
+
+captureState('timesheet-fill', async (page) => {
+  await openDraft(page, '2025-10');
+  await getButton(page, 'Copy last month').waitFor();
+  await pressButton(page, 'Fill weekdays');
+  await page.getByRole('checkbox', { name: 'Friday 3 October' }).click();
+});
+
+captureState('timesheet-submit', async (page) => {
+  await openDraft(page);
+  await pressButton(page, 'Submit month');
+});
+
+captureState('timesheet-returned', async (page) => {
+  const scenario = await createFilledMonth();
+  await createReturnedTimesheet({ ...scenario, comment: 'You were on leave on 12 September.' });
+  await openMonth(page, scenario, scenario.month);
+  await getText(page, 'Returned').waitFor();
+});
+
+captureState('timesheet-locked', async (page) => {
+  const scenario = await createFilledMonth();
+  await createApprovedTimesheet(scenario);
+  await markStatementReady(scenario.member, scenario.project);
+  await submitPeriod(scenario.member, scenario.project);
+  await openMonth(page, scenario, scenario.month);
+  await getText(page, 'Locked by period 1').waitFor();
+});
+
+captureState('timesheet-mid-month', async (page) => {
+  const member = await createAdministrator();
+  const project = await createProject(member, { startDate: '2025-03-15' });
+  await createWorkPackage(member, project);
+  await openMonth(page, { member, project }, '2025-12');
+  await getButton(page, 'Fill weekdays').waitFor();
+});
+
+captureState('timesheet-no-work-package', async (page) => {
+  const member = await createAdministrator();
+  await openMonth(page, { member, project: await createProject(member) }, '2025-09');
+  await getText(page, 'No work packages yet').waitFor();
+});
