@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.input,
   },
-  text: { flexGrow: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexBasis: 110 },
   value: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -115,17 +115,17 @@ export function CurrencyAmountFields<Values extends CurrencyAmountFormValues, Ou
               action={{ label: 'Use rate', onPress: () => applyFxRate(suggestedFxRate) }}
             />
           )}
+          <ComputedValue
+            label="Value in euros"
+            caption={result ? formatCurrencyAmount(result) : 'Enter the amount and rate'}
+            value={result && formatEuros(calculateEurValue(result))}
+          />
           {/* The typed number stays, which corrects a rate that was entered the wrong way round. */}
           <AppButton
             variant="text"
             icon="swap-horizontal"
             label={`Flip to ${describeRate(currency, !isInverted)}`}
             onPress={() => inversionField.onChange(!isInverted)}
-          />
-          <ComputedValue
-            label="Value in euros"
-            caption={result ? formatCurrencyAmount(result) : 'Enter the amount and rate'}
-            value={result && formatEuros(calculateEurValue(result))}
           />
         </View>
       )}

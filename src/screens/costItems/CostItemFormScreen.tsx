@@ -2,6 +2,7 @@ import { formatEuros } from '@consorta/domain/numberFormat';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { OutdatedRecordNotice } from '../../components/forms/OutdatedRecordNotice';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -67,8 +68,6 @@ export function CostItemFormScreen({ project, period, costItem, initialCategory 
       navigation.goBack();
     },
   });
-  const isOutdated =
-    costItem?.version !== editedItem?.version && !save.isPending && !save.isSuccess;
   const firstOpenPeriod = project.periods.find(({ status }) => status !== 'submitted') ?? period;
   const openDates = { startDate: firstOpenPeriod.startDate, endDate: project.endDate };
 
@@ -99,14 +98,12 @@ export function CostItemFormScreen({ project, period, costItem, initialCategory 
         )
       }
     >
-      {costItem && isOutdated && (
-        <Notice
-          tone="warning"
-          title="This cost was changed somewhere else"
-          message="Loading that version replaces what you typed here."
-          action={{ label: 'Load', onPress: () => loadVersion(costItem) }}
-        />
-      )}
+      <OutdatedRecordNotice
+        form={form}
+        edited={editedItem}
+        latest={costItem}
+        onReload={loadVersion}
+      />
       {period.status === 'inReview' && (
         <Notice tone="info" title="If your statement is ready, saving puts it back to draft." />
       )}

@@ -16,6 +16,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { HeaderBadge } from '../../components/StatusBadge';
 import { STATUSES } from '../../components/statuses';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useCostItems } from '../../hooks/costItems';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
@@ -30,13 +31,14 @@ type RowProps = {
 
 function CostItemRow({ costItem, onPress }: RowProps) {
   const { label, icon } = COST_CATEGORY_APPEARANCES[costItem.category];
+  const isNarrow = useIsNarrowWindow();
   const value = formatEuros(costItem.amountEur);
   const foreignAmount = costItem.currency === EURO ? undefined : formatCurrencyAmount(costItem);
   return (
     <ListRow
       title={costItem.description}
       subtitle={`${label} · ${formatCalendarDate(costItem.date)}`}
-      leading={<IconTile icon={icon} />}
+      leading={!isNarrow && <IconTile icon={icon} />}
       trailing={<CaptionedFigure value={value} caption={foreignAmount} />}
       statusLabel={foreignAmount ? `${value}, ${foreignAmount}` : value}
       onPress={onPress}
@@ -48,11 +50,7 @@ function TotalCard({ items, roundingEur, totalEur }: Schema<'CostItemList'>) {
   return (
     <ListCard>
       {!Fraction.from(roundingEur).isZero() && (
-        <ListRow
-          title="Rounding"
-          subtitle="Each category is rounded once, not each cost."
-          value={formatEuros(roundingEur)}
-        />
+        <ListRow title="Rounding" subtitle="Once per category" value={formatEuros(roundingEur)} />
       )}
       <ListRow
         title="Total"

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { StatusAppearance } from '../../components/statuses';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import type { Schema } from '../../lib/apiContract';
 
 type MemberRate = Schema<'MemberRate'>;
@@ -21,9 +22,10 @@ type Props = {
 export function MemberRateRow({ member, onPress }: Props) {
   const { rate, hours, isActive, hasHoursWithoutRate } = member;
   const name = getMemberName(member);
+  const isNarrow = useIsNarrowWindow();
   const rowProps = {
     title: isActive ? name : `${name} (left)`,
-    leading: <Monogram name={name} />,
+    leading: !isNarrow && <Monogram name={name} />,
     onPress,
   };
 
