@@ -13,6 +13,7 @@ import { useCurrentUser, useSignOut } from '../../hooks/session';
 import { InviteCodeCard } from '../people/InviteCodeCard';
 import { useLinkedInviteCode } from '../people/inviteLink';
 import { DisplayNameField, useDisplayNameForm } from '../settings/DisplayNameField';
+import { SignOutButton } from '../settings/SignOutButton';
 
 function SetupHeader() {
   const { email } = useCurrentUser();
@@ -79,7 +80,7 @@ function OrganisationStep({ isReturningUser, linkedCode }: OrganisationStepProps
           <PromptCard
             icon="business"
             title="Create organisation"
-            message="If you are the first here from your workplace. You become its administrator."
+            message="For the first person from a workplace. You become its administrator."
           >
             <AppButton
               label="Create organisation"
@@ -88,7 +89,8 @@ function OrganisationStep({ isReturningUser, linkedCode }: OrganisationStepProps
             />
           </PromptCard>
         </Section>
-        <SwitchAccountButton />
+        {/* A deactivated person may have unsent work, which SignOutButton warns about. */}
+        {isReturningUser ? <SignOutButton /> : <SwitchAccountButton />}
       </ScreenScrollView>
     </Screen>
   );

@@ -33,11 +33,11 @@ function getTeamBadge({ role, canApprove }: TeamMember) {
 type FooterProps = {
   projectId: string;
   team: readonly TeamMember[];
+  members: readonly Schema<'Member'>[];
 };
 
-function TeamFooter({ projectId, team }: FooterProps) {
+function TeamFooter({ projectId, team, members }: FooterProps) {
   const navigation = useNavigation();
-  const members = useMembers().data ?? [];
   const assignmentSave = useSaveAssignment(projectId);
   const [isChoosing, setIsChoosing] = useState(false);
   const teamUserIds = new Set(team.map(({ userId }) => userId));
@@ -92,18 +92,20 @@ export function ProjectTeamScreen({ route }: Props) {
   const { isAdministrator, organisation } = useCurrentUser();
   const project = useProject(projectId).data;
   const teamQuery = useTeam(projectId);
+  const membersQuery = useMembers();
   const listTeamActions = useTeamActions(projectId);
   const { openMenu, sheets } = useActionSheets();
   const team = teamQuery.data;
-  if (!team) {
-    return <QueryFallbackScreen title={TITLE} queries={[teamQuery]} />;
+  const members = membersQuery.data;
+  if (!team || !members) {
+    return <QueryFallbackScreen title={TITLE} queries={[teamQuery, membersQuery]} />;
   }
 
   const subtitle = [project?.acronym, organisation?.shortName].filter(Boolean).join(' · ');
   return (
     <Screen
       header={<ScreenHeader title={TITLE} subtitle={subtitle} />}
-      footer={isAdministrator && <TeamFooter projectId={projectId} team={team} />}
+      footer={isAdministrator && <TeamFooter projectId={projectId} team={team} members={members} />}
     >
       <ScreenList
         items={team}

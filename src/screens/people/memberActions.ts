@@ -43,7 +43,7 @@ export function listMemberActions(
     question: 'Reactivate this person?',
     consequence: `${name} comes back as staff, on the project teams that they were on before.`,
     successMessage: `${name} was reactivated`,
-    run: () => updateMember({ isActive: true, isAdministrator: false }),
+    run: () => updateMember({ isActive: true }),
   };
 
   if (!member.isActive) {

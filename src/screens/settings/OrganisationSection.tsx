@@ -30,6 +30,14 @@ export function OrganisationSection() {
             onPress={() => navigation.navigate('Staff')}
           />
         )}
+        {isAdministrator && (
+          <ListRow
+            title="Personnel rates"
+            subtitle="Annual costs and daily rates"
+            leading={<IconTile icon="cash" />}
+            onPress={() => navigation.navigate('PersonnelRates')}
+          />
+        )}
         <ListRow
           title="Enter invite code"
           subtitle="Join another project"

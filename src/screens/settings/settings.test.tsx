@@ -34,3 +34,8 @@ it('renames the organisation', async () => {
   await pressButton('Save');
   expect(await screen.findByText('Nordvik Power AB')).toBeOnTheScreen();
 });
+
+it('leads an administrator to Personnel rates', async () => {
+  await pressButton(/^Personnel rates/);
+  expect(await screen.findByRole('heading', { name: 'Personnel rates' })).toBeOnTheScreen();
+});

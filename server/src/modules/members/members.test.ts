@@ -104,6 +104,13 @@ it("restores a reactivated member's projects", async () => {
   expect((await member.client.get(`/projects/${project.id}`)).status).toBe(200);
 });
 
+it('reactivates a former administrator as staff', async () => {
+  const { administrator, member } = await setUpOrganisation({ isAdministrator: true });
+  await updateMember(administrator, member, { isActive: false }).expect(200);
+  const response = await updateMember(administrator, member, { isActive: true });
+  expect(response.body).toMatchObject({ isActive: true, isAdministrator: false });
+});
+
 it('rejects reactivating a person who now belongs to another organisation', async () => {
   const { administrator, member } = await setUpOrganisation();
   await deactivateMember(member);

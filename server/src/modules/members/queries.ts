@@ -30,8 +30,7 @@ export function findMember(database: Queryable, orgId: string, userId: string) {
 export function findActiveMembership(database: Queryable, userId: string) {
   return queryOptionalRow<{ orgId: string }>(
     database,
-    `SELECT org_id AS "orgId"
-     FROM organisation_members WHERE user_id = $1 AND is_active`,
+    'SELECT org_id AS "orgId" FROM organisation_members WHERE user_id = $1 AND is_active',
     [userId],
   );
 }

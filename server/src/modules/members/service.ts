@@ -12,7 +12,7 @@ async function assertAdministratorRemains(
   orgId: string,
   member: Member,
 ): Promise<void> {
-  if (member.isActive && member.isAdministrator) {
+  if (member.isAdministrator) {
     return;
   }
   const administrators = await selectAdministrators(database, orgId);
@@ -42,7 +42,9 @@ export async function updateMember(
     throw new NotFoundError('member');
   }
 
-  const member = { ...previousMember, ...input };
+  const { isActive, isAdministrator } = { ...previousMember, ...input };
+  // Deactivation ends the role, so that reactivation never restores access to pay by itself.
+  const member = { ...previousMember, isActive, isAdministrator: isAdministrator && isActive };
   await assertAdministratorRemains(context, orgId, member);
   const isReactivation = member.isActive && !previousMember.isActive;
   if (isReactivation && (await queries.findActiveMembership(database, userId))) {

@@ -77,6 +77,16 @@ describe('team', () => {
     expect((await member.client.get(`/projects/${project.id}`)).status).toBe(403);
   });
 
+  it("keeps an unassigned member's hours", async () => {
+    const { coordinator, project, workPackage } = await setUpProject();
+    const member = await createStaffMember(project, coordinator);
+    const timesheetPath = `/projects/${project.id}/timesheets/${member.id}/2026-03`;
+    const entries = [{ date: '2026-03-02', wpId: workPackage.id, hours: '8' }];
+    await member.client.put(timesheetPath).send({ entries, version: 0 }).expect(200);
+    await deleteAssignment(coordinator, project, member).expect(204);
+    expect((await coordinator.client.get(timesheetPath)).body.entries).toHaveLength(1);
+  });
+
   it('rejects unassigning an administrator', async () => {
     const { coordinator, project } = await setUpProject();
     const response = await deleteAssignment(coordinator, project, coordinator);
