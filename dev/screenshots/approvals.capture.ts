@@ -72,7 +72,7 @@ async function createTeam() {
     'approved',
     'approved',
   ]);
-  await createMonths(approver, '1', [null, 'submitted', 'approved']);
+  await createMonths(approver, '1', ['draft', 'submitted']);
   return { approver, project, timesheets };
 }
 

@@ -12,10 +12,12 @@ type Props = {
   /** The person and the month, for screen readers. */
   label: string;
   summary: Schema<'TimesheetSummary'> | undefined;
+  /** Replaces the server's status while the user's own month is in the offline queue. */
+  queueBadge?: 'waitingToSend' | 'failed';
   onOpen(summary: Schema<'TimesheetSummary'>): void;
 };
 
-export function MonthCell({ label, summary, onOpen }: Props) {
+export function MonthCell({ label, summary, queueBadge, onOpen }: Props) {
   const palette = usePalette();
   if (!summary) {
     return (
@@ -25,7 +27,7 @@ export function MonthCell({ label, summary, onOpen }: Props) {
     );
   }
 
-  const status = STATUSES[summary.status];
+  const status = STATUSES[queueBadge ?? summary.status];
   return (
     <Touchable
       label={`${label}, ${formatQuantity(summary.totalHours)} h, ${status.label}`}

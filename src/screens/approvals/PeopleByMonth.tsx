@@ -8,6 +8,8 @@ import { ScreenList } from '../../components/screen/ScreenList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { StatusBadge } from '../../components/StatusBadge';
 import { STATUSES } from '../../components/statuses';
+import { useCurrentUser } from '../../hooks/session';
+import { useTimesheetQueueBadges } from '../../hooks/timesheets';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate, formatProjectMonth } from '../../lib/calendar';
 import { findPeriodOfMonth } from '../../lib/projectProgress';
@@ -41,12 +43,11 @@ function MonthHeadings({ project, months }: Pick<Props, 'project' | 'months'>) {
   );
 }
 
-function PersonRow({
-  person,
-  overview,
-  months,
-  onOpen,
-}: Props & { person: Overview['people'][number] }) {
+type RowProps = Props & { person: Overview['people'][number] };
+
+function PersonRow({ project, person, overview, months, onOpen }: RowProps) {
+  const isOwn = useCurrentUser().id === person.userId;
+  const getQueueBadge = useTimesheetQueueBadges();
   const items = overview.items.filter((item) => item.userId === person.userId);
   const cells = months.map((month) => ({
     month,
@@ -70,6 +71,7 @@ function PersonRow({
             key={month.key}
             label={`${person.displayName}, ${formatProjectMonth(month)}`}
             summary={summary}
+            queueBadge={isOwn ? getQueueBadge(project.id, month.key) : undefined}
             onOpen={onOpen}
           />
         ))}

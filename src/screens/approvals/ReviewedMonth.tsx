@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import type { Schema } from '../../lib/apiContract';
+import { createBaseline } from '../timesheets/monthBaseline';
 import { MonthGrid } from '../timesheets/MonthGrid';
+import { MonthSummary } from '../timesheets/MonthSummary';
 import { WorkPackageTotals } from '../timesheets/WorkPackageTotals';
 import { DayHoursSheet } from './DayHoursSheet';
 import { Signatures } from './Signatures';
@@ -60,6 +62,7 @@ export function ReviewedMonth({ timesheet, workPackages }: Props) {
         selectedDate={selectedDate}
         onSelectDate={setSelectedDate}
       />
+      <MonthSummary entries={entries} baseline={createBaseline(timesheet)} />
       <Signatures timesheet={timesheet} />
       {selectedDate && (
         <DayHoursSheet

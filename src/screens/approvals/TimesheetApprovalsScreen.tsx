@@ -1,3 +1,4 @@
+import { isActionAllowed } from '@consorta/domain/approvalStatus';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -40,8 +41,12 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
   const selection = waiting.filter((item) => selectedKeys.includes(item.selectionKey));
   const projectId = project.id;
 
-  function openTimesheet({ userId, monthKey: month }: Schema<'TimesheetSummary'>) {
-    navigation.navigate('TimesheetReview', { projectId, userId, month });
+  function openTimesheet({ userId, monthKey: month, status }: Schema<'TimesheetSummary'>) {
+    if (userId === user.id && isActionAllowed(status, 'edit')) {
+      navigation.navigate('Timesheet', { projectId, month });
+    } else {
+      navigation.navigate('TimesheetReview', { projectId, userId, month });
+    }
   }
 
   const header = (
@@ -58,6 +63,11 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
   );
   const footer = (
     <ScreenFooter>
+      <AppButton
+        label="My timesheet"
+        variant="outline"
+        onPress={() => navigation.navigate('Timesheet', { projectId })}
+      />
       {tab === 'waiting' && waiting.some((item) => item.canApprove) && (
         <AppButton
           label={selection.length > 0 ? `Approve ${selection.length}` : 'Approve'}

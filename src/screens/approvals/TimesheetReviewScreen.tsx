@@ -6,11 +6,9 @@ import { HeaderBadge } from '../../components/StatusBadge';
 import { STATUSES } from '../../components/statuses';
 import { useProject } from '../../hooks/projects';
 import { useCurrentUser } from '../../hooks/session';
-import {
-  useTimesheetForReview,
-  useTimesheetOverview,
-  type TimesheetPath,
-} from '../../hooks/timesheetApprovals';
+import { useTimesheetOverview } from '../../hooks/timesheetApprovals';
+import type { TimesheetPath } from '../../hooks/timesheetQueries';
+import { useTimesheet } from '../../hooks/timesheets';
 import { useWorkPackages } from '../../hooks/workPackages';
 import type { Schema } from '../../lib/apiContract';
 import { formatProjectMonth } from '../../lib/calendar';
@@ -54,7 +52,7 @@ type Props = StaticScreenProps<TimesheetPath>;
 export function TimesheetReviewScreen({ route: { params } }: Props) {
   const projectQuery = useProject(params.projectId);
   const workPackagesQuery = useWorkPackages(params.projectId);
-  const timesheetQuery = useTimesheetForReview(params);
+  const timesheetQuery = useTimesheet(params);
   const project = projectQuery.data;
   const timesheet = timesheetQuery.data;
   if (!project || !timesheet || !workPackagesQuery.data) {
