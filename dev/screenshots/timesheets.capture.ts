@@ -38,6 +38,7 @@ captureState('timesheet-fill', async (page) => {
   await openDraft(page, '2025-10');
   await getButton(page, 'Copy last month').waitFor();
   await pressButton(page, 'Fill weekdays');
+  await pressButton(page, 'Leave out days off');
   await page.getByRole('checkbox', { name: 'Friday 3 October' }).click();
 });
 

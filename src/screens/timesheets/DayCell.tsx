@@ -13,7 +13,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { formatDayName, formatHours, isWorkingDay } from './timesheetDays';
 
-const CELL_HEIGHT = 54;
+const CELL_HEIGHT = 52;
 const MAX_FONT_SCALE = 1.15;
 /** "7.5" fits the narrowest cell in the large type; "7.25" does not. */
 const MAX_LARGE_FIGURE_LENGTH = 3;

@@ -71,6 +71,7 @@ export function DaySheet({ editor, date, onSelectDate, onClose }: Props) {
   return (
     <AppSheet onClose={onClose}>
       <DayHeading editor={editor} date={date} onSelectDate={onSelectDate} />
+      {violationMessage ? <Notice tone="danger" title={violationMessage} /> : null}
       {isEditable ? (
         visibleWorkPackages.map((workPackage) => (
           <HoursField
@@ -94,7 +95,6 @@ export function DaySheet({ editor, date, onSelectDate, onClose }: Props) {
           ))}
         </ListCard>
       )}
-      {violationMessage ? <Notice tone="danger" title={violationMessage} /> : null}
       <View style={styles.buttons}>
         {isEditable && Object.keys(dayHours).length > 0 && (
           <AppButton label="Clear day" variant="text" onPress={clearDay} />

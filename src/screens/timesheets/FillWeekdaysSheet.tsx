@@ -42,6 +42,7 @@ export function FillWeekdaysSheet({ editor, lastMonthEntries, onClose }: Props) 
   const [dayHours, setDayHours] = useState(() => suggestDayHours({ editor, lastMonthEntries }));
   const emptyDates = listEmptyWeekdays(editor.entries, editor.month);
   const [selectedDates, setSelectedDates] = useState(emptyDates);
+  const [isPickingDays, setIsPickingDays] = useState(false);
   const filledEntries = replaceDays(editor.entries, selectedDates, dayHours);
   const addedHours = Fraction.sum(Object.values(dayHours)).multiply(selectedDates.length);
   const violationMessage = editor.findViolation(filledEntries);
@@ -64,12 +65,21 @@ export function FillWeekdaysSheet({ editor, lastMonthEntries, onClose }: Props) 
           onChange={(hours) => setDayHours({ ...dayHours, [workPackage.id]: hours })}
         />
       ))}
-      <WeekdayPicker
-        month={editor.month}
-        availableDates={emptyDates}
-        selectedDates={selectedDates}
-        onChange={setSelectedDates}
-      />
+      {isPickingDays ? (
+        <WeekdayPicker
+          month={editor.month}
+          availableDates={emptyDates}
+          selectedDates={selectedDates}
+          onChange={setSelectedDates}
+        />
+      ) : (
+        <AppButton
+          label="Leave out days off"
+          icon="calendar"
+          variant="outline"
+          onPress={() => setIsPickingDays(true)}
+        />
+      )}
       {violationMessage ? <Notice tone="danger" title={violationMessage} /> : null}
       <AppButton
         label={`Fill ${formatCount(selectedDates.length, 'day')} · ${formatHours(addedHours)}`}

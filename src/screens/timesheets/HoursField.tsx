@@ -2,7 +2,7 @@ import { Fraction } from '@consorta/domain/fraction';
 import { parseNumberInput } from '@consorta/domain/numberInput';
 import { HOURS_DECIMAL_PLACES, MAX_HOURS_PER_DAY } from '@consorta/domain/timesheetRules';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ColorDot } from '../../components/ColorDot';
@@ -13,10 +13,9 @@ import { getServices } from '../../services/registry';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const PRESETS = ['2', '4', '8'].map((value) => ({ value, label: `${value} h` }));
-/** Below this window width, the first preset is left out so that the row fits. */
-const MIN_WIDTH_FOR_ALL_PRESETS = 360;
 const STEP_HOURS = '0.5';
 const MAX_TEXT_LENGTH = '23.75'.length;
 
@@ -35,7 +34,7 @@ function parseHours(text: string): string | undefined {
 export function HoursField({ workPackage, hours, onChange }: Props) {
   const { palette, dark } = useAppTheme();
   const { SheetTextInput } = getServices();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_PRESETS;
+  const isNarrow = useIsNarrowWindow();
   const [typedText, setTypedText] = useState<string>();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = typedText !== undefined && parseHours(typedText) === undefined;

@@ -15,6 +15,7 @@ import { showSuccess } from '../../store/snackbarStore';
 import { FillWeekdaysSheet } from './FillWeekdaysSheet';
 import { formatHours } from './timesheetDays';
 import { copyMonthEntries, listEmptyWeekdays } from './timesheetEntries';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { MonthEditor } from './useMonthEditor';
 
 type Props = {
@@ -46,6 +47,7 @@ function SubmitSheet({ editor, onClose }: Props & { onClose(): void }) {
 
 function EditingFooter({ editor }: Props) {
   const { project, month, entries, activeWorkPackages } = editor;
+  const isNarrow = useIsNarrowWindow();
   const [openSheet, setOpenSheet] = useState<'fill' | 'submit'>();
   const lastMonth = project.months.find(({ number }) => number === month.number - 1);
   const lastMonthEntries = useOwnEntries(project.id, lastMonth?.key).filter(({ wpId }) =>
@@ -59,7 +61,7 @@ function EditingFooter({ editor }: Props) {
       <ScreenFooter>
         <AppButton
           label="Fill weekdays"
-          icon="flash"
+          icon={isNarrow ? undefined : 'flash'}
           variant="outline"
           isDisabled={listEmptyWeekdays(entries, month).length === 0}
           onPress={() => setOpenSheet('fill')}

@@ -40,7 +40,12 @@ export function MonthGrid(props: Props) {
       <View aria-hidden style={styles.week}>
         {WEEKDAY_LABELS.map((label) => (
           <View key={label} style={styles.column}>
-            <AppText variant="caption" tone="muted" align="center" maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={1.15}
+              style={styles.weekday}
+            >
               {label}
             </AppText>
           </View>
@@ -71,5 +76,6 @@ export function MonthGrid(props: Props) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.sm, paddingTop: SPACING.md },
   week: { flexDirection: 'row', gap: 3 },
+  weekday: { paddingLeft: SPACING.xs },
   column: { flex: 1, minWidth: 0 },
 });

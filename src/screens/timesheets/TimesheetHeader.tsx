@@ -7,8 +7,9 @@ import { HeaderBadge } from '../../components/StatusBadge';
 import type { StatusAppearance } from '../../components/statuses';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
-import { formatProjectMonth } from '../../lib/calendar';
+import { formatProjectMonth, getYear } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { ProjectMonth } from './useMonthEditor';
 
 type Props = {
@@ -18,52 +19,56 @@ type Props = {
   onSelectMonth(monthKey: string): void;
 };
 
+/** A range across New Year needs two lines, and breaks between its dates. */
+function formatStepperLabel(month: ProjectMonth): string {
+  const label = formatProjectMonth(month);
+  return getYear(month.startDate) === getYear(month.endDate) ? label : label.replace('– ', '–\n');
+}
+
 export function TimesheetHeader({ project, month, status, onSelectMonth }: Props) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isNarrow = useIsNarrowWindow();
 
   function createMonthSelector(monthNumber: number) {
     const targetMonth = project.months.find(({ number }) => number === monthNumber);
     return targetMonth && (() => onSelectMonth(targetMonth.key));
   }
 
+  const badge = status && <HeaderBadge status={status} />;
+  const approvalsButton = project.canApprove && (
+    <IconButton
+      icon="people"
+      label="Team timesheets"
+      variant="header"
+      onPress={() => navigation.navigate('TimesheetApprovals', { projectId: project.id })}
+    />
+  );
+
   return (
     <ScreenHeader
       title="Timesheet"
       subtitle={`${project.acronym} · ${user.displayName}`}
-      trailing={
-        status && (
-          <View style={styles.badge}>
-            <HeaderBadge status={status} />
-          </View>
-        )
-      }
+      trailing={isNarrow ? approvalsButton : badge}
     >
-      <View style={styles.controls}>
-        <View style={styles.stepper}>
+      <View style={isNarrow ? styles.stackedControls : styles.controls}>
+        <View style={isNarrow ? styles.stackedStepper : styles.stepper}>
           <HeaderStepper
-            label={formatProjectMonth(month)}
+            label={formatStepperLabel(month)}
             unit="month"
             onPrevious={createMonthSelector(month.number - 1)}
             onNext={createMonthSelector(month.number + 1)}
           />
         </View>
-        {project.canApprove && (
-          <IconButton
-            icon="people"
-            label="Team timesheets"
-            variant="header"
-            onPress={() => navigation.navigate('TimesheetApprovals', { projectId: project.id })}
-          />
-        )}
+        {isNarrow ? badge : approvalsButton}
       </View>
     </ScreenHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  // A long status wraps before the title does.
-  badge: { maxWidth: '38%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   stepper: { flex: 1 },
+  stackedControls: { alignItems: 'center', gap: SPACING.sm },
+  stackedStepper: { alignSelf: 'stretch' },
 });

@@ -75,6 +75,7 @@ describe('Fill weekdays', () => {
   it('leaves out days off', async () => {
     await openMonth();
     await pressButton('Fill weekdays');
+    await pressButton('Leave out days off');
     await pressControl('checkbox', 'Friday 4 September');
     await pressButton('Fill 21 days · 168 hours');
     expect((await readSavedMonth()).entries.map(({ date }) => date)).not.toContain('2026-09-04');
