@@ -1,4 +1,6 @@
+import { formatQuantity } from '@consorta/domain/numberFormat';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { HeaderSummary } from '../../components/screen/HeaderSummary';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
@@ -64,8 +66,14 @@ export function TimesheetReviewScreen({ route: { params } }: Props) {
     <ScreenHeader
       title={timesheet.displayName}
       subtitle={`${project.acronym} · ${formatProjectMonth(timesheet)}`}
-      trailing={<HeaderBadge status={STATUSES[timesheet.status]} />}
-    />
+    >
+      <HeaderSummary
+        leadingLabel="Status"
+        leading={<HeaderBadge status={STATUSES[timesheet.status]} />}
+        amountLabel="Total"
+        amount={`${formatQuantity(timesheet.totalHours)} h`}
+      />
+    </ScreenHeader>
   );
   const footer = project.canApprove && timesheet.lockedByPeriodIndex === null && (
     <ApproverActions project={project} timesheet={timesheet} />
