@@ -56,6 +56,7 @@ function useBreakdownRows({ statement, category }: Props): BreakdownRow[] {
     title: report.destination,
     subtitle: `${report.displayName} · ${formatDateRange(report)}`,
     value: formatEuros(report.amountEur),
+    onPress: () => navigation.navigate('ExpenseReview', { reportId: report.id }),
   }));
   const costItemRows = breakdown.costItems
     .filter((item) => item.category === category)

@@ -8,6 +8,7 @@ import { HeaderSummary } from '../../components/screen/HeaderSummary';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { HeaderBadge } from '../../components/StatusBadge';
@@ -35,14 +36,16 @@ function PartnerDetails({ statement }: { statement: Schema<'FinancialStatement'>
   return (
     <>
       <UnapprovedSection statement={statement} />
-      <ListCard>
-        <ListRow
-          title="Cost items"
-          subtitle={`${formatCount(breakdown.costItems.length, 'item')} in this statement`}
-          leading={<IconTile icon="receipt" />}
-          onPress={() => navigation.navigate('CostItems', { projectId, periodId })}
-        />
-      </ListCard>
+      <Section title="Records">
+        <ListCard>
+          <ListRow
+            title="Cost items"
+            subtitle={`${formatCount(breakdown.costItems.length, 'item')} in this statement`}
+            leading={<IconTile icon="receipt" />}
+            onPress={() => navigation.navigate('CostItems', { projectId, periodId })}
+          />
+        </ListCard>
+      </Section>
     </>
   );
 }

@@ -45,6 +45,7 @@ export function UnapprovedSection({ statement: { projectId, isLocked, unapproved
             title={formatCount(expenseReports.count, 'expense report')}
             value={formatEuros(expenseReports.valueEur)}
             leading={<IconTile icon="airplane" tone="warning" />}
+            onPress={() => navigation.navigate('Trips', { projectId })}
           />
         )}
       </ListCard>
