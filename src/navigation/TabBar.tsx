@@ -3,17 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from '../components/AppIcon';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
-import { CONTROL_HEIGHT, SPACING } from '../theme/metrics';
+import { useAwaitingReplyCount } from '../hooks/support';
+import { CONTROL_HEIGHT, RADII, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/theme';
 
 const TAB_ICONS: Record<string, IconName> = {
   Projects: 'briefcase',
+  Queue: 'file-tray-full',
+  Support: 'chatbubbles',
   Settings: 'settings',
 };
+
+function TabBadge({ count }: { count: number }) {
+  const { tabBar, status } = usePalette();
+  return (
+    <View style={[styles.badge, { backgroundColor: status.warning.text, borderColor: tabBar }]}>
+      <AppText variant="caption" align="center" allowFontScaling={false} style={{ color: tabBar }}>
+        {count}
+      </AppText>
+    </View>
+  );
+}
 
 /** Unlike the default tab bar, this one grows with the user's text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { tabBar, border } = usePalette();
+  const awaitingReplyCount = useAwaitingReplyCount();
   return (
     <View
       role="tablist"
@@ -25,10 +40,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accent' : 'muted';
+        const hasBadge = name === 'Support' && awaitingReplyCount > 0;
         return (
           <Touchable
             key={key}
-            label={name}
+            label={hasBadge ? `${name}, ${awaitingReplyCount} awaiting your reply` : name}
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
@@ -38,6 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <AppText variant="caption" tone={tone} numberOfLines={1}>
               {name}
             </AppText>
+            {hasBadge && <TabBadge count={awaitingReplyCount} />}
           </Touchable>
         );
       })}
@@ -54,5 +71,15 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
+  },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    minWidth: 20,
+    marginLeft: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
   },
 });

@@ -1,1 +1,7 @@
-export const supportScreens = {};
+import { NewRequestScreen } from './NewRequestScreen';
+import { RequestScreen } from './RequestScreen';
+
+export const supportScreens = {
+  NewSupportRequest: NewRequestScreen,
+  SupportRequest: RequestScreen,
+};

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { MenuSheet } from '../../components/sheets/MenuSheet';
+import { useCurrentUser } from '../../hooks/session';
+import type { Schema } from '../../lib/apiContract';
+import { discardRecord } from '../../offline/recordActions';
+import { DiscardMessageSheet } from './DiscardMessageSheet';
+import { MessageThread } from './MessageThread';
+import { ReplyBox } from './ReplyBox';
+import {
+  listRequestActions,
+  REQUEST_ACTIONS,
+  RequestActionSheet,
+  type RequestAction,
+} from './RequestActionSheet';
+import { RequesterCard } from './RequesterCard';
+import { StatusBanner } from './StatusBanner';
+import { describeRequest, formatRelativeDay } from './supportLabels';
+import { useThreadMessages } from './useThreadMessages';
+
+type Props = {
+  request: Schema<'SupportRequest'>;
+  errorMessage?: string;
+};
+
+/** Request detail for its requester, and for an agent. */
+export function SentRequestView({ request, errorMessage }: Props) {
+  const isAgentView = useCurrentUser().id !== request.userId;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [pendingAction, setPendingAction] = useState<RequestAction>();
+  const [discardedRecordKey, setDiscardedRecordKey] = useState<string>();
+  const messages = useThreadMessages(request, setDiscardedRecordKey);
+  const actions = listRequestActions(request, isAgentView);
+  const resolveAction = { label: 'Resolve', onPress: () => setPendingAction('resolve') };
+
+  const header = (
+    <ScreenHeader
+      title={request.subject}
+      subtitle={describeRequest(request, `opened ${formatRelativeDay(request.createdAt)}`)}
+      trailing={
+        actions.length > 0 && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            variant="header"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} footer={<ReplyBox request={request} isAgentView={isAgentView} />}>
+      <StatusBanner
+        request={request}
+        isAgentView={isAgentView}
+        errorMessage={errorMessage}
+        action={actions.includes('resolve') ? resolveAction : undefined}
+      />
+      <MessageThread
+        messages={messages}
+        header={isAgentView ? <RequesterCard request={request} /> : undefined}
+      />
+      {isMenuOpen && (
+        <MenuSheet
+          title={request.subject}
+          items={actions.map((action) => ({
+            icon: REQUEST_ACTIONS[action].icon,
+            title: REQUEST_ACTIONS[action].label,
+            isDestructive: REQUEST_ACTIONS[action].variant === 'danger',
+            onPress: () => setPendingAction(action),
+          }))}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {pendingAction && (
+        <RequestActionSheet
+          requestId={request.id}
+          action={pendingAction}
+          onClose={() => setPendingAction(undefined)}
+        />
+      )}
+      {discardedRecordKey && (
+        <DiscardMessageSheet
+          recordName="reply"
+          onConfirm={() => discardRecord(discardedRecordKey)}
+          onClose={() => setDiscardedRecordKey(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
