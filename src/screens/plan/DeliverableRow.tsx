@@ -17,7 +17,7 @@ export function DeliverableRow({ deliverable, onPress }: Props) {
   return (
     <ListRow
       title={title}
-      subtitle={`${leadShortName} · due ${formatCalendarDate(dueDate)}`}
+      subtitle={`Due ${formatCalendarDate(dueDate)} · ${leadShortName}`}
       leading={
         <View style={styles.number}>
           <AppText variant="caption" tone="muted">

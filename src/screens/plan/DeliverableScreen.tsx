@@ -36,7 +36,7 @@ function listFacts(deliverable: Deliverable): [string, string | null][] {
   const { kind, dueMonth, dueDate, submissionDate, workPackageNumber, type } = deliverable;
   const level = deliverable.disseminationLevel;
   return [
-    ['Due', `${formatCalendarDate(dueDate)} · month ${dueMonth}`],
+    ['Due', `${formatCalendarDate(dueDate)} (M${dueMonth})`],
     [STATUSES_BY_KIND[kind].submitted.label, submissionDate && formatCalendarDate(submissionDate)],
     ['Lead partner', deliverable.leadShortName],
     ['Work package', workPackageNumber === null ? null : `WP${workPackageNumber}`],

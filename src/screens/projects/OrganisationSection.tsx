@@ -25,7 +25,7 @@ export function OrganisationSection({ project: { id: projectId, role } }: Props)
         {isAdministrator && (
           <ListRow
             title="Team"
-            subtitle="Who works on this project, and who approves"
+            subtitle="Staff and supervisors on this project"
             leading={<IconTile icon="people" />}
             onPress={() => navigation.navigate('ProjectTeam', { projectId })}
           />

@@ -11,6 +11,8 @@ import { SPACING } from '../../theme/metrics';
 const ACTIONS = [
   { label: 'Invite partner', icon: 'person-add', route: 'InvitePartner', role: 'coordinator' },
   { label: 'Timesheets', icon: 'time', route: 'Timesheet', role: 'staff' },
+  { label: 'Trips', icon: 'airplane', route: 'Trips', role: 'staff' },
+  { label: 'Reports', icon: 'document-text', route: 'Reports', role: 'partnerAdmin' },
 ] as const satisfies { label: string; icon: IconName; route: string; role: ProjectRole }[];
 
 type Props = {

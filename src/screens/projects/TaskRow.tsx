@@ -59,18 +59,22 @@ export function TaskRow({ task: { projectId, title, detail, urgency, target } }:
       case 'personnelRates':
         return navigation.navigate('PersonnelRates', { year: String(target.year) });
       case 'statement':
-        return;
+        return navigation.navigate('Statement', {
+          projectId,
+          periodId: target.periodId,
+          orgId: target.orgId,
+        });
       case 'periodReport':
-        return;
+        return navigation.navigate('PeriodReport', { projectId, periodId: target.periodId });
       case 'deliverable':
         return navigation.navigate('Deliverable', {
           projectId,
           deliverableId: target.deliverableId,
         });
       case 'expenseReport':
-        return;
+        return navigation.navigate('ExpenseReport', { projectId, tripId: target.tripId });
       case 'expenseReview':
-        return;
+        return navigation.navigate('ExpenseReview', { reportId: target.reportId });
     }
   }
 

@@ -1,8 +1,10 @@
 import { hasProjectRole } from '@consorta/domain/projectRules';
-import { formatCalendarDate } from '../../calendar';
+import { countDaysBetween, formatCalendarDate } from '../../calendar';
 import type { Queryable } from '../../database/query';
 import type { Project } from '../projects/schemas';
 import type { Task } from './schemas';
+
+const MAX_DAYS_WITHOUT_YEAR = 270;
 
 /** Whose tasks to derive, and on which day. */
 export interface TaskScope {
@@ -23,10 +25,15 @@ export function listAdministeredProjects({ projects }: TaskScope): Project[] {
   return projects.filter(({ role }) => hasProjectRole(role, 'partnerAdmin'));
 }
 
+/** Adds the year to `pattern` only where the date is far enough from today to need it. */
+export function formatTaskDate(date: string, pattern: string, today: string): string {
+  const isNear = Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR;
+  return formatCalendarDate(date, isNear ? pattern : `${pattern} yyyy`);
+}
+
 export function describeDeadline(dueDate: string, today: string) {
   const isOverdue = dueDate < today;
-  const isThisYear = dueDate.startsWith(today.slice(0, 4));
-  const dateText = formatCalendarDate(dueDate, isThisYear ? 'd MMM' : undefined);
+  const dateText = formatTaskDate(dueDate, 'd MMM', today);
   return {
     text: `${isOverdue ? 'Was due' : 'Due'} ${dateText}`,
     urgency: isOverdue ? ('overdue' as const) : ('attention' as const),

@@ -8,12 +8,12 @@ export async function listMissingRateTasks(scope: TaskScope): Promise<DerivedTas
     projectId: string;
     year: number;
     personCount: number;
-    firstName: string;
+    personName: string;
     hasApprovedHours: boolean;
   }>(
     scope.database,
     `SELECT timesheets.project_id AS "projectId", totals.year,
-       count(DISTINCT user_id)::integer AS "personCount", min(display_name) AS "firstName",
+       count(DISTINCT user_id)::integer AS "personCount", min(display_name) AS "personName",
        bool_or(status = 'approved') AS "hasApprovedHours"
      FROM timesheets
      JOIN timesheet_totals totals ON timesheet_id = timesheets.id
@@ -29,10 +29,10 @@ export async function listMissingRateTasks(scope: TaskScope): Promise<DerivedTas
      ORDER BY totals.year`,
     [listAdministeredProjects(scope).map(({ id }) => id), scope.orgId],
   );
-  return rows.map(({ projectId, year, personCount, firstName, hasApprovedHours }) => ({
+  return rows.map(({ projectId, year, personCount, personName, hasApprovedHours }) => ({
     projectId,
     title: `Enter ${formatCount(personCount, 'personnel rate')} for ${year}`,
-    detail: `${personCount === 1 ? `${firstName} has` : `${personCount} people have`} hours without a rate`,
+    detail: `${personCount === 1 ? `${personName} has` : `${personCount} people have`} hours without a rate`,
     urgency: hasApprovedHours ? 'attention' : 'normal',
     target: { type: 'personnelRates', year },
   }));

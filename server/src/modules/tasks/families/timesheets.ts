@@ -1,9 +1,9 @@
 import { formatQuantity } from '@consorta/domain/numberFormat';
 import { isMonthInRange, type MonthRange } from '@consorta/domain/planRules';
-import { formatCalendarDate, getYear, type ProjectMonth } from '../../../calendar';
+import type { ProjectMonth } from '../../../calendar';
 import { queryRows } from '../../../database/query';
 import type { Project } from '../../projects/schemas';
-import type { DerivedTask, TaskScope } from '../taskFamily';
+import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskFamily';
 
 /** A month without hours stops being a task after this long: the person may have had none. */
 const EMPTY_MONTH_REMINDER_MONTHS = 2;
@@ -41,8 +41,7 @@ function describeMonthTask(
   timesheet: OwnTimesheet | undefined,
   { today, areHoursExpected }: { today: string; areHoursExpected: boolean },
 ): Pick<DerivedTask, 'title' | 'detail' | 'urgency'> | undefined {
-  const isThisYear = getYear(month.startDate) === getYear(today);
-  const name = `your ${formatCalendarDate(month.startDate, isThisYear ? 'MMMM' : 'MMMM yyyy')} timesheet`;
+  const name = `your ${formatTaskDate(month.startDate, 'MMMM', today)} timesheet`;
   if (timesheet?.status === 'returned') {
     return {
       title: `Correct ${name}`,

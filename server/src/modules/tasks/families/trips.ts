@@ -1,6 +1,5 @@
-import { formatCalendarDate } from '../../../calendar';
 import { queryRows } from '../../../database/query';
-import type { DerivedTask, TaskScope } from '../taskFamily';
+import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskFamily';
 
 interface UnreportedTrip {
   projectId: string;
@@ -12,14 +11,17 @@ interface UnreportedTrip {
   comment: string | null;
 }
 
-function describeTripTask({ destination, endDate, status, comment }: UnreportedTrip) {
+function describeTripTask(
+  { destination, endDate, status, comment }: UnreportedTrip,
+  today: string,
+) {
   if (status === 'returned') {
     const title = `Correct your expenses for ${destination}`;
     return { title, detail: `Returned: ${comment}`, urgency: 'attention' as const };
   }
   return {
     title: `Submit your expenses for ${destination}`,
-    detail: `${status ? 'Draft' : 'No report yet'} · trip ended ${formatCalendarDate(endDate)}`,
+    detail: `${status ? 'Draft' : 'No report yet'} · trip ended ${formatTaskDate(endDate, 'd MMM', today)}`,
     urgency: 'normal' as const,
   };
 }
@@ -41,7 +43,7 @@ export async function listTripTasks(scope: TaskScope): Promise<DerivedTask[]> {
     [scope.userId, scope.today],
   );
   return trips.map((trip) => ({
-    ...describeTripTask(trip),
+    ...describeTripTask(trip, scope.today),
     projectId: trip.projectId,
     target: { type: 'expenseReport', tripId: trip.tripId },
   }));
