@@ -8,6 +8,8 @@ export interface DateRange {
   endDate: string;
 }
 
+export const ALL_DATES: DateRange = { startDate: '0001-01-01', endDate: '9999-12-31' };
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 const DAYS_PER_MONTH = 30;
 export const MONTHS_PER_YEAR = 12;

@@ -1,6 +1,5 @@
 import { countMonths, intersectRanges, shiftDate, type DateRange } from './dateRange';
 import { Fraction } from './fraction';
-import { getMinimum } from './minimum';
 
 /** The dates are those of its use on the project. Its useful life starts on `startDate`. */
 export interface Equipment extends DateRange {
@@ -12,7 +11,9 @@ export interface Equipment extends DateRange {
 
 function countMonthsUsedUntil(equipment: Equipment, endDate: string): Fraction {
   const usedRange = intersectRanges(equipment, { startDate: equipment.startDate, endDate });
-  return usedRange ? getMinimum(countMonths(usedRange), equipment.usefulLifeMonths) : Fraction.ZERO;
+  return usedRange
+    ? Fraction.min(countMonths(usedRange), equipment.usefulLifeMonths)
+    : Fraction.ZERO;
 }
 
 /**

@@ -58,6 +58,10 @@ export class Fraction {
     return values.reduce<Fraction>((total, value) => total.add(value), Fraction.ZERO);
   }
 
+  static min(first: Fraction, second: FractionInput): Fraction {
+    return first.isLessThan(second) ? first : Fraction.from(second);
+  }
+
   add(value: FractionInput): Fraction {
     const other = Fraction.from(value);
     return Fraction.reduce(

@@ -7,7 +7,6 @@ import {
   type DateRange,
 } from './dateRange';
 import { Fraction } from './fraction';
-import { getMinimum } from './minimum';
 import {
   isSplitRequired,
   proposeCostEntrySplit,
@@ -129,7 +128,7 @@ function calculateLine(
 ): PersonnelClaimLine {
   const dailyRateEur = basis.costsEur.divide(basis.divisorDays);
   const declaredDays = method === 'annual' ? workedDays : roundToHalfDay(workedDays);
-  const claimedDays = getMinimum(declaredDays, basis.divisorDays);
+  const claimedDays = Fraction.min(declaredDays, basis.divisorDays);
   const resultEur = dailyRateEur.multiply(claimedDays);
   return { ...basis, dailyRateEur, workedDays, claimedDays, resultEur };
 }

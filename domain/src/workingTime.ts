@@ -1,4 +1,5 @@
 import {
+  ALL_DATES,
   containsDate,
   countMonths,
   getYearRange,
@@ -8,7 +9,6 @@ import {
   type DateRange,
 } from './dateRange';
 import { Fraction, type FractionInput } from './fraction';
-import { getMinimum } from './minimum';
 import { calculateDayEquivalents, DAYS_PER_YEAR } from './personnelCost';
 
 export interface Employment {
@@ -32,13 +32,12 @@ export interface DatedHours {
   hours: string;
 }
 
-const LATEST_DATE = '9999-12-31';
-const DEFAULT_EMPLOYMENT: Employment = { startDate: '0001-01-01', workingTimeFactor: '1' };
+const DEFAULT_EMPLOYMENT: Employment = { ...ALL_DATES, workingTimeFactor: '1' };
 
 function listEmployments({ employments }: WorkingTime): (Employment & DateRange)[] {
   return (employments.length > 0 ? employments : [DEFAULT_EMPLOYMENT]).map((employment) => ({
     ...employment,
-    endDate: employment.endDate ?? LATEST_DATE,
+    endDate: employment.endDate ?? ALL_DATES.endDate,
   }));
 }
 
@@ -75,7 +74,7 @@ export function calculateMaxDeclarableDays(
 
 /** Never above 215, although contracts that meet on a 31st count that month as 31/30. */
 export function calculateAnnualDayCap(workingTime: WorkingTime, year: number): Fraction {
-  return getMinimum(calculateMaxDeclarableDays(workingTime, [getYearRange(year)]), DAYS_PER_YEAR);
+  return Fraction.min(calculateMaxDeclarableDays(workingTime, [getYearRange(year)]), DAYS_PER_YEAR);
 }
 
 /** Unrounded. Each date uses the `hoursPerDay` of its employment, or 8 outside any. */

@@ -8,10 +8,21 @@ import { users } from './accounts';
 import { projects } from './projects';
 
 type Invite = Schema<'Invite'>;
+type Partner = Schema<'Partner'>;
 type User = Schema<'User'>;
 
+const DEFAULT_PARTNER_DETAILS = {
+  pic: null,
+  kind: 'beneficiary',
+  fundingRate: '1.00',
+  personnelCostMethod: 'annual',
+  isMethodFixed: false,
+} as const;
+
 /** The partners besides the signed-in user's organisation, by organisation ID. */
-export const otherPartners = new Collection<Schema<'Partner'>>();
+export const otherPartners = new Collection<Omit<Partner, keyof typeof DEFAULT_PARTNER_DETAILS>>();
+/** What differs from the default details, by organisation ID. */
+export const partnerDetails = new Collection<Partial<Partner>>();
 /** By "projectId/userId". */
 export const assignments = new Collection<{ canApprove: boolean }>();
 const deactivatedUsers = new Collection<boolean>();
@@ -26,6 +37,21 @@ function listMembers({ orgId }: User): Schema<'Member'>[] {
     .listItems()
     .filter((user) => user.orgId === orgId)
     .map(toMember);
+}
+
+function listPartners({ organisation }: User, projectId: string | undefined): Partner[] {
+  const { coordinatorOrgId } = projects.requireItem(projectId);
+  const ownPartners = (organisation ? [organisation] : []).map(({ id, ...names }) => ({
+    ...names,
+    orgId: id,
+    number: 1,
+    isCoordinator: id === coordinatorOrgId,
+  }));
+  return [...ownPartners, ...otherPartners.listItems()].map((partner) => ({
+    ...DEFAULT_PARTNER_DETAILS,
+    ...partner,
+    ...partnerDetails.get(partner.orgId),
+  }));
 }
 
 function listTeam(user: User, projectId: string | undefined): Schema<'TeamMember'>[] {
@@ -83,15 +109,18 @@ export const peopleHandlers = [
     deactivatedUsers.set(user.id, !isActive);
     return toMember(users.saveItem(user.id, { ...user, isAdministrator }));
   }),
-  defineHandler('get', '/projects/{projectId}/partners', ({ user: { organisation }, params }) => {
-    const { coordinatorOrgId } = projects.requireItem(params.projectId);
-    const ownPartners = (organisation ? [organisation] : []).map(({ id, ...names }) => ({
-      ...names,
-      orgId: id,
-      number: 1,
-      isCoordinator: id === coordinatorOrgId,
-    }));
-    return { items: [...ownPartners, ...otherPartners.listItems()] };
+  defineHandler('get', '/projects/{projectId}/partners', ({ user, params }) => ({
+    items: listPartners(user, params.projectId),
+  })),
+  defineHandler('patch', '/projects/{projectId}/partners/{orgId}', ({ user, params, body }) => {
+    const partner = listPartners(user, params.projectId).find(
+      ({ orgId }) => orgId === params.orgId,
+    );
+    if (!partner) {
+      throw new FakeHttpError(404, { code: 'NOT_FOUND', message: 'This partner does not exist.' });
+    }
+    partnerDetails.set(partner.orgId, { ...partner, ...body });
+    return { ...partner, ...body };
   }),
   defineHandler('get', '/projects/{projectId}/team', ({ user, params }) => ({
     items: listTeam(user, params.projectId),

@@ -2,11 +2,13 @@ import { defineRoute } from '../../http/route';
 import { createListSchema, projectParamsSchema } from '../../http/schemas';
 import {
   assignmentInputSchema,
+  partnerChangesSchema,
+  partnerParamsSchema,
   partnerSchema,
   teamMemberParamsSchema,
   teamMemberSchema,
 } from './schemas';
-import { listPartners } from './service';
+import { listPartners, updatePartner } from './service';
 import { deleteAssignment, listTeam, saveAssignment } from './teamService';
 
 export const partnerRoutes = [
@@ -20,6 +22,16 @@ export const partnerRoutes = [
     handle: async (context, { params }) => ({
       items: await listPartners(context, params.projectId),
     }),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/projects/{projectId}/partners/{orgId}',
+    operationId: 'updatePartner',
+    summary: "Changes a partner's details (the coordinator, or the partner's administrators)",
+    params: partnerParamsSchema,
+    body: partnerChangesSchema,
+    response: partnerSchema,
+    handle: (context, { params, body }) => updatePartner(context, params, body),
   }),
   defineRoute({
     method: 'get',

@@ -1,6 +1,23 @@
+import {
+  FUNDING_RATE_DECIMAL_PLACES,
+  PARTNER_KINDS,
+  validateFundingRate,
+  validatePartnerNumber,
+  validatePic,
+} from '@consorta/domain/partnerRules';
+import { PERSONNEL_COST_METHODS } from '@consorta/domain/personnelCostMethods';
 import { PROJECT_ROLES } from '@consorta/domain/projectRules';
 import { z } from 'zod';
-import { idSchema, projectParamsSchema } from '../../http/schemas';
+import {
+  applyRule,
+  createDecimalSchema,
+  decimalSchema,
+  idSchema,
+  projectParamsSchema,
+} from '../../http/schemas';
+
+const partnerKindSchema = z.enum(PARTNER_KINDS, 'Choose beneficiary or associated partner.');
+const personnelCostMethodSchema = z.enum(PERSONNEL_COST_METHODS, 'Choose a method.');
 
 export const partnerSchema = z
   .object({
@@ -10,9 +27,34 @@ export const partnerSchema = z
     shortName: z.string(),
     country: z.string(),
     isCoordinator: z.boolean(),
+    pic: z.string().nullable().describe('Participant Identification Code'),
+    kind: partnerKindSchema,
+    fundingRate: decimalSchema.describe('A ratio: "0.70"'),
+    personnelCostMethod: personnelCostMethodSchema,
+    isMethodFixed: z.boolean().describe('A period was submitted with a statement of this partner'),
   })
   .meta({ id: 'Partner' });
 export type Partner = z.infer<typeof partnerSchema>;
+
+export const partnerParamsSchema = projectParamsSchema.extend({ orgId: idSchema });
+export type PartnerKey = z.infer<typeof partnerParamsSchema>;
+
+export const partnerChangesSchema = z
+  .object({
+    number: z
+      .int('Enter a whole number.')
+      .check(applyRule(validatePartnerNumber))
+      .describe('Set by the coordinator. The partner that has this number takes the old one'),
+    kind: partnerKindSchema.describe('Set by the coordinator'),
+    fundingRate: createDecimalSchema(1, FUNDING_RATE_DECIMAL_PLACES)
+      .check(applyRule(validateFundingRate))
+      .describe('Set by the coordinator'),
+    pic: z.string().trim().check(applyRule(validatePic)).nullable().describe('Set by the partner'),
+    personnelCostMethod: personnelCostMethodSchema.describe('Set by the partner'),
+  })
+  .partial()
+  .meta({ id: 'PartnerChanges' });
+export type PartnerChanges = z.infer<typeof partnerChangesSchema>;
 
 export const teamMemberParamsSchema = projectParamsSchema.extend({ userId: idSchema });
 

@@ -1,0 +1,29 @@
+import { Fraction } from './fraction';
+
+/** An associated partner takes part without EU funding, and files no statement (Article 9.1). */
+export const PARTNER_KINDS = ['beneficiary', 'associated'] as const;
+export type PartnerKind = (typeof PARTNER_KINDS)[number];
+
+export const PIC_LENGTH = 9;
+export const MAX_PARTNER_NUMBER = 999;
+export const FUNDING_RATE_DECIMAL_PLACES = 4;
+
+export function validatePic(pic: string): string | undefined {
+  return /^\d+$/.test(pic) && pic.length === PIC_LENGTH
+    ? undefined
+    : `A PIC has exactly ${PIC_LENGTH} digits.`;
+}
+
+export function validatePartnerNumber(number: number): string | undefined {
+  return number >= 1 && number <= MAX_PARTNER_NUMBER
+    ? undefined
+    : `Enter a number from 1 to ${MAX_PARTNER_NUMBER}.`;
+}
+
+/** `fundingRate` is a ratio: "0.70". */
+export function validateFundingRate(fundingRate: string): string | undefined {
+  const rate = Fraction.from(fundingRate);
+  return rate.isGreaterThan(0) && !rate.isGreaterThan(1)
+    ? undefined
+    : 'Enter a funding rate above 0% and at most 100%.';
+}
