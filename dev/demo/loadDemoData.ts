@@ -7,6 +7,7 @@ import { createPeople } from './organisations';
 import { createProjects } from './projects';
 import { createReports } from './reports';
 import { createTimesheets } from './timesheets';
+import { createTrips } from './trips';
 
 /** Creates the demo consortium through the API, and returns the accounts of DEMO_LOGINS. */
 export async function loadDemoData(backend: Backend): Promise<Record<DemoLoginName, ApiAccount>> {
@@ -15,6 +16,7 @@ export async function loadDemoData(backend: Backend): Promise<Record<DemoLoginNa
   await createDeliverables(projects.gridx);
   await createCosts(people, projects);
   await createTimesheets(people, projects);
+  await createTrips(backend, people, projects);
   await createReports(people, projects);
   return {
     coordinator: people.marta,

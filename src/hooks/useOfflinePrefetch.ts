@@ -6,6 +6,7 @@ import { queryClient } from '../lib/queryClient';
 import { useConnectionStatus } from '../store/connectionStore';
 import { projectListQuery } from './projects';
 import { getOwnSummariesQuery, getOwnTimesheetQuery } from './timesheetQueries';
+import { getTripListQuery } from './tripQueries';
 import { getWorkPackagesQuery } from './workPackages';
 
 /** The screen that the user is looking at loads first. */
@@ -18,6 +19,7 @@ async function prefetchProject(project: Schema<'Project'>, userId: string): Prom
     .slice(-RECENT_MONTH_COUNT);
   await Promise.all([
     queryClient.prefetchQuery(getWorkPackagesQuery(project.id)),
+    queryClient.prefetchQuery(getTripListQuery(project.id)),
     queryClient.prefetchQuery(getOwnSummariesQuery(project.id, userId)),
     ...recentMonths.map(({ key }) =>
       queryClient.prefetchQuery(
@@ -27,7 +29,7 @@ async function prefetchProject(project: Schema<'Project'>, userId: string): Prom
   ]);
 }
 
-/** Caches what filling in a timesheet needs: at the start, on reconnect and on foreground. */
+/** Caches what timesheets and expense reports need: at the start, on reconnect and on foreground. */
 export function useOfflinePrefetch(userId: string | undefined): void {
   const isOnline = useConnectionStatus() === 'online';
   // The Projects tab fetches the list.

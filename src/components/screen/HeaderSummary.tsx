@@ -4,6 +4,9 @@ import { SPACING } from '../../theme/metrics';
 import { TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../AppText';
 
+/** "€999,999.99". Longer amounts get smaller type, so that they still fit beside the status. */
+const MAX_LARGE_AMOUNT_LENGTH = 11;
+
 type Props = {
   leadingLabel: string;
   /** Usually a HeaderBadge. */
@@ -27,7 +30,7 @@ export function HeaderSummary({ leadingLabel, leading, amountLabel, amount }: Pr
           {amountLabel}
         </AppText>
         <AppText
-          variant="display"
+          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'display'}
           tone="onGradient"
           align="right"
           numberOfLines={1}
