@@ -1,9 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createAdministrator } from './factories/accounts';
 import { createCostItem } from './factories/costs';
-import { createPartnerAdministrator } from './factories/people';
+import { createPartnerAdministrator, createStaffMember } from './factories/people';
 import { createDeliverable, createWorkPackage } from './factories/plan';
 import { createProject } from './factories/projects';
+import { createDraftTimesheet } from './factories/timesheets';
 import {
   fillField,
   getButton,
@@ -80,4 +81,25 @@ test("deleting a project is refused while it holds a partner's costs", async ({ 
   await pressSheetButton(page, 'Delete project');
   await page.getByRole('dialog', { name: 'Delete GRIDX?' }).getByLabel('Delete project').click();
   await expect(getText(page, /other partners have records in it: Brenholt/)).toBeVisible();
+});
+
+test("a timesheet's task waits with its offline submission", async ({ page, context }) => {
+  const coordinator = await createAdministrator();
+  const project = await createProject(coordinator);
+  const member = await createStaffMember(coordinator, project);
+  const { id: wpId } = await createWorkPackage(coordinator, project);
+  const entries = [{ date: '2025-09-01', wpId, hours: '8' }];
+  await createDraftTimesheet({ project, member, month: '2025-09', entries });
+  await openApp(page, { account: member, link: `project-home?projectId=${project.id}` });
+  await pressButton(page, /^Submit your September 2025 timesheet/);
+  await getButton(page, 'Submit month').waitFor();
+  await context.setOffline(true);
+  await pressButton(page, 'Submit month');
+  await pressSheetButton(page, 'Sign and submit');
+  await pressButton(page, 'Back');
+  await expect(getButton(page, /September 2025 timesheet, Waiting to send$/)).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(getButton(page, /September 2025 timesheet/)).toBeHidden();
 });

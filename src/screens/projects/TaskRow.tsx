@@ -4,8 +4,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { STATUSES } from '../../components/statuses';
+import { getQueueBadge, useQueuedDrafts } from '../../hooks/offlineRecords';
 import { useTimesheetQueueBadges } from '../../hooks/timesheets';
 import type { Schema } from '../../lib/apiContract';
+import { expenseReportKind } from '../../offline/kinds/expenseReportKind';
 import type { StatusTone } from '../../theme/colors';
 
 type Task = Schema<'Task'>;
@@ -31,15 +33,23 @@ const URGENCY_TONES: Record<Task['urgency'], StatusTone | undefined> = {
   normal: undefined,
 };
 
+/** The server lists a task until its submission arrives, so one that is still queued says so. */
+function useQueueBadge(projectId: string, target: Task['target']) {
+  const getTimesheetBadge = useTimesheetQueueBadges();
+  const reportDrafts = useQueuedDrafts(expenseReportKind);
+  if (target.type === 'expenseReport') {
+    return getQueueBadge(reportDrafts.find(({ draft }) => draft.tripId === target.tripId)?.status);
+  }
+  return target.type === 'timesheet' ? getTimesheetBadge(projectId, target.month) : undefined;
+}
+
 type Props = {
   task: Task;
 };
 
 export function TaskRow({ task: { projectId, title, detail, urgency, target } }: Props) {
   const navigation = useNavigation();
-  const getQueueBadge = useTimesheetQueueBadges();
-  const queueBadge =
-    target.type === 'timesheet' ? getQueueBadge(projectId, target.month) : undefined;
+  const queueBadge = useQueueBadge(projectId, target);
   const queueStatus = queueBadge && STATUSES[queueBadge];
 
   function openTarget() {
