@@ -6,6 +6,7 @@ import type { DemoLoginName } from './logins';
 import { createPeople } from './organisations';
 import { createProjects } from './projects';
 import { createReports } from './reports';
+import { createSupportRequests } from './support';
 import { createTimesheets } from './timesheets';
 import { createTrips } from './trips';
 
@@ -18,11 +19,13 @@ export async function loadDemoData(backend: Backend): Promise<Record<DemoLoginNa
   await createTimesheets(people, projects);
   await createTrips(backend, people, projects);
   await createReports(people, projects);
+  const supportAgent = await createSupportRequests(backend, people);
   return {
     coordinator: people.marta,
     partnerAdministrator: people.tiago,
     supervisor: people.amara,
     staff: people.jonas,
     staffAtDayCap: people.elin,
+    supportAgent,
   };
 }

@@ -5,6 +5,7 @@ export const DEMO_LOGINS = {
   supervisor: { email: 'amara@nordvik.example', description: 'Supervisor' },
   staff: { email: 'jonas@nordvik.example', description: 'Staff' },
   staffAtDayCap: { email: 'elin@nordvik.example', description: 'Staff at 214 days last year' },
+  supportAgent: { email: 'ines@consorta.example', description: 'Support agent' },
 };
 
 export type DemoLoginName = keyof typeof DEMO_LOGINS;
