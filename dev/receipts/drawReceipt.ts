@@ -1,6 +1,6 @@
 import type { FileContent } from '../stack/uploadAttachment';
 import { encodePng, type Rgb } from './encodePng';
-import { GLYPH_HEIGHT, GLYPH_WIDTH, hasDot } from './glyphs';
+import { getGlyphRows, GLYPH_HEIGHT, GLYPH_WIDTH } from './glyphs';
 
 export interface Receipt {
   /** Invented, in ASCII. */
@@ -14,17 +14,18 @@ export interface Receipt {
 const COLUMN_COUNT = 24;
 
 // The photo, in pixels.
-const PHOTO_WIDTH = 840;
-const PHOTO_HEIGHT = 920;
-const DOT_SIZE = 4;
+const PHOTO_WIDTH = 630;
+const PHOTO_HEIGHT = 690;
+const DOT_SIZE = 3;
 const CELL_WIDTH = (GLYPH_WIDTH + 1) * DOT_SIZE;
 const CELL_HEIGHT = (GLYPH_HEIGHT + 7) * DOT_SIZE;
-const PAPER_MARGIN = 36;
+const PAPER_MARGIN = 28;
 const TEAR_SIZE = 14;
 const TILT_RADIANS = 0.05;
 
 const PAPER_COLOR: Rgb = [250, 248, 240];
 const INK_COLOR: Rgb = [45, 45, 55];
+const [TABLE_INDEX, PAPER_INDEX, INK_INDEX] = [0, 1, 2];
 const TABLE_COLORS: Rgb[] = [
   [88, 106, 140],
   [138, 109, 84],
@@ -57,14 +58,16 @@ function toFileName({ merchant }: Receipt, extension: string): string {
 
 /** A till receipt that lies on a table, slightly tilted. */
 export function drawReceiptPhoto(receipt: Receipt): FileContent {
-  const lines = listLines(receipt);
+  const glyphs = listLines(receipt).map((line) => [...line].map(getGlyphRows));
   const textWidth = COLUMN_COUNT * CELL_WIDTH;
-  const textHeight = lines.length * CELL_HEIGHT;
+  const textHeight = glyphs.length * CELL_HEIGHT;
   const tableColor = TABLE_COLORS[receipt.merchant.length % TABLE_COLORS.length] ?? INK_COLOR;
   const [sine, cosine] = [Math.sin(TILT_RADIANS), Math.cos(TILT_RADIANS)];
 
-  const content = encodePng(PHOTO_WIDTH, PHOTO_HEIGHT, (photoX, photoY) => {
-    const [centeredX, centeredY] = [photoX - PHOTO_WIDTH / 2, photoY - PHOTO_HEIGHT / 2];
+  const palette = [tableColor, PAPER_COLOR, INK_COLOR];
+  const content = encodePng(PHOTO_WIDTH, PHOTO_HEIGHT, palette, (photoX, photoY) => {
+    const centeredX = photoX - PHOTO_WIDTH / 2;
+    const centeredY = photoY - PHOTO_HEIGHT / 2;
     // From the top left corner of the text.
     const x = centeredX * cosine - centeredY * sine + textWidth / 2;
     const y = centeredX * sine + centeredY * cosine + textHeight / 2;
@@ -74,12 +77,15 @@ export function drawReceiptPhoto(receipt: Receipt): FileContent {
       y > -2 * PAPER_MARGIN &&
       y < textHeight + PAPER_MARGIN + tearDepth;
     if (!isOnPaper) {
-      return tableColor;
+      return TABLE_INDEX;
     }
-    const character = lines[Math.floor(y / CELL_HEIGHT)]?.[Math.floor(x / CELL_WIDTH)] ?? '';
+    if (x < 0 || y < 0) {
+      return PAPER_INDEX;
+    }
+    const glyph = glyphs[Math.floor(y / CELL_HEIGHT)]?.[Math.floor(x / CELL_WIDTH)];
     const column = Math.floor((x % CELL_WIDTH) / DOT_SIZE);
-    const row = Math.floor((y % CELL_HEIGHT) / DOT_SIZE);
-    return hasDot(character, column, row) ? INK_COLOR : PAPER_COLOR;
+    const rowBits = glyph?.[Math.floor((y % CELL_HEIGHT) / DOT_SIZE)] ?? 0;
+    return rowBits & (0x10 >> column) ? INK_INDEX : PAPER_INDEX;
   });
   return { fileName: toFileName(receipt, 'png'), mimeType: 'image/png', content };
 }

@@ -3,8 +3,8 @@ import { crc32, deflateSync } from 'node:zlib';
 export type Rgb = readonly [red: number, green: number, blue: number];
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
-/** 8 bits per channel, RGB, default compression and filtering, no interlacing. */
-const PIXEL_FORMAT = Buffer.from([8, 2, 0, 0, 0]);
+/** 8-bit palette indexes, default compression and filtering, no interlacing. */
+const PIXEL_FORMAT = Buffer.from([8, 3, 0, 0, 0]);
 
 function encodeUint32(value: number): Buffer {
   const bytes = Buffer.alloc(4);
@@ -17,18 +17,24 @@ function encodeChunk(type: string, data: Buffer): Buffer {
   return Buffer.concat([encodeUint32(data.length), body, encodeUint32(crc32(body))]);
 }
 
-export function encodePng(width: number, height: number, getColor: (x: number, y: number) => Rgb) {
+export function encodePng(
+  width: number,
+  height: number,
+  palette: readonly Rgb[],
+  getPaletteIndex: (x: number, y: number) => number,
+) {
   // Each row starts with its filter type, which stays 0.
-  const rowLength = 1 + width * 3;
+  const rowLength = 1 + width;
   const rows = Buffer.alloc(rowLength * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      rows.set(getColor(x, y), y * rowLength + 1 + x * 3);
+      rows[y * rowLength + 1 + x] = getPaletteIndex(x, y);
     }
   }
   return Buffer.concat([
     SIGNATURE,
     encodeChunk('IHDR', Buffer.concat([encodeUint32(width), encodeUint32(height), PIXEL_FORMAT])),
+    encodeChunk('PLTE', Buffer.from(palette.flat())),
     encodeChunk('IDAT', deflateSync(rows)),
     encodeChunk('IEND', Buffer.alloc(0)),
   ]);

@@ -44,7 +44,7 @@ const GLYPHS: Record<string, string> = {
   '-': '0000000e000000',
 };
 
-export function hasDot(character: string, column: number, row: number): boolean {
-  const rowBits = parseInt(GLYPHS[character]?.slice(row * 2, row * 2 + 2) ?? '0', 16);
-  return column < GLYPH_WIDTH && row < GLYPH_HEIGHT && (rowBits & (0x10 >> column)) !== 0;
+/** The rows of `character`. One that the font lacks, such as a space, has none. */
+export function getGlyphRows(character: string): Uint8Array {
+  return Buffer.from(GLYPHS[character] ?? '', 'hex');
 }

@@ -23,3 +23,13 @@ $$;
 
 CREATE TRIGGER attachments_immutable BEFORE UPDATE ON attachments
   FOR EACH ROW WHEN (OLD.upload_state = 'uploaded') EXECUTE FUNCTION reject_attachment_update();
+
+ALTER TABLE cost_items ADD COLUMN attachment_id uuid REFERENCES attachments;
+
+CREATE INDEX cost_items_attachment ON cost_items (attachment_id);
+
+-- A snapshot keeps every file that its claim lists under the key "attachmentIds", at any depth.
+ALTER TABLE statement_snapshots ADD COLUMN attachment_ids jsonb
+  GENERATED ALWAYS AS (jsonb_path_query_array(claim, 'strict $.**.attachmentIds[*]')) STORED;
+
+CREATE INDEX statement_snapshots_attachments ON statement_snapshots USING gin (attachment_ids);

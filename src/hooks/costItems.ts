@@ -1,9 +1,13 @@
 import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
+import type { AttachedFile } from '../lib/attachedFile';
+import { uploadAttachment } from '../lib/fileTransfer';
 import { sendRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
 type CostItem = Schema<'CostItem'>;
+
+type CostItemChanges = Schema<'CostItemInput'> & { attachment: AttachedFile | null };
 
 function getCostItemQuery(costItemId: string | undefined) {
   return queryOptions({
@@ -35,8 +39,12 @@ export function useCostItem(costItemId: string | undefined) {
 /** Edits `costItem`, or adds a cost item when it is undefined. */
 export function useSaveCostItem(projectId: string, costItem?: CostItem) {
   return useMutation({
-    mutationFn: (input: Schema<'CostItemInput'>) =>
-      costItem
+    async mutationFn({ attachment, ...fields }: CostItemChanges) {
+      if (attachment && attachment.id !== costItem?.attachmentId) {
+        await uploadAttachment(attachment);
+      }
+      const input = { ...fields, attachmentId: attachment?.id };
+      return costItem
         ? sendWrite('put', '/cost-items/{costItemId}', {
             path: { costItemId: costItem.id },
             body: { ...input, version: costItem.version },
@@ -44,7 +52,8 @@ export function useSaveCostItem(projectId: string, costItem?: CostItem) {
         : sendWrite('post', '/projects/{projectId}/cost-items', {
             path: { projectId },
             body: input,
-          }),
+          });
+    },
     onSuccess: (saved) => queryClient.setQueryData(getCostItemQuery(saved.id).queryKey, saved),
   });
 }

@@ -6,6 +6,7 @@ import type { Schema } from '../../../src/lib/apiContract';
 import { Collection } from '../collection';
 import { assertVersion, defineHandler } from '../handler';
 import { users } from './accounts';
+import { requireAttachedFile } from './attachments';
 import { projects } from './projects';
 
 type CostItem = Schema<'CostItem'>;
@@ -35,6 +36,8 @@ function saveCostItem(
     supplier: '',
     accountingReference: '',
     workPackageId: null,
+    attachmentId: null,
+    attachment: input.attachmentId ? requireAttachedFile(input.attachmentId) : null,
     ...input,
     ...currencyAmount,
     ...identity,

@@ -9,6 +9,7 @@ import { useCostItems } from '../../hooks/costItems';
 import { useWorkPackages } from '../../hooks/workPackages';
 import type { Schema } from '../../lib/apiContract';
 import type { DateRange } from '../../lib/calendar';
+import { FormAttachmentField } from '../attachments/FormAttachmentField';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { findPeriodOfDate, type CostItemFormOutput, type CostItemFormValues } from './costItemForm';
 
@@ -22,9 +23,16 @@ type Props = {
   project: Schema<'Project'>;
   periodId: string;
   selectableDates: DateRange;
+  onRetryUpload(): void;
 };
 
-export function CostItemFields({ control, project, periodId, selectableDates }: Props) {
+export function CostItemFields({
+  control,
+  project,
+  periodId,
+  selectableDates,
+  onRetryUpload,
+}: Props) {
   const [category, date] = useWatch({ control, name: ['category', 'date'] });
   const workPackages = useWorkPackages(project.id).data ?? [];
   const periodItems = useCostItems(project.id, periodId).data?.items ?? [];
@@ -58,6 +66,13 @@ export function CostItemFields({ control, project, periodId, selectableDates }: 
         getSuggestedFxRate={(currency) =>
           periodItems.find((item) => item.currency === currency)?.fxRate
         }
+      />
+      <FormAttachmentField
+        control={control}
+        name="attachment"
+        label="Invoice (optional)"
+        addLabel="Add invoice"
+        onRetry={onRetryUpload}
       />
       <FormTextField
         control={control}

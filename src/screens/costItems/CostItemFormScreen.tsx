@@ -112,6 +112,7 @@ export function CostItemFormScreen({ project, period, costItem, initialCategory 
         project={project}
         periodId={period.id}
         selectableDates={costItem ? openDates : period}
+        onRetryUpload={form.submit}
       />
       {costItem && isConfirmingDeletion && (
         <DeleteCostItemSheet

@@ -7,12 +7,14 @@ import { HeaderSummary } from '../../components/screen/HeaderSummary';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { Section } from '../../components/Section';
 import { HeaderBadge } from '../../components/StatusBadge';
 import { STATUSES } from '../../components/statuses';
 import { useWorkPackages } from '../../hooks/workPackages';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
+import { AttachmentRow } from '../attachments/AttachmentRow';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { LockedCostsNotice } from './LockedCostsNotice';
 
@@ -70,6 +72,11 @@ export function LockedCostItemScreen({ project, period, costItem }: Props) {
               </View>
             ))}
           </ListCard>
+        )}
+        {costItem?.attachment && (
+          <Section title="Invoice">
+            <AttachmentRow file={costItem.attachment} />
+          </Section>
         )}
       </ScreenScrollView>
     </Screen>

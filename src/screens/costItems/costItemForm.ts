@@ -11,6 +11,7 @@ import {
   toCurrencyAmountFormValues,
 } from '../../components/forms/currencyAmountForm';
 import type { Schema } from '../../lib/apiContract';
+import { attachedFileSchema } from '../../lib/attachedFile';
 import { getToday, type DateRange } from '../../lib/calendar';
 import { createTextSchema } from '../../lib/formSchemas';
 
@@ -22,6 +23,7 @@ export const costItemFormSchema = z
     supplier: createTextSchema(SUPPLIER_RULE),
     accountingReference: createTextSchema(ACCOUNTING_REFERENCE_RULE),
     workPackageId: z.string().transform((id) => id || null),
+    attachment: attachedFileSchema.nullable(),
   })
   .and(currencyAmountFormSchema);
 
@@ -42,6 +44,7 @@ export function getNewCostItemValues(period: DateRange, category = ''): CostItem
     supplier: '',
     accountingReference: '',
     workPackageId: '',
+    attachment: null,
     ...toCurrencyAmountFormValues(),
   };
 }
@@ -54,6 +57,7 @@ export function toCostItemFormValues(costItem: Schema<'CostItem'>): CostItemForm
     supplier: costItem.supplier,
     accountingReference: costItem.accountingReference,
     workPackageId: costItem.workPackageId ?? '',
+    attachment: costItem.attachment,
     ...toCurrencyAmountFormValues(costItem),
   };
 }

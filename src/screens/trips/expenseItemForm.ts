@@ -1,3 +1,4 @@
+import { containsDate } from '@consorta/domain/dateRange';
 import { EXPENSE_CATEGORIES, EXPENSE_DESCRIPTION_RULE } from '@consorta/domain/expenseRules';
 import { z } from 'zod';
 import {
@@ -24,10 +25,9 @@ export function toItemFormValues(
   item: ExpenseItem | undefined,
 ): z.input<typeof expenseItemFormSchema> {
   const today = getToday();
-  const isDuringTrip = trip.startDate <= today && today <= trip.endDate;
   return {
     category: item?.category ?? '',
-    date: item?.date ?? (isDuringTrip ? today : trip.startDate),
+    date: item?.date ?? (containsDate(trip, today) ? today : trip.startDate),
     description: item?.description ?? '',
     attachment: item?.attachment ?? null,
     ...toCurrencyAmountFormValues(item),

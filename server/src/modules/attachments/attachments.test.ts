@@ -5,7 +5,12 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it, vi } from 'vitest';
-import { deactivateMember, signInUser, type TestUser } from '../../../test/factories/accounts';
+import {
+  createMember,
+  deactivateMember,
+  signInUser,
+  type TestUser,
+} from '../../../test/factories/accounts';
 import {
   createAttachment,
   createPdfContent,
@@ -13,7 +18,13 @@ import {
   JPEG_CONTENT,
   sendContent,
 } from '../../../test/factories/attachments';
-import { createPartnerAdministrator, createStaffMember } from '../../../test/factories/projects';
+import { buildCostItemInput, createCostItem } from '../../../test/factories/costs';
+import {
+  createPartnerAdministrator,
+  createStaffMember,
+  setUpProject,
+} from '../../../test/factories/projects';
+import { markStatementReady } from '../../../test/factories/reports';
 import {
   createDraftReport,
   createExpenseItem,
@@ -60,6 +71,13 @@ async function setUpReceipt() {
   const items = [createExpenseItem({ attachmentId: receipt.id })];
   await createDraftReport(fixture.trip, fixture.traveller, items);
   return { ...fixture, receipt, path: `/attachments/${receipt.id}` };
+}
+
+async function setUpInvoice() {
+  const { coordinator, project } = await setUpProject();
+  const invoice = await createAttachment(coordinator);
+  const costItem = await createCostItem(coordinator, project, { attachmentId: invoice.id });
+  return { coordinator, project, costItem, path: `/attachments/${invoice.id}` };
 }
 
 describe('announcing a file', () => {
@@ -213,6 +231,39 @@ describe('attaching', () => {
   });
 });
 
+describe("a cost item's invoice", () => {
+  it('stays when another administrator edits the cost', async () => {
+    const { coordinator, costItem } = await setUpInvoice();
+    const { client } = await createMember(coordinator, { isAdministrator: true });
+    const response = await client
+      .put(`/cost-items/${costItem.id}`)
+      .send({ ...costItem, amount: '5' });
+    expect(response.body.attachment.fileName).toBe('receipt.jpg');
+  });
+
+  it("cannot be another person's file", async () => {
+    const { coordinator, project } = await setUpProject();
+    const { id: attachmentId } = await createAttachment(await signInUser());
+    const response = await coordinator.client
+      .post(`/projects/${project.id}/cost-items`)
+      .send(buildCostItemInput({ attachmentId }));
+    expect(response.status).toBe(403);
+  });
+
+  it('is refused to a supervisor', async () => {
+    const { coordinator, project, path } = await setUpInvoice();
+    const { client } = await createStaffMember(project, coordinator, { canApprove: true });
+    expect((await client.get(path)).status).toBe(403);
+  });
+
+  it("is refused to another organisation's administrator", async () => {
+    const { coordinator, project, path } = await setUpInvoice();
+    await markStatementReady(project, coordinator);
+    const { client } = await createPartnerAdministrator(project);
+    expect((await client.get(path)).status).toBe(403);
+  });
+});
+
 // The clock is set to the past, so that the job leaves the files of other tests alone.
 describe('the clean-up job', () => {
   it.each([
@@ -225,6 +276,16 @@ describe('the clean-up job', () => {
     setTime(jobTime);
     await deleteUnusedAttachmentsJob.run(dependencies);
     expect((await readdir(dependencies.attachmentDirectory)).includes(storageKey)).toBe(isKept);
+  });
+
+  it('keeps an old file that only a statement snapshot refers to', async () => {
+    setTime('2020-01-01T00:00:00Z');
+    const { coordinator, project, costItem, path } = await setUpInvoice();
+    await markStatementReady(project, coordinator);
+    await coordinator.client.delete(`/cost-items/${costItem.id}`).expect(204);
+    setTime('2020-03-01T00:00:00Z');
+    await deleteUnusedAttachmentsJob.run(dependencies);
+    expect((await coordinator.client.get(path)).status).toBe(200);
   });
 
   it('keeps an old file that a report refers to', async () => {

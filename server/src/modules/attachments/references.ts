@@ -6,6 +6,12 @@ interface AttachmentReference {
   readCondition: string;
 }
 
+function buildAdministratorCondition(orgIdColumn: string): string {
+  return `EXISTS (
+    SELECT FROM organisation_members
+    WHERE org_id = ${orgIdColumn} AND user_id = $1 AND is_active AND is_administrator)`;
+}
+
 const ATTACHMENT_REFERENCES: AttachmentReference[] = [
   {
     source: `FROM support_message_attachments files
@@ -23,6 +29,15 @@ const ATTACHMENT_REFERENCES: AttachmentReference[] = [
       SELECT FROM project_memberships
       WHERE project_id = reports.project_id AND org_id = reports.org_id AND user_id = $1
         AND (can_approve OR user_id = reports.filed_by))`,
+  },
+  {
+    source: 'FROM cost_items WHERE cost_items.attachment_id = attachments.id',
+    readCondition: buildAdministratorCondition('cost_items.org_id'),
+  },
+  {
+    source:
+      'FROM statement_snapshots snapshots WHERE snapshots.attachment_ids ? attachments.id::text',
+    readCondition: buildAdministratorCondition('snapshots.org_id'),
   },
 ];
 

@@ -87,10 +87,12 @@ export async function downloadAttachment(
  */
 export async function assertAttachable(
   { database, user }: RequestContext,
-  attachmentIds: readonly string[],
-  currentIds: readonly string[] = [],
+  attachmentIds: readonly (string | null)[],
+  currentIds: readonly (string | null)[] = [],
 ): Promise<void> {
-  const addedIds = new Set(attachmentIds.filter((id) => !currentIds.includes(id)));
+  const addedIds = new Set(
+    attachmentIds.filter((id) => id !== null).filter((id) => !currentIds.includes(id)),
+  );
   if (addedIds.size === 0) {
     return;
   }

@@ -5,6 +5,7 @@ import {
   queryRows,
   type Queryable,
 } from '../../database/query';
+import { buildAttachedFileSql } from '../attachments/queries';
 import type { CostItem, CostItemFilter, CostItemValues } from './schemas';
 
 export type CostItemRow = Omit<CostItem, 'amountEur'>;
@@ -13,10 +14,11 @@ type PartnerKey = Pick<CostItem, 'projectId' | 'orgId'>;
 
 const COST_ITEM_COLUMNS = `id, project_id AS "projectId", org_id AS "orgId", category, date,
   description, amount, currency, trim_scale(fx_rate) AS "fxRate", supplier,
-  accounting_reference AS "accountingReference", work_package_id AS "workPackageId", version`;
+  accounting_reference AS "accountingReference", work_package_id AS "workPackageId", version,
+  attachment_id AS "attachmentId", ${buildAttachedFileSql('attachment_id')} AS attachment`;
 
 const VALUE_COLUMNS = `category, date, description, amount, currency, fx_rate, supplier,
-  accounting_reference, work_package_id`;
+  accounting_reference, work_package_id, attachment_id`;
 
 /** In the order of VALUE_COLUMNS. */
 function toParameters(values: CostItemValues): unknown[] {
@@ -30,6 +32,7 @@ function toParameters(values: CostItemValues): unknown[] {
     values.supplier,
     values.accountingReference,
     values.workPackageId,
+    values.attachmentId,
   ];
 }
 
@@ -89,7 +92,7 @@ export function insertCostItem(
   return queryRow<CostItemRow>(
     database,
     `INSERT INTO cost_items (project_id, org_id, ${VALUE_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11) RETURNING ${COST_ITEM_COLUMNS}`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) RETURNING ${COST_ITEM_COLUMNS}`,
     [projectId, orgId, ...toParameters(values)],
   );
 }
@@ -98,7 +101,7 @@ export function updateCostItem(database: Queryable, costItemId: string, values: 
   return queryRow<CostItemRow>(
     database,
     `UPDATE cost_items
-     SET (${VALUE_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10), version = version + 1
+     SET (${VALUE_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11), version = version + 1
      WHERE id = $1 RETURNING ${COST_ITEM_COLUMNS}`,
     [costItemId, ...toParameters(values)],
   );

@@ -14,6 +14,7 @@ import {
   idSchema,
   versionSchema,
 } from '../../http/schemas';
+import { attachedFileSchema } from '../attachments/schemas';
 
 const costCategorySchema = z.enum(COST_CATEGORIES, 'Choose a category.');
 
@@ -32,6 +33,8 @@ export const costItemSchema = z
     supplier: z.string(),
     accountingReference: z.string(),
     workPackageId: idSchema.nullable(),
+    attachmentId: idSchema.nullable(),
+    attachment: z.union([attachedFileSchema, z.null()]).describe('The invoice'),
     version: versionSchema,
   })
   .meta({ id: 'CostItem' });
@@ -52,6 +55,7 @@ const costItemFieldsSchema = currencyAmountInputSchema.safeExtend({
   supplier: createTextSchema(SUPPLIER_RULE).optional(),
   accountingReference: createTextSchema(ACCOUNTING_REFERENCE_RULE).optional(),
   workPackageId: idSchema.nullable().optional(),
+  attachmentId: idSchema.nullable().optional().describe('The invoice'),
 });
 
 export const costItemInputSchema = costItemFieldsSchema.meta({ id: 'CostItemInput' });

@@ -6,6 +6,7 @@ import { acquireLocks } from '../../database/locks';
 import type { RequestContext } from '../../http/context';
 import { assertCurrentVersion, NotFoundError, RuleError } from '../../http/errors';
 import { requireAdministrator, requireProjectRole } from '../access/service';
+import { assertAttachable } from '../attachments/service';
 import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
 import { assertPeriodOpen, invalidateStatements } from '../periodLock/service';
 import { findPeriod, findProjectCalendar } from '../projects/queries';
@@ -32,6 +33,7 @@ function toCostItemValues(input: CostItemInput): CostItemValues {
     supplier: input.supplier ?? '',
     accountingReference: input.accountingReference ?? '',
     workPackageId: input.workPackageId ?? null,
+    attachmentId: input.attachmentId ?? null,
   };
 }
 
@@ -125,6 +127,7 @@ export async function createCostItem(
 
   const newValues = toCostItemValues(input);
   await assertValidInProject(context, projectId, newValues);
+  await assertAttachable(context, [newValues.attachmentId]);
   const row = await queries.insertCostItem(context.database, membership, newValues);
   await auditCostItem(context, row, { action: 'created', newValues });
   await invalidateStatementOfItem(context, row, 'A cost was added.');
@@ -145,6 +148,7 @@ export async function updateCostItem(
   }
 
   await assertValidInProject(context, oldRow.projectId, newValues);
+  await assertAttachable(context, [newValues.attachmentId], [oldValues.attachmentId]);
   const newRow = await queries.updateCostItem(context.database, costItemId, newValues);
   await auditCostItem(context, newRow, { action: 'updated', oldValues, newValues });
   // A new date can move the cost to another period.

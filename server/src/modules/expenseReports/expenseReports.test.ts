@@ -4,6 +4,7 @@ import {
   createStaffMember,
   lockPeriod,
 } from '../../../test/factories/projects';
+import { getStatement, markStatementReady } from '../../../test/factories/reports';
 import {
   createApprovedReport,
   createDraftReport,
@@ -157,6 +158,16 @@ describe('reviewing', () => {
     const report = await createSubmittedReport(await createTrip(project, coordinator), coordinator);
     const response = await sendReportAction(coordinator, report, 'approve');
     expect(response.body.code).toBe('SELF_APPROVAL');
+  });
+
+  it('puts a ready statement back to draft with the approved amount in line C.1', async () => {
+    const { coordinator, project, traveller, trip } = await setUpTrip();
+    await markStatementReady(project, coordinator);
+    await createApprovedReport(trip, traveller, coordinator);
+    expect(await getStatement(project, coordinator)).toMatchObject({
+      status: 'draft',
+      travelEur: '100.00',
+    });
   });
 
   it('refuses approval in a submitted period', async () => {

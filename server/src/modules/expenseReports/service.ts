@@ -19,8 +19,8 @@ function toItemValues(item: ExpenseItemInput): ExpenseItemValues {
   return { category, date, description, attachmentId, ...normaliseCurrencyAmount(item) };
 }
 
-function listAttachmentIds(items: readonly ExpenseItemValues[]): string[] {
-  return items.flatMap((item) => item.attachmentId ?? []);
+function listAttachmentIds(items: readonly ExpenseItemValues[]) {
+  return items.map((item) => item.attachmentId);
 }
 
 export async function createReport(

@@ -52,7 +52,7 @@ function selectCostItemInputs(database: Queryable, period: ReportingPeriod, orgI
     database,
     `SELECT id, org_id AS "orgId", category, date, description, supplier,
        accounting_reference AS "accountingReference", amount, currency,
-       trim_scale(fx_rate) AS "fxRate"
+       trim_scale(fx_rate) AS "fxRate", array_remove(ARRAY[attachment_id], NULL) AS "attachmentIds"
      FROM cost_items
      WHERE project_id = $1 AND org_id = ANY($2) AND date BETWEEN $3 AND $4
      ORDER BY date, description, id`,

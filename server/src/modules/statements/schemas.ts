@@ -36,6 +36,7 @@ const costItemRowSchema = z
     amount: decimalSchema,
     currency: z.string(),
     fxRate: decimalSchema,
+    attachmentIds: z.array(idSchema).describe('The invoice, if it has one'),
     amountEur: decimalSchema,
   })
   .meta({ id: 'StatementCostItemRow' });
