@@ -4,6 +4,7 @@ import type { ScheduledJob } from '../jobs/jobQueue';
 import { deleteUnusedAttachmentsJob } from './attachments/cleanupJob';
 import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
+import { budgetRoutes } from './budgets/routes';
 import { costItemRoutes } from './costItems/routes';
 import { deliverableRoutes } from './deliverables/routes';
 import { expenseReportRoutes } from './expenseReports/routes';
@@ -27,6 +28,7 @@ import { workPackageRoutes } from './workPackages/routes';
 export const routes: Route[] = [
   ...attachmentRoutes,
   ...authRoutes,
+  ...budgetRoutes,
   ...costItemRoutes,
   ...deliverableRoutes,
   ...expenseReportRoutes,

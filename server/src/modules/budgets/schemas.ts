@@ -1,0 +1,52 @@
+import {
+  BUDGET_DECIMAL_PLACES,
+  validatePlannedCost,
+  validatePlannedPersonMonths,
+} from '@consorta/domain/budgetFigures';
+import { MAX_WORK_PACKAGE_NUMBER } from '@consorta/domain/planRules';
+import { mapCategories } from '@consorta/domain/statementFigures';
+import { z } from 'zod';
+import {
+  applyRule,
+  createDecimalSchema,
+  decimalSchema,
+  idSchema,
+  projectParamsSchema,
+  versionSchema,
+} from '../../http/schemas';
+
+export const budgetParamsSchema = projectParamsSchema.extend({ orgId: idSchema });
+export type BudgetKey = z.infer<typeof budgetParamsSchema>;
+
+const plannedAmountSchema = createDecimalSchema(15, BUDGET_DECIMAL_PLACES);
+
+export const budgetPlanInputSchema = z
+  .object({
+    costsEur: z.object(
+      mapCategories(() => plannedAmountSchema.check(applyRule(validatePlannedCost))),
+    ),
+    workPackages: z
+      .array(
+        z.object({
+          workPackageId: idSchema,
+          personMonths: plannedAmountSchema.check(applyRule(validatePlannedPersonMonths)),
+        }),
+      )
+      .max(MAX_WORK_PACKAGE_NUMBER)
+      .describe('A work package that is left out has no planned person-months'),
+    version: versionSchema,
+  })
+  .meta({ id: 'BudgetPlanInput' });
+export type BudgetPlanInput = z.infer<typeof budgetPlanInputSchema>;
+
+export const budgetPlanSchema = z
+  .object({
+    projectId: idSchema,
+    orgId: idSchema,
+    orgShortName: z.string(),
+    costsEur: z.object(mapCategories(() => decimalSchema)),
+    workPackages: z.array(z.object({ workPackageId: idSchema, personMonths: decimalSchema })),
+    version: versionSchema.describe('0 until the plan is first saved'),
+  })
+  .meta({ id: 'BudgetPlan' });
+export type BudgetPlan = z.infer<typeof budgetPlanSchema>;
