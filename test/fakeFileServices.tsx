@@ -54,6 +54,9 @@ export const fakeFileServices: FileServices = {
     async deleteDurableCopy({ id }) {
       durableFileIds.delete(id);
     },
+    async deleteCachedCopy({ id }) {
+      cachedFileIds.delete(id);
+    },
     clearCache: async () => cachedFileIds.clear(),
     async uploadFile(uri, transfer) {
       const { status, body } = await sendTransfer('put', transfer, `Content of ${uri}`);

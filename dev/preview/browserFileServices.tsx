@@ -4,6 +4,7 @@ import type {
   FileServices,
   FileStore,
   PdfViewProps,
+  Transfer,
 } from '../../src/services/fileTypes';
 import { DENIED_PERMISSIONS_STORAGE_KEY } from './storageKeys';
 
@@ -24,6 +25,19 @@ async function findContent(fileId: string): Promise<Blob | undefined> {
 
 async function readUri(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
+}
+
+function readBody({ body, headers }: Response, onProgress: Transfer['onProgress']): Promise<Blob> {
+  const totalBytes = Number(headers.get('Content-Length')) || undefined;
+  let receivedBytes = 0;
+  const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      receivedBytes += chunk.length;
+      onProgress(receivedBytes, totalBytes);
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(body?.pipeThrough(byteCounter), { headers }).blob();
 }
 
 const filePicker: FilePicker = {
@@ -70,6 +84,10 @@ const fileStore: FileStore = {
   async deleteDurableCopy({ id }) {
     await (await caches.open(DURABLE_CACHE_NAME)).delete(`/${id}`);
   },
+  async deleteCachedCopy({ id }) {
+    objectUrls.delete(id);
+    await (await caches.open(CACHE_NAME)).delete(`/${id}`);
+  },
   async clearCache() {
     objectUrls.clear();
     await caches.delete(CACHE_NAME);
@@ -91,10 +109,10 @@ const fileStore: FileStore = {
     }
     return { status: request.status, body: request.responseText };
   },
-  async downloadFile({ id }, { url, headers, signal }) {
+  async downloadFile({ id }, { url, headers, signal, onProgress }) {
     const response = await fetch(url, { headers, signal });
     if (response.ok) {
-      await storeFile(CACHE_NAME, id, await response.blob());
+      await storeFile(CACHE_NAME, id, await readBody(response, onProgress));
     }
     return response.status;
   },

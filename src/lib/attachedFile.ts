@@ -8,7 +8,7 @@ import {
   validateAttachmentSize,
 } from '@consorta/domain/attachmentRules';
 import { z } from 'zod';
-import type { PickedFile } from '../services/fileTypes';
+import type { LocalFile, PickedFile } from '../services/fileTypes';
 import { getServices } from '../services/registry';
 import type { Schema } from './apiContract';
 import { ApiError } from './apiError';
@@ -24,7 +24,7 @@ export const attachedFileSchema = z.object({
   sizeBytes: z.number(),
 }) satisfies z.ZodType<AttachedFile>;
 
-export function isPdf(file: AttachedFile): boolean {
+export function isPdf(file: LocalFile): boolean {
   return file.mimeType === 'application/pdf';
 }
 

@@ -1,3 +1,4 @@
+import type { AxiosRequestConfig } from 'axios';
 import type { Transfer } from '../services/fileTypes';
 import { getServices } from '../services/registry';
 import { useSessionStore } from '../store/sessionStore';
@@ -14,16 +15,16 @@ function createUnreachableError(): ApiError {
 }
 
 /** Adds the server's address, the token and the stall timeout. No answer is a transient error. */
-async function runTransfer<Result>(
-  path: string,
+export async function runTransfer<Result>(
+  request: AxiosRequestConfig,
   start: (transfer: Transfer) => Promise<Result>,
+  controller = new AbortController(),
 ): Promise<Result> {
-  const controller = new AbortController();
   const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
   let stallTimer = startStallTimer();
   try {
     return await start({
-      url: httpClient.getUri({ url: path }),
+      url: httpClient.getUri(request),
       headers: { Authorization: `Bearer ${useSessionStore.getState().session?.accessToken}` },
       signal: controller.signal,
       onProgress() {
@@ -53,7 +54,7 @@ async function sendContent(file: AttachedFile, uploadUrl: string): Promise<void>
     const message = `${file.fileName} is no longer on this phone. Attach it again.`;
     throw new ApiError(422, 'LOCAL_FILE_MISSING', message);
   }
-  const { status, body } = await runTransfer(uploadUrl, (transfer) =>
+  const { status, body } = await runTransfer({ url: uploadUrl }, (transfer) =>
     fileStore.uploadFile(uri, {
       ...transfer,
       headers: { ...transfer.headers, 'Content-Type': file.mimeType },
@@ -97,7 +98,7 @@ export async function loadAttachment(file: AttachedFile): Promise<string> {
   if (localUri !== undefined) {
     return localUri;
   }
-  const status = await runTransfer(`/attachments/${file.id}`, (transfer) =>
+  const status = await runTransfer({ url: `/attachments/${file.id}` }, (transfer) =>
     fileStore.downloadFile(file, transfer),
   );
   if (status === 403 || status === 404) {

@@ -2,6 +2,7 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { attachmentScreens } from '../screens/attachments/screens';
 import { onboardingScreens, signInScreens } from '../screens/auth/screens';
+import { documentScreens } from '../screens/documents/screens';
 import { peopleScreens } from '../screens/people/screens';
 import { personnelScreens } from '../screens/personnel/screens';
 import { planScreens } from '../screens/plan/screens';
@@ -49,6 +50,7 @@ const RootStack = createNativeStackNavigator({
         ...personnelScreens,
         ...tripScreens,
         ...attachmentScreens,
+        ...documentScreens,
         ...reportScreens,
         ...supportScreens,
         ...offlineScreens,

@@ -1,7 +1,12 @@
+import type { FileMimeType } from '@consorta/domain/attachmentRules';
 import type { ComponentType } from 'react';
-import type { Schema } from '../lib/apiContract';
 
-type AttachedFile = Schema<'AttachedFile'>;
+/** An attachment or a downloaded document. */
+export interface LocalFile {
+  id: string;
+  fileName: string;
+  mimeType: FileMimeType;
+}
 
 export type FileSource = 'camera' | 'photoLibrary' | 'documents';
 
@@ -23,7 +28,8 @@ export interface Transfer {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
-  onProgress(transferredBytes: number): void;
+  /** A download passes `totalBytes` when the server has announced it. */
+  onProgress(transferredBytes: number, totalBytes?: number): void;
 }
 
 /**
@@ -31,17 +37,18 @@ export interface Transfer {
  * sent also has a durable copy. Both go by the file's ID, because iOS moves the app's directories.
  */
 export interface FileStore {
-  importFile(sourceUri: string, file: AttachedFile): Promise<void>;
-  findFileUri(file: AttachedFile): Promise<string | undefined>;
+  importFile(sourceUri: string, file: LocalFile): Promise<void>;
+  findFileUri(file: LocalFile): Promise<string | undefined>;
   /** Does nothing when the copy exists, or the file is not in the cache. */
-  createDurableCopy(file: AttachedFile): Promise<void>;
-  deleteDurableCopy(file: AttachedFile): Promise<void>;
+  createDurableCopy(file: LocalFile): Promise<void>;
+  deleteDurableCopy(file: LocalFile): Promise<void>;
+  deleteCachedCopy(file: LocalFile): Promise<void>;
   clearCache(): Promise<void>;
   /** Sends a PUT. Resolves on any status, and rejects when no answer arrives. */
   uploadFile(uri: string, transfer: Transfer): Promise<{ status: number; body: string }>;
   /** Resolves to the status, and caches the file only when it is whole. */
-  downloadFile(file: AttachedFile, transfer: Transfer): Promise<number>;
-  shareFile(uri: string, file: AttachedFile): Promise<void>;
+  downloadFile(file: LocalFile, transfer: Transfer): Promise<number>;
+  shareFile(uri: string, file: LocalFile): Promise<void>;
 }
 
 export interface PdfViewProps {

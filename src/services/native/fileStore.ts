@@ -1,21 +1,15 @@
-import { toSafeFileName } from '@consorta/domain/attachmentRules';
+import { toShortFileName } from '@consorta/domain/attachmentRules';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Schema } from '../../lib/apiContract';
-import type { FileStore } from '../fileTypes';
-
-type AttachedFile = Schema<'AttachedFile'>;
+import type { FileStore, LocalFile } from '../fileTypes';
 
 const DIRECTORY_NAME = 'attachments';
-/** A file name has at most 255 bytes, and a character up to 4. */
-const MAX_NAME_CHARACTERS = 60;
 // The library reports a refused download only in its error's message.
 const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
 
 /** Each file has its own directory, so that it is shared under the name that the user knows. */
-function locateFile(root: Directory, { id, fileName, mimeType }: AttachedFile): File {
-  const shortName = [...fileName].slice(0, MAX_NAME_CHARACTERS).join('');
-  return new File(root, DIRECTORY_NAME, id, toSafeFileName(shortName, mimeType));
+function locateFile(root: Directory, { id, fileName, mimeType }: LocalFile): File {
+  return new File(root, DIRECTORY_NAME, id, toShortFileName(fileName, mimeType));
 }
 
 /** Writes under another name first, so that an interrupted write never counts as the file. */
@@ -58,6 +52,9 @@ export const nativeFileStore: FileStore = {
   async deleteDurableCopy(file) {
     deleteDirectory(locateFile(Paths.document, file).parentDirectory);
   },
+  async deleteCachedCopy(file) {
+    deleteDirectory(locateFile(Paths.cache, file).parentDirectory);
+  },
   async clearCache() {
     deleteDirectory(new Directory(Paths.cache, DIRECTORY_NAME));
   },
@@ -76,7 +73,8 @@ export const nativeFileStore: FileStore = {
           headers,
           signal,
           idempotent: true,
-          onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+          onProgress: ({ bytesWritten, totalBytes }) =>
+            onProgress(bytesWritten, totalBytes > 0 ? totalBytes : undefined),
         }),
       );
       return 200;

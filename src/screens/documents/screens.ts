@@ -1,0 +1,5 @@
+import { DocumentViewerScreen } from './DocumentViewerScreen';
+
+export const documentScreens = {
+  DocumentViewer: DocumentViewerScreen,
+};
