@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createAdministrator, getDemoAccount } from '../../e2e/factories/accounts';
 import { createPdf, createPhoto } from '../../e2e/factories/attachments';
+import { createStaffMember } from '../../e2e/factories/people';
 import { createProject } from '../../e2e/factories/projects';
 import { createDraftReport, createExpenseItem, createTrip } from '../../e2e/factories/trips';
 import {
@@ -46,7 +47,7 @@ async function openNewReport(page: Page, items = [createExpenseItem()]) {
     link: `expense-report?projectId=${project.id}&tripId=${trip.id}`,
   });
   await getText(page, 'Add item').waitFor();
-  return { account, report };
+  return { account, project, trip, report };
 }
 
 async function addReceiptToFlight(page: Page) {
@@ -121,6 +122,17 @@ captureState('trips-report-conflict', async (page) => {
   });
   await addReceiptToFlight(page);
   await getText(page, 'On the server').waitFor();
+});
+
+captureState('trips-report-blocked', async (page) => {
+  const { account, project, trip } = await openNewReport(page);
+  const colleague = await createStaffMember(account, project, { displayName: 'Jonas Weber' });
+  await account.sendRequest('put', '/trips/{tripId}', {
+    path: { tripId: trip.id },
+    body: { ...trip, travellerIds: [colleague.id] },
+  });
+  await page.reload();
+  await getText(page, 'You were removed from this trip').waitFor();
 });
 
 captureState('trips-item', async (page) => {

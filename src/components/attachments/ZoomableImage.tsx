@@ -8,7 +8,8 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/theme';
 import { IconButton } from '../IconButton';
 
 const MAX_SCALE = 8;
@@ -22,6 +23,7 @@ type Props = {
 
 /** Fills its parent. Zooms by pinching, by a double tap, or with buttons. */
 export function ZoomableImage({ uri, label, onError }: Props) {
+  const palette = usePalette();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   // In the image's unscaled points, so that zooming keeps the centre of the view in place.
@@ -84,9 +86,19 @@ export function ZoomableImage({ uri, label, onError }: Props) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
-        <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
-        <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+      <View
+        style={[
+          styles.buttons,
+          { backgroundColor: palette.surface, borderColor: palette.borderInput },
+        ]}
+      >
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          variant="plain"
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton icon="add" label="Zoom in" variant="plain" onPress={() => zoomBy(ZOOM_STEP)} />
       </View>
     </View>
   );
@@ -100,6 +112,7 @@ const styles = StyleSheet.create({
     right: SPACING.lg,
     bottom: SPACING.lg,
     flexDirection: 'row',
-    gap: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.input,
   },
 });

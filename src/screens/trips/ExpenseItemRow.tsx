@@ -45,7 +45,9 @@ export function ExpenseItemRow({ item, isRateShown, onPress, onRetryUpload }: Pr
     <>
       <View style={styles.line}>
         <View style={styles.title}>
-          <AppIcon name={category.icon} size={16} />
+          <View style={styles.icon}>
+            <AppIcon name={category.icon} size={16} />
+          </View>
           <AppText variant="label" style={styles.titleText}>
             {title}
           </AppText>
@@ -117,7 +119,8 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  title: { flexDirection: 'row', alignItems: 'center', gap: 6, flexGrow: 1, flexBasis: 96 },
+  title: { flexDirection: 'row', gap: 6, flexGrow: 1, flexBasis: 112 },
+  icon: { paddingTop: 2 },
   titleText: { flex: 1 },
   figure: { marginLeft: 'auto' },
 });

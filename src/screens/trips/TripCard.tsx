@@ -1,5 +1,5 @@
 import { sumExpenseItems } from '@consorta/domain/expenseRules';
-import { formatEuros } from '@consorta/domain/numberFormat';
+import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -19,28 +19,33 @@ export function TripCard({ project, trip }: TripProps) {
   const borderColor = usePalette().divider;
   const report = useOwnReport({ project, trip });
   const status = getOwnStatus(report);
+  const approvedCount = trip.travellers.filter((item) => item.reportStatus === 'approved').length;
+  const progress = `${approvedCount} of ${formatCount(trip.travellers.length, 'report')} approved`;
   const total = report.isStarted ? formatEuros(sumExpenseItems(report.items).totalEur) : undefined;
 
   return (
     <Touchable
-      label={[trip.destination, describeTrip(trip), status?.label, total]
+      label={[trip.destination, describeTrip(trip), status?.label ?? progress, total]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('Trip', { projectId: project.id, tripId: trip.id })}
     >
       <Card>
         <TripSummary trip={trip} />
-        {(status || trip.isLocked) && (
-          <View style={[styles.footer, { borderColor }]}>
-            {status && <StatusBadge status={status} />}
-            {trip.isLocked && <StatusBadge status={STATUSES.locked} />}
-            {total !== undefined && (
-              <AppText variant="label" align="right" isFigure style={styles.total}>
-                {total}
-              </AppText>
-            )}
-          </View>
-        )}
+        <View style={[styles.footer, { borderColor }]}>
+          {status && <StatusBadge status={status} />}
+          {trip.isLocked && <StatusBadge status={STATUSES.locked} />}
+          {!status && (
+            <AppText variant="caption" tone="secondary">
+              {progress}
+            </AppText>
+          )}
+          {total !== undefined && (
+            <AppText variant="label" align="right" isFigure style={styles.total}>
+              {total}
+            </AppText>
+          )}
+        </View>
       </Card>
     </Touchable>
   );

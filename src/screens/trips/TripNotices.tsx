@@ -9,7 +9,7 @@ export function LockedNotice({ trip }: { trip: Schema<'Trip'> }) {
       <Notice
         tone="neutral"
         title={`Locked by period ${trip.periodIndex}`}
-        message="Its report has been submitted, so this trip and its expenses can no longer be changed."
+        message="The period has been submitted, so this trip and its expenses can no longer be changed."
       />
     )
   );

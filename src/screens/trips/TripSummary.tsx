@@ -34,7 +34,7 @@ export function TripSummary({ trip }: Props) {
         <View style={styles.monograms}>
           {trip.travellers.slice(0, MAX_MONOGRAM_COUNT).map(({ userId, displayName }) => (
             <View key={userId} style={[styles.monogram, { borderColor }]}>
-              <Monogram name={displayName} size={32} />
+              <Monogram name={displayName} size={34} />
             </View>
           ))}
         </View>
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   text: { flex: 1 },
   monograms: { flexDirection: 'row' },
-  monogram: { marginLeft: -SPACING.sm, borderWidth: 2, borderRadius: RADII.pill },
+  monogram: { marginLeft: -6, borderWidth: 2, borderRadius: RADII.pill },
 });

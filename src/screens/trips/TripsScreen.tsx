@@ -1,5 +1,6 @@
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -15,6 +16,7 @@ import { usePendingReports } from '../../hooks/expenseReports';
 import { useProject } from '../../hooks/projects';
 import { useTrips } from '../../hooks/trips';
 import type { Schema } from '../../lib/apiContract';
+import { SPACING } from '../../theme/metrics';
 import { TripCard } from './TripCard';
 
 function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseReport'>[] }) {
@@ -35,7 +37,9 @@ function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseR
           ))}
         </ListCard>
       </Section>
-      <Section title="All trips" />
+      <View style={styles.listHeading}>
+        <Section title="All trips" />
+      </View>
     </>
   );
 }
@@ -95,3 +99,8 @@ export function TripsScreen({ route }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The heading belongs to the list, so it cancels the gap below the list's header.
+  listHeading: { marginBottom: -SPACING.md },
+});

@@ -91,8 +91,10 @@ export async function createTrip(
 ): Promise<Trip> {
   const { database } = context;
   const { travellerIds } = fields;
-  const membership = await requireProjectRole(context, projectId, 'staff');
+  await requireProjectRole(context, projectId, 'staff');
   await acquireLocks(database, { sharedProjectIds: [projectId] });
+  // The partner may have been removed while this request waited for the lock.
+  const membership = await requireProjectRole(context, projectId, 'staff');
   await assertValidTrip(context, membership, fields);
 
   if (!(await queries.insertTrip(database, membership, tripId, fields))) {
