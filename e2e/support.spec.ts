@@ -95,3 +95,19 @@ test('the reply box keeps every typed character', async ({ page }) => {
 
   await expect(getField(page, 'Message')).toHaveValue('Of course, one moment');
 });
+
+test("the queue loads its second page when scrolled to the first one's end", async ({ page }) => {
+  const user = await createAdministrator();
+  for (let index = 1; index <= 26; index += 1) {
+    await createSupportRequest(user, { subject: `Question ${index}` });
+  }
+  await openApp(page, { account: getDemoAccount('supportAgent') });
+  await fillField(page, 'Search requests', user.email);
+  await page.getByRole('radio', { name: 'To do · 26', exact: true }).waitFor();
+  await getText(page, 'Question 1').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await getText(page, 'Question 26').isVisible()).toBe(true);
+  }).toPass();
+});

@@ -99,6 +99,11 @@ captureState('support-queue-no-matches', async (page) => {
   await getText(page, 'No matching requests').waitFor();
 });
 
+captureState('support-agent-settings', async (page) => {
+  await openApp(page, { account: getDemoAccount('supportAgent'), link: 'settings' });
+  await getText(page, 'Appearance').waitFor();
+});
+
 captureState('support-request-agent', openQueuedRequest);
 
 captureState('support-request-resolve', async (page) => {

@@ -46,6 +46,7 @@ function MessageFiles({ files }: { files: readonly AttachedFile[] }) {
 function UnsentMessageFooter({ record, onEdit, onDiscard }: NonNullable<ThreadMessage['unsent']>) {
   const isSending = useIsSending(record.key);
   const { refusal, draft } = record;
+  const canRetry = refusal !== undefined && refusal.code !== 'REQUEST_CLOSED';
   const retrySending = () => void retryRecord(record.key).catch(showFailure);
   const status = isSending ? SENDING_STATUS : STATUSES[getQueueBadge(record.status) ?? 'draft'];
 
@@ -67,7 +68,7 @@ function UnsentMessageFooter({ record, onEdit, onDiscard }: NonNullable<ThreadMe
         <View style={styles.actions}>
           <AppButton label="Discard" variant="dangerText" onPress={onDiscard} />
           {onEdit && <AppButton label="Edit" variant="text" onPress={onEdit} />}
-          {refusal && <AppButton label="Retry" variant="text" onPress={retrySending} />}
+          {canRetry && <AppButton label="Retry" variant="text" onPress={retrySending} />}
         </View>
       )}
     </>

@@ -8,7 +8,11 @@ import { MessageBubble } from './MessageBubble';
 import { capitaliseText, formatRelativeDay } from './supportLabels';
 import type { ThreadMessage } from './threadMessages';
 
+/** On a small phone, the screen's header cuts off a longer subject. */
+const MAX_HEADER_SUBJECT_LENGTH = 30;
+
 type Props = {
+  subject: string;
   messages: readonly ThreadMessage[];
   header?: ReactElement;
 };
@@ -18,7 +22,7 @@ function formatDayHeading(message: ThreadMessage | undefined): string | undefine
 }
 
 /** Shows the latest message on opening, when one is added, and when the keyboard takes space. */
-export function MessageThread({ messages, header }: Props) {
+export function MessageThread({ subject, messages, header }: Props) {
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const refreshControl = usePullToRefresh();
   const showLatestMessage = () => void listRef.current?.scrollToEnd({ animated: false });
@@ -40,8 +44,16 @@ export function MessageThread({ messages, header }: Props) {
             <MessageBubble message={item} />
           </View>
         )}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.item}
+        ListHeaderComponent={
+          <>
+            {subject.length > MAX_HEADER_SUBJECT_LENGTH && (
+              <AppText selectable variant="strong" style={styles.item}>
+                {subject}
+              </AppText>
+            )}
+            {header && <View style={styles.item}>{header}</View>}
+          </>
+        }
         onLoad={showLatestMessage}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -1,10 +1,6 @@
 import { formatCount, formatQuantity } from '@consorta/domain/numberFormat';
 import { MAX_SEARCH_LENGTH } from '@consorta/domain/supportRules';
-import {
-  ACTIVE_STATUSES,
-  FINISHED_STATUSES,
-  SUPPORT_STATUSES,
-} from '@consorta/domain/supportStatus';
+import { ACTIVE_STATUSES, FINISHED_STATUSES } from '@consorta/domain/supportStatus';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -31,7 +27,12 @@ import {
 } from './supportLabels';
 
 const SEARCH_DELAY_MS = 300;
-const FILTERS: readonly QueueFilter[] = ['active', ...SUPPORT_STATUSES];
+const FILTERS: readonly QueueFilter[] = [
+  'active',
+  ...ACTIVE_STATUSES,
+  'awaitingUser',
+  ...FINISHED_STATUSES,
+];
 
 type StatusCounts = Schema<'SupportQueuePage'>['counts'];
 

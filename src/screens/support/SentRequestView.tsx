@@ -61,6 +61,7 @@ export function SentRequestView({ request, errorMessage }: Props) {
         action={actions.includes('resolve') ? resolveAction : undefined}
       />
       <MessageThread
+        subject={request.subject}
         messages={messages}
         header={isAgentView ? <RequesterCard request={request} /> : undefined}
       />

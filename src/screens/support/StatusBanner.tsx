@@ -11,7 +11,7 @@ import { formatElapsedTime, getAgentStatus } from './supportLabels';
 type SupportRequest = Schema<'SupportRequest'>;
 
 function describeStatus({ status, closesAt, waitingSince }: SupportRequest, isAgentView: boolean) {
-  const closingDay = closesAt ? `on ${formatCalendarDate(closesAt, 'd MMM')}` : 'soon';
+  const closingDay = closesAt ? `on ${formatCalendarDate(closesAt, 'd\u00a0MMM')}` : 'soon';
   const elapsedTime = formatElapsedTime(waitingSince);
   const userMessages: Record<SupportStatus, string> = {
     open: 'We will email you when we answer.',

@@ -5,6 +5,7 @@ import {
   type SupportStatus,
 } from '@consorta/domain/supportStatus';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { ListRow } from '../../components/ListRow';
 import { HeaderStats } from '../../components/screen/HeaderStats';
@@ -19,6 +20,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useSupportRequests } from '../../hooks/support';
 import { useQueuedReplies, useQueuedRequests } from '../../hooks/supportDrafts';
 import type { Schema } from '../../lib/apiContract';
+import { SPACING } from '../../theme/metrics';
 import { RequestCard } from './RequestCard';
 import { getRequestStatus, toQueuedRow, toSentRow, type RequestRow } from './requestRows';
 import {
@@ -41,7 +43,7 @@ function SupportHeader({ requests }: { requests: readonly SupportRequest[] }) {
     <ScreenHeader variant="tab" title="Support" subtitle={subtitle}>
       <HeaderStats
         stats={[
-          { value: countRequests(['awaitingUser']), label: 'Needs your reply' },
+          { value: countRequests(['awaitingUser']), label: 'To answer' },
           { value: countRequests(ACTIVE_STATUSES), label: 'With support' },
           { value: countRequests(FINISHED_STATUSES), label: 'Finished' },
         ]}
@@ -119,7 +121,11 @@ export function SupportScreen() {
       {awaitingRequests.map((request) => (
         <AwaitingRequestCard key={request.id} request={request} />
       ))}
-      {rows.length > 0 && <Section title="Other requests" />}
+      {rows.length > 0 && (
+        <View style={styles.sectionHeading}>
+          <Section title="Other requests" />
+        </View>
+      )}
     </>
   );
   const footer = !(isLoaded && isEmpty) && (
@@ -145,3 +151,8 @@ export function SupportScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Both the heading and the list's header end with a gap.
+  sectionHeading: { marginBottom: -SPACING.md },
+});

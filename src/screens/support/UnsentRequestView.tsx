@@ -27,7 +27,7 @@ export function UnsentRequestView({ record }: { record: QueuedMessage<RequestDra
       header={<ScreenHeader title={title} subtitle={subtitle} />}
       footer={<ScreenFooter hint={{ icon: 'time', text: 'You can reply once this is sent' }} />}
     >
-      <MessageThread messages={[message]} />
+      <MessageThread subject={title} messages={[message]} />
       {isDiscarding && (
         <DiscardMessageSheet
           recordName="request"

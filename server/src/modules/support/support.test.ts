@@ -221,6 +221,15 @@ describe('email to the user', () => {
     expect(await listSubjects()).toEqual(['Support replied: One Two']);
   });
 
+  it('is enqueued with retries and backoff', async () => {
+    await createResolvedRequest();
+    const { rows } = await pool.query(
+      `SELECT retry_limit, retry_backoff FROM pgboss.job WHERE data ->> 'to' = $1`,
+      [user.email],
+    );
+    expect(rows).toEqual([{ retry_limit: 12, retry_backoff: true }]);
+  });
+
   it('is enqueued during an SMTP outage', async () => {
     const sendEmail = vi.spyOn(dependencies.mailer, 'sendEmail').mockRejectedValue(new Error());
     onTestFinished(() => sendEmail.mockRestore());
