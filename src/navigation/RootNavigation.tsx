@@ -13,6 +13,7 @@ import { supportScreens } from '../screens/support/screens';
 import { approvalScreens } from '../screens/approvals/screens';
 import { offlineScreens } from '../screens/offline/screens';
 import { timesheetScreens } from '../screens/timesheets/screens';
+import { timelineScreens } from '../screens/timeline/screens';
 import { tripScreens } from '../screens/trips/screens';
 import { useSessionStore } from '../store/sessionStore';
 import { useAppTheme } from '../theme/theme';
@@ -44,6 +45,7 @@ const RootStack = createNativeStackNavigator({
         Tabs: MainTabs,
         ...projectScreens,
         ...planScreens,
+        ...timelineScreens,
         ...peopleScreens,
         ...timesheetScreens,
         ...approvalScreens,

@@ -11,6 +11,7 @@ import { OpenTasksSection } from './OpenTasksSection';
 import { OrganisationSection } from './OrganisationSection';
 import { PeriodsSection } from './PeriodsSection';
 import { DeliverablesSection, PartnersSection, WorkPackagesSection } from './PlanSections';
+import { ProgressSection } from './ProgressSection';
 import { ProjectActions } from './ProjectActions';
 import { ProjectHeader } from './ProjectHeader';
 import { ProjectMenu } from './ProjectMenu';
@@ -30,6 +31,7 @@ export function ProjectOverviewScreen({ route }: Props) {
       <ScreenScrollView>
         <ProjectActions project={project} />
         <OpenTasksSection projectId={project.id} />
+        <ProgressSection project={project} />
         <PeriodsSection project={project} />
         <WorkPackagesSection project={project} />
         <DeliverablesSection project={project} />

@@ -1,0 +1,47 @@
+import { formatMonthNumbers } from '@consorta/domain/planRules';
+import { IconButton } from '../../components/IconButton';
+import { HeaderStepper } from '../../components/screen/HeaderStepper';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import type { Schema } from '../../lib/apiContract';
+import { countStartedMonths, describeProgress } from '../../lib/projectProgress';
+import { getProjectYear, getYearMonths } from './monthScale';
+
+type Props = {
+  project: Schema<'Project'>;
+  /** The project year on screen. Undefined shows the whole project. */
+  year: number | undefined;
+  onYearChange(year: number | undefined): void;
+};
+
+export function TimelineHeader({ project, year, onYearChange }: Props) {
+  const yearCount = getProjectYear(project.durationMonths);
+  const zoomAction =
+    year === undefined
+      ? ({
+          icon: 'search',
+          label: 'Zoom in to one year',
+          onPress: () => onYearChange(getProjectYear(countStartedMonths(project))),
+        } as const)
+      : ({
+          icon: 'contract',
+          label: 'Show the whole project',
+          onPress: () => onYearChange(undefined),
+        } as const);
+
+  return (
+    <ScreenHeader
+      title="Timeline"
+      subtitle={`${project.acronym} · ${describeProgress(project)}`}
+      trailing={yearCount > 1 && <IconButton {...zoomAction} variant="header" />}
+    >
+      {year !== undefined && (
+        <HeaderStepper
+          label={`Year ${year}, ${formatMonthNumbers(getYearMonths(year, project.durationMonths))}`}
+          unit="year"
+          onPrevious={year > 1 ? () => onYearChange(year - 1) : undefined}
+          onNext={year < yearCount ? () => onYearChange(year + 1) : undefined}
+        />
+      )}
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,5 @@
+import { TimelineScreen } from './TimelineScreen';
+
+export const timelineScreens = {
+  Timeline: TimelineScreen,
+};
