@@ -33,6 +33,10 @@ export function containsDate({ startDate, endDate }: DateRange, date: string): b
   return startDate <= date && date <= endDate;
 }
 
+export function sortRanges<Range extends { startDate: string }>(ranges: readonly Range[]): Range[] {
+  return [...ranges].sort((first, second) => (first.startDate < second.startDate ? -1 : 1));
+}
+
 export function intersectRanges(first: DateRange, second: DateRange): DateRange | undefined {
   const startDate = first.startDate > second.startDate ? first.startDate : second.startDate;
   const endDate = first.endDate < second.endDate ? first.endDate : second.endDate;

@@ -1,29 +1,56 @@
-import { countMonths, intersectRanges, shiftDate, type DateRange } from './dateRange';
-import { Fraction } from './fraction';
+import { ALL_DATES, countMonths, intersectRanges, shiftDate, type DateRange } from './dateRange';
+import { Fraction, type FractionInput } from './fraction';
+import { validateRatio } from './ratio';
 
-/** The dates are those of its use on the project. Its useful life starts on `startDate`. */
-export interface Equipment extends DateRange {
-  priceEur: string;
+export const MAX_USEFUL_LIFE_MONTHS = 600;
+
+export interface Depreciation {
+  /** Of its use on the project, and of its useful life. */
+  startDate: string;
   usefulLifeMonths: number;
   /** The project's share of its use: "0.5". */
   usageShare: string;
 }
 
-function countMonthsUsedUntil(equipment: Equipment, endDate: string): Fraction {
-  const usedRange = intersectRanges(equipment, { startDate: equipment.startDate, endDate });
-  return usedRange
-    ? Fraction.min(countMonths(usedRange), equipment.usefulLifeMonths)
-    : Fraction.ZERO;
+export interface Equipment extends Depreciation {
+  /** Of its use on the project. */
+  endDate?: string;
+  priceEur: FractionInput;
+}
+
+export function validateUsefulLife(usefulLifeMonths: number): string | undefined {
+  return usefulLifeMonths >= 1 && usefulLifeMonths <= MAX_USEFUL_LIFE_MONTHS
+    ? undefined
+    : `Enter from 1 to ${MAX_USEFUL_LIFE_MONTHS} months.`;
+}
+
+export function validateUsageShare(usageShare: string): string | undefined {
+  return validateRatio(usageShare, 'a share');
+}
+
+export function validateUseStart(startDate: string, purchaseDate: string): string | undefined {
+  return startDate < purchaseDate ? 'Its use cannot start before the date of the cost.' : undefined;
+}
+
+/** Months after the useful life do not count. */
+export function countMonthsUsed(
+  equipment: Omit<Equipment, 'priceEur'>,
+  period: DateRange,
+): Fraction {
+  const { startDate, endDate = ALL_DATES.endDate, usefulLifeMonths } = equipment;
+  const countUntil = (date: string) => {
+    const usedRange = intersectRanges({ startDate, endDate }, { startDate, endDate: date });
+    return usedRange ? Fraction.min(countMonths(usedRange), usefulLifeMonths) : Fraction.ZERO;
+  };
+  return countUntil(period.endDate).subtract(countUntil(shiftDate(period.startDate, -1)));
 }
 
 /**
- * Article 6.2.C.2: price x months used / useful life x share of use, unrounded. Months after the
- * useful life cost nothing, so all periods together never exceed the project's share of the price.
+ * Article 6.2.C.2: price x months used / useful life x share of use, unrounded. All periods
+ * together never exceed the project's share of the price.
  */
 export function calculateDepreciation(equipment: Equipment, period: DateRange) {
-  const monthsUsed = countMonthsUsedUntil(equipment, period.endDate).subtract(
-    countMonthsUsedUntil(equipment, shiftDate(period.startDate, -1)),
-  );
+  const monthsUsed = countMonthsUsed(equipment, period);
   const costEur = Fraction.from(equipment.priceEur)
     .multiply(monthsUsed)
     .divide(equipment.usefulLifeMonths)

@@ -1,4 +1,4 @@
-import { Fraction } from './fraction';
+import { validateRatio } from './ratio';
 
 /** An associated partner takes part without EU funding, and files no statement (Article 9.1). */
 export const PARTNER_KINDS = ['beneficiary', 'associated'] as const;
@@ -6,7 +6,6 @@ export type PartnerKind = (typeof PARTNER_KINDS)[number];
 
 export const PIC_LENGTH = 9;
 export const MAX_PARTNER_NUMBER = 999;
-export const FUNDING_RATE_DECIMAL_PLACES = 4;
 
 export function validatePic(pic: string): string | undefined {
   return /^\d+$/.test(pic) && pic.length === PIC_LENGTH
@@ -22,8 +21,5 @@ export function validatePartnerNumber(number: number): string | undefined {
 
 /** `fundingRate` is a ratio: "0.70". */
 export function validateFundingRate(fundingRate: string): string | undefined {
-  const rate = Fraction.from(fundingRate);
-  return rate.isGreaterThan(0) && !rate.isGreaterThan(1)
-    ? undefined
-    : 'Enter a funding rate above 0% and at most 100%.';
+  return validateRatio(fundingRate, 'a funding rate');
 }

@@ -4,6 +4,8 @@ import { formatEuros } from './numberFormat';
 /** Model grant agreement, Article 6.2.A.1. */
 export const DAYS_PER_YEAR = 215;
 export const HOURS_PER_DAY = 8;
+/** For display. Hours with two decimals, divided by 8, are exact at five. */
+export const DAY_DECIMAL_PLACES = 5;
 
 const MAX_ANNUAL_COST_EUR = '99999999.99';
 
@@ -20,14 +22,20 @@ export function calculateDayEquivalents(
   return Fraction.from(hours).divide(hoursPerDay);
 }
 
-export function calculateDailyRate(annualCostEur: FractionInput): Fraction {
-  return Fraction.from(annualCostEur).divide(DAYS_PER_YEAR);
+export function calculateDailyRate(
+  costsEur: FractionInput,
+  divisorDays: FractionInput = DAYS_PER_YEAR,
+): Fraction {
+  return Fraction.from(costsEur).divide(divisorDays);
 }
 
-/** Unrounded: the caller rounds once, at the total. */
+/** Unrounded: the caller rounds once, at the total. By default for a full year at full time. */
 export function calculatePersonnelCost(
-  annualCostEur: FractionInput,
+  costsEur: FractionInput,
   hours: FractionInput,
+  { divisorDays, hoursPerDay }: { divisorDays?: string; hoursPerDay?: string } = {},
 ): Fraction {
-  return calculateDailyRate(annualCostEur).multiply(calculateDayEquivalents(hours));
+  return calculateDailyRate(costsEur, divisorDays).multiply(
+    calculateDayEquivalents(hours, hoursPerDay),
+  );
 }

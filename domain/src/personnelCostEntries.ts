@@ -1,10 +1,14 @@
-import { containsDate, countMonths, splitRange, type DateRange } from './dateRange';
+import { containsDate, countMonths, getYearRange, splitRange, type DateRange } from './dateRange';
 import { Fraction } from './fraction';
 import { countFullTimeMonths, type WorkingTime } from './workingTime';
 
 /** Lies within one calendar year. A person's entries do not overlap. */
 export interface PersonnelCostEntry extends DateRange {
   costEur: string;
+}
+
+export function listEntriesOfYear(entries: readonly PersonnelCostEntry[], year: number) {
+  return entries.filter((entry) => containsDate(getYearRange(year), entry.startDate));
 }
 
 /**

@@ -7,6 +7,7 @@ import {
   type DateRange,
 } from './dateRange';
 import { Fraction } from './fraction';
+import { calculateDailyRate } from './personnelCost';
 import {
   isSplitRequired,
   proposeCostEntrySplit,
@@ -25,23 +26,31 @@ import {
 export const PERSONNEL_COST_METHODS = ['annual', 'reportingPeriod'] as const;
 export type PersonnelCostMethod = (typeof PERSONNEL_COST_METHODS)[number];
 
+export const UNCOVERED_REASONS = ['noEmployment', 'noCostEntry', 'noDeclarableDays'] as const;
+
 /** One person's records. Those outside `period` are ignored. */
-export interface PersonnelClaimInput {
+export interface RateInput {
   period: DateRange;
   workingTime: WorkingTime;
   costEntries: readonly PersonnelCostEntry[];
+}
+
+export interface PersonnelClaimInput extends RateInput {
   approvedHours: readonly DatedHours[];
 }
 
 /** What one daily rate is calculated from, and the part of the period to which it applies. */
 interface RateBasis extends DateRange {
+  costEntries: PersonnelCostEntry[];
   costsEur: Fraction;
-  /** The maximum declarable days. */
+  divisorRanges: DateRange[];
+  /** The maximum declarable days of `divisorRanges`. */
   divisorDays: Fraction;
 }
 
 /** resultEur = costsEur / divisorDays x claimedDays. No euro figure is rounded. */
 export interface PersonnelClaimLine extends RateBasis {
+  coveredHours: DatedHours[];
   dailyRateEur: Fraction;
   workedDays: Fraction;
   /** `workedDays`, rounded as the method requires, and at most `divisorDays`. */
@@ -50,7 +59,7 @@ export interface PersonnelClaimLine extends RateBasis {
 }
 
 export interface UncoveredHours extends DatedHours {
-  reason: 'noEmployment' | 'noCostEntry' | 'noDeclarableDays';
+  reason: (typeof UNCOVERED_REASONS)[number];
 }
 
 export interface PersonnelClaim {
@@ -64,7 +73,7 @@ export interface PersonnelClaim {
   entriesToSplit: { entry: PersonnelCostEntry; proposedEntries: PersonnelCostEntry[] }[];
 }
 
-function listAnnualBases({ period, workingTime, costEntries }: PersonnelClaimInput): RateBasis[] {
+function listAnnualBases({ period, workingTime, costEntries }: RateInput): RateBasis[] {
   return listYears(period).flatMap((year) => {
     const range = intersectRanges(getYearRange(year), period);
     if (!range) {
@@ -74,6 +83,8 @@ function listAnnualBases({ period, workingTime, costEntries }: PersonnelClaimInp
     const entryRanges = listCoveredRanges(getYearRange(year), entries);
     return {
       ...range,
+      costEntries: entries,
+      divisorRanges: entryRanges,
       costsEur: Fraction.sum(entries.map((entry) => entry.costEur)),
       divisorDays: calculateMaxDeclarableDays(workingTime, entryRanges),
     };
@@ -81,17 +92,24 @@ function listAnnualBases({ period, workingTime, costEntries }: PersonnelClaimInp
 }
 
 /** Annotated Grant Agreement, Article 6.2.A.1. */
-function getPeriodBasis({ period, workingTime, costEntries }: PersonnelClaimInput): RateBasis {
+function getPeriodBasis({ period, workingTime, costEntries }: RateInput): RateBasis {
+  const range = { startDate: period.startDate, endDate: period.endDate };
+  const entries = costEntries.filter((entry) => intersectRanges(entry, range));
   return {
-    startDate: period.startDate,
-    endDate: period.endDate,
-    costsEur: sumCostsInPeriod(costEntries, period, workingTime),
-    divisorDays: calculateMaxDeclarableDays(workingTime, [period]),
+    ...range,
+    costEntries: entries,
+    divisorRanges: [range],
+    costsEur: sumCostsInPeriod(entries, range, workingTime),
+    divisorDays: calculateMaxDeclarableDays(workingTime, [range]),
   };
 }
 
-function findUncoveredReason(
-  { workingTime, costEntries }: PersonnelClaimInput,
+export function listRateBases(method: PersonnelCostMethod, input: RateInput): RateBasis[] {
+  return method === 'annual' ? listAnnualBases(input) : [getPeriodBasis(input)];
+}
+
+export function findUncoveredReason(
+  { workingTime, costEntries }: RateInput,
   basis: RateBasis,
   date: string,
 ): UncoveredHours['reason'] | undefined {
@@ -123,14 +141,16 @@ function partitionHours(input: PersonnelClaimInput, basis: RateBasis) {
 
 function calculateLine(
   method: PersonnelCostMethod,
+  workingTime: WorkingTime,
   basis: RateBasis,
-  workedDays: Fraction,
+  coveredHours: DatedHours[],
 ): PersonnelClaimLine {
-  const dailyRateEur = basis.costsEur.divide(basis.divisorDays);
+  const dailyRateEur = calculateDailyRate(basis.costsEur, basis.divisorDays);
+  const workedDays = convertHoursToDays(workingTime, coveredHours);
   const declaredDays = method === 'annual' ? workedDays : roundToHalfDay(workedDays);
   const claimedDays = Fraction.min(declaredDays, basis.divisorDays);
   const resultEur = dailyRateEur.multiply(claimedDays);
-  return { ...basis, dailyRateEur, workedDays, claimedDays, resultEur };
+  return { ...basis, coveredHours, dailyRateEur, workedDays, claimedDays, resultEur };
 }
 
 function listEntriesToSplit({ period, workingTime, costEntries }: PersonnelClaimInput) {
@@ -147,12 +167,11 @@ export function calculatePersonnelClaim(
   method: PersonnelCostMethod,
   input: PersonnelClaimInput,
 ): PersonnelClaim {
-  const bases = method === 'annual' ? listAnnualBases(input) : [getPeriodBasis(input)];
-  const partitions = bases.map((basis) => partitionHours(input, basis));
+  const partitions = listRateBases(method, input).map((basis) => partitionHours(input, basis));
   const lines = partitions
     .filter(({ coveredHours }) => coveredHours.length > 0)
     .map(({ basis, coveredHours }) =>
-      calculateLine(method, basis, convertHoursToDays(input.workingTime, coveredHours)),
+      calculateLine(method, input.workingTime, basis, coveredHours),
     );
   const hasHours = input.approvedHours.some(({ date }) => containsDate(input.period, date));
   return {

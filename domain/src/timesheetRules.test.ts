@@ -7,6 +7,7 @@ import {
 } from './timesheetRules';
 
 const DATE = '2026-03-16';
+const YEAR = { startDate: '2026-01-01', endDate: '2026-12-31' };
 
 function createEntry(hours: string | number, date = DATE, wpId = 'wp-1'): TimesheetEntry {
   return { date, wpId, hours: String(hours) };
@@ -14,11 +15,18 @@ function createEntry(hours: string | number, date = DATE, wpId = 'wp-1'): Timesh
 
 function checkLimits(
   entries: TimesheetEntry[],
-  { previousEntries = [] as TimesheetEntry[], dayCap = '215', yearHours = 0, dateHours = 0 } = {},
+  {
+    previousEntries = [] as TimesheetEntry[],
+    dayCap = '215',
+    yearHours = 0,
+    dateHours = 0,
+    hoursPerDay = '8',
+  } = {},
 ) {
+  const dayLengths = [{ ...YEAR, hoursPerDay }];
   const previous = {
     entries: previousEntries,
-    years: [{ year: 2026, dayCap, otherHours: String(yearHours) }],
+    years: [{ year: 2026, dayCap, otherDays: String(yearHours / 8), dayLengths }],
     otherHoursByDate: { [DATE]: String(dateHours) },
   };
   return findLimitViolation(entries, previous, (date) => date);
@@ -38,6 +46,12 @@ describe('findLimitViolation', () => {
     expect(checkLimits([createEntry(8)], { dayCap: '107.5', yearHours: 856 })?.message).toBe(
       'The 107.5-day cap for 2026 is exceeded. You have 0.5 days (4 hours) left, counting all your projects.',
     );
+  });
+
+  it("counts days at the employment's hours per day", () => {
+    expect(
+      checkLimits([createEntry(8)], { yearHours: 1712, hoursPerDay: '7.5' })?.message,
+    ).toContain('1 day (7.5 hours) left');
   });
 
   it("counts the timesheet's previous hours as used", () => {
@@ -72,7 +86,7 @@ describe('findWorkPackageViolation', () => {
 });
 
 describe('calculateTimesheetCost', () => {
-  const rates = [{ year: 2026, annualCostEur: '64500.00' }];
+  const rates = [{ ...YEAR, costsEur: '64500.00', divisorDays: '215', hoursPerDay: '8' }];
 
   it('values 16 hours at 64,500 a year as 600', () => {
     expect(calculateTimesheetCost([createEntry(16)], rates)?.toFixed(2)).toBe('600.00');

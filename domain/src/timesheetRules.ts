@@ -1,11 +1,21 @@
+import { containsDate, getYearRange, type DateRange } from './dateRange';
 import { Fraction, type FractionInput } from './fraction';
 import { formatQuantity } from './numberFormat';
-import { calculateDayEquivalents, calculatePersonnelCost, HOURS_PER_DAY } from './personnelCost';
+import {
+  calculateDayEquivalents,
+  calculatePersonnelCost,
+  DAY_DECIMAL_PLACES,
+  HOURS_PER_DAY,
+} from './personnelCost';
+import { calculateAnnualDayCap, listEmploymentsInRange, type WorkingTime } from './workingTime';
 
 export const MAX_HOURS_PER_DAY = 24;
 export const HOURS_DECIMAL_PLACES = 2;
 export const MAX_APPROVAL_BATCH_SIZE = 500;
 export const EMPTY_TIMESHEET_MESSAGE = 'Log some hours before you submit this month.';
+
+/** Hours divided by 7.5 do not terminate, so `otherDays` is rounded, far below the precision used. */
+const OTHER_DAYS_DECIMAL_PLACES = 10;
 
 export interface TimesheetEntry {
   date: string;
@@ -16,8 +26,17 @@ export interface TimesheetEntry {
 export interface YearLimit {
   year: number;
   dayCap: string;
-  /** The person's hours in this year outside this timesheet, in all projects and statuses. */
-  otherHours: string;
+  /** The person's days in this year outside this timesheet, in all projects and statuses. */
+  otherDays: string;
+  /** The hours that make one day under each employment. Any other date has 8. */
+  dayLengths: (DateRange & { hoursPerDay: string })[];
+}
+
+/** On these dates, an hour costs costsEur / divisorDays / hoursPerDay. */
+export interface TimesheetRate extends DateRange {
+  costsEur: string;
+  divisorDays: string;
+  hoursPerDay: string;
 }
 
 /** A timesheet before an edit. The API's TimesheetMonth has these fields. */
@@ -48,31 +67,58 @@ function sumHoursOfDate(entries: readonly TimesheetEntry[], date: string): Fract
   return sumHours(entries.filter((entry) => entry.date === date));
 }
 
-function sumHoursOfYear(entries: readonly TimesheetEntry[], year: number): Fraction {
-  return sumHours(entries.filter((entry) => entry.date.startsWith(`${year}-`)));
+export function createYearLimit(
+  workingTime: WorkingTime,
+  year: number,
+  otherDays: FractionInput,
+): YearLimit {
+  return {
+    year,
+    dayCap: calculateAnnualDayCap(workingTime, year).toDecimalString(1),
+    otherDays: Fraction.from(otherDays).toDecimalString(OTHER_DAYS_DECIMAL_PLACES),
+    dayLengths: listEmploymentsInRange(workingTime, getYearRange(year)).map(
+      ({ startDate, endDate, hoursPerDay }) => ({ startDate, endDate, hoursPerDay }),
+    ),
+  };
+}
+
+export function getDayLength(years: readonly YearLimit[], date: string): string {
+  const dayLengths = years.flatMap((limit) => limit.dayLengths);
+  return (
+    dayLengths.find((range) => containsDate(range, date))?.hoursPerDay ?? String(HOURS_PER_DAY)
+  );
+}
+
+function listEntriesInYear(entries: readonly TimesheetEntry[], year: number): TimesheetEntry[] {
+  return entries.filter((entry) => entry.date.startsWith(`${year}-`));
+}
+
+/** Unrounded. */
+export function calculateTimesheetDays(
+  entries: readonly TimesheetEntry[],
+  years: readonly YearLimit[],
+): Fraction {
+  return Fraction.sum(
+    entries.map(({ date, hours }) => calculateDayEquivalents(hours, getDayLength(years, date))),
+  );
 }
 
 /** The person's days in the year, in all projects, when this timesheet holds `entries`. */
 export function calculateUsedDays(entries: readonly TimesheetEntry[], limit: YearLimit): Fraction {
-  return calculateDayEquivalents(sumHoursOfYear(entries, limit.year).add(limit.otherHours));
+  const days = calculateTimesheetDays(listEntriesInYear(entries, limit.year), [limit]);
+  return days.add(limit.otherDays).round(DAY_DECIMAL_PLACES);
 }
 
-/** Unrounded. Undefined when there is no rate, or when a year with hours has none. */
+/** Unrounded. Undefined when there is no rate, or when a date with hours has none. */
 export function calculateTimesheetCost(
   entries: readonly TimesheetEntry[],
-  rates: readonly { year: number; annualCostEur: string }[],
+  rates: readonly TimesheetRate[],
 ): Fraction | undefined {
-  const ratedHours = rates.map(({ year, annualCostEur }) => ({
-    annualCostEur,
-    hours: sumHoursOfYear(entries, year),
-  }));
-  const totalRatedHours = Fraction.sum(ratedHours.map(({ hours }) => hours));
-  if (rates.length === 0 || totalRatedHours.isLessThan(sumHours(entries))) {
-    return undefined;
-  }
-  return Fraction.sum(
-    ratedHours.map(({ annualCostEur, hours }) => calculatePersonnelCost(annualCostEur, hours)),
-  );
+  const costs = entries.flatMap(({ date, hours }) => {
+    const rate = rates.find((item) => containsDate(item, date));
+    return rate ? calculatePersonnelCost(rate.costsEur, hours, rate) : [];
+  });
+  return rates.length > 0 && costs.length === entries.length ? Fraction.sum(costs) : undefined;
 }
 
 export function isWorkPackageActive(workPackage: WorkPackageMonths, monthNumber: number): boolean {
@@ -108,10 +154,10 @@ function formatAmountWithUnit(amount: FractionInput, unit: string): string {
   return `${quantity} ${unit}${quantity === '1' ? '' : 's'}`;
 }
 
-/** The hours that an edit may add. Never negative, so an edit that lowers a total always fits. */
-function calculateRemainingHours(maxHours: FractionInput, usedHours: Fraction): Fraction {
-  const remainingHours = Fraction.from(maxHours).subtract(usedHours);
-  return remainingHours.isLessThan(0) ? Fraction.ZERO : remainingHours;
+/** What an edit may add. Never negative, so an edit that lowers a total always fits. */
+function calculateRemainder(maximum: FractionInput, used: Fraction): Fraction {
+  const remainder = Fraction.from(maximum).subtract(used);
+  return remainder.isLessThan(0) ? Fraction.ZERO : remainder;
 }
 
 function findDailyLimitViolation(
@@ -122,7 +168,7 @@ function findDailyLimitViolation(
   for (const date of new Set(entries.map((entry) => entry.date))) {
     const previousHours = sumHoursOfDate(previous.entries, date);
     const usedHours = previousHours.add(previous.otherHoursByDate[date] ?? 0);
-    const remainingHours = calculateRemainingHours(MAX_HOURS_PER_DAY, usedHours);
+    const remainingHours = calculateRemainder(MAX_HOURS_PER_DAY, usedHours);
     if (sumHoursOfDate(entries, date).subtract(previousHours).isGreaterThan(remainingHours)) {
       return {
         code: 'DAILY_LIMIT_EXCEEDED',
@@ -137,12 +183,15 @@ function findDayCapViolation(
   entries: readonly TimesheetEntry[],
   previous: TimesheetLimits,
 ): RuleViolation | undefined {
-  for (const { year, dayCap, otherHours } of previous.years) {
-    const previousHours = sumHoursOfYear(previous.entries, year);
-    const maxHours = Fraction.from(dayCap).multiply(HOURS_PER_DAY);
-    const remainingHours = calculateRemainingHours(maxHours, previousHours.add(otherHours));
-    if (sumHoursOfYear(entries, year).subtract(previousHours).isGreaterThan(remainingHours)) {
-      const days = formatAmountWithUnit(calculateDayEquivalents(remainingHours), 'day');
+  for (const limit of previous.years) {
+    const { year, dayCap } = limit;
+    const previousDays = calculateUsedDays(previous.entries, limit);
+    const remainingDays = calculateRemainder(dayCap, previousDays);
+    const lastEntry = listEntriesInYear(entries, year).pop();
+    const addedDays = calculateUsedDays(entries, limit).subtract(previousDays);
+    if (lastEntry && addedDays.isGreaterThan(remainingDays)) {
+      const days = formatAmountWithUnit(remainingDays, 'day');
+      const remainingHours = remainingDays.multiply(getDayLength([limit], lastEntry.date));
       const hours = formatAmountWithUnit(remainingHours, 'hour');
       return {
         code: 'DAY_CAP_EXCEEDED',

@@ -9,7 +9,7 @@ import {
   type DateRange,
 } from './dateRange';
 import { Fraction, type FractionInput } from './fraction';
-import { calculateDayEquivalents, DAYS_PER_YEAR } from './personnelCost';
+import { calculateDayEquivalents, DAYS_PER_YEAR, HOURS_PER_DAY } from './personnelCost';
 
 export interface Employment {
   startDate: string;
@@ -32,6 +32,8 @@ export interface DatedHours {
   hours: string;
 }
 
+export const FULL_TIME: WorkingTime = { employments: [], parentalLeaves: [] };
+
 const DEFAULT_EMPLOYMENT: Employment = { ...ALL_DATES, workingTimeFactor: '1' };
 
 function listEmployments({ employments }: WorkingTime): (Employment & DateRange)[] {
@@ -45,21 +47,46 @@ export function findEmployment(workingTime: WorkingTime, date: string): Employme
   return listEmployments(workingTime).find((employment) => containsDate(employment, date));
 }
 
+/** 8 outside any employment. */
+export function getHoursPerDay(workingTime: WorkingTime, date: string): string {
+  return findEmployment(workingTime, date)?.hoursPerDay ?? String(HOURS_PER_DAY);
+}
+
+/** The employments that overlap `range`, cut to it. */
+export function listEmploymentsInRange(workingTime: WorkingTime, range: DateRange) {
+  return listEmployments(workingTime).flatMap((employment) => {
+    const employedRange = intersectRanges(employment, range);
+    if (!employedRange) {
+      return [];
+    }
+    const hoursPerDay = getHoursPerDay(workingTime, employedRange.startDate);
+    return { ...employedRange, workingTimeFactor: employment.workingTimeFactor, hoursPerDay };
+  });
+}
+
+/** The parts of `range` in employment and not on parental leave. */
+export function listWorkedRanges(workingTime: WorkingTime, range: DateRange) {
+  return listEmploymentsInRange(workingTime, range).flatMap(
+    ({ startDate, endDate, workingTimeFactor }) =>
+      subtractRanges({ startDate, endDate }, workingTime.parentalLeaves).map((part) => ({
+        ...part,
+        months: countMonths(part),
+        workingTimeFactor,
+      })),
+  );
+}
+
 /** Ties round up. */
 export function roundToHalfDay(days: FractionInput): Fraction {
   return Fraction.from(days).multiply(2).round(0).divide(2);
 }
 
-/** The months of `range` in employment and not on parental leave, each times its factor. */
+/** The worked months of `range`, each times its working-time factor. */
 export function countFullTimeMonths(workingTime: WorkingTime, range: DateRange): Fraction {
   return Fraction.sum(
-    listEmployments(workingTime).map((employment) => {
-      const employedRange = intersectRanges(employment, range);
-      const workedRanges = employedRange
-        ? subtractRanges(employedRange, workingTime.parentalLeaves)
-        : [];
-      return Fraction.sum(workedRanges.map(countMonths)).multiply(employment.workingTimeFactor);
-    }),
+    listWorkedRanges(workingTime, range).map(({ months, workingTimeFactor }) =>
+      months.multiply(workingTimeFactor),
+    ),
   );
 }
 
@@ -77,14 +104,14 @@ export function calculateAnnualDayCap(workingTime: WorkingTime, year: number): F
   return Fraction.min(calculateMaxDeclarableDays(workingTime, [getYearRange(year)]), DAYS_PER_YEAR);
 }
 
-/** Unrounded. Each date uses the `hoursPerDay` of its employment, or 8 outside any. */
+/** Unrounded. Each date uses the `hoursPerDay` of its employment. */
 export function convertHoursToDays(
   workingTime: WorkingTime,
   datedHours: readonly DatedHours[],
 ): Fraction {
   return Fraction.sum(
     datedHours.map(({ date, hours }) =>
-      calculateDayEquivalents(hours, findEmployment(workingTime, date)?.hoursPerDay ?? undefined),
+      calculateDayEquivalents(hours, getHoursPerDay(workingTime, date)),
     ),
   );
 }

@@ -3,19 +3,23 @@ import {
   validateApprovalAction,
   type ApprovalAction,
 } from '@consorta/domain/approvalStatus';
-import { calculateDailyRate, DAYS_PER_YEAR } from '@consorta/domain/personnelCost';
+import { listYears } from '@consorta/domain/dateRange';
+import { DAY_DECIMAL_PLACES } from '@consorta/domain/personnelCost';
+import { calculateTimesheetPay } from '@consorta/domain/personnelRates';
 import {
-  calculateTimesheetCost,
   calculateUsedDays,
+  createYearLimit,
   EMPTY_TIMESHEET_MESSAGE,
   findLimitViolation,
   sumHours,
 } from '@consorta/domain/timesheetRules';
+import { convertHoursToDays } from '@consorta/domain/workingTime';
 import type { Schema } from '../../../src/lib/apiContract';
 import { formatCalendarDate, getYear, listDates } from '../../../src/lib/calendar';
 import { Collection } from '../collection';
 import { assertVersion, defineHandler, FakeHttpError } from '../handler';
 import { users } from './accounts';
+import { getPersonnelRecord } from './personnelRecords';
 import { projects } from './projects';
 
 type Timesheet = Schema<'TimesheetWithCost'>;
@@ -24,8 +28,6 @@ type TimesheetKey = Partial<Record<'projectId' | 'userId' | 'month', string>>;
 const MONTH_PATH = '/projects/{projectId}/timesheets/{userId}/{month}';
 
 const timesheets = new Collection<Timesheet>();
-/** By `${userId}/${year}`. */
-export const annualCosts = new Collection<string>();
 
 function getTimesheetId({ projectId, userId, month }: TimesheetKey): string {
   return `${projectId}/${userId}/${month}`;
@@ -49,13 +51,9 @@ export function readTimesheet(key: TimesheetKey): Timesheet {
     .listItems()
     .filter((item) => item.userId === user.id && item !== stored)
     .flatMap((item) => item.entries);
-  const sumOtherHours = (datePrefix: string) =>
-    sumHours(otherEntries.filter(({ date }) => date.startsWith(datePrefix))).toDecimalString(2);
-  const years = [...new Set([getYear(month.startDate), getYear(month.endDate)])];
-  const rates = years.flatMap((year) => {
-    const annualCostEur = annualCosts.get(`${user.id}/${year}`);
-    return annualCostEur === undefined ? [] : [{ year, annualCostEur }];
-  });
+  const listOtherEntries = (datePrefix: string) =>
+    otherEntries.filter(({ date }) => date.startsWith(datePrefix));
+  const record = getPersonnelRecord(user.id);
   const period = project.periods.find(({ endMonth }) => endMonth >= month.number);
   const isLocked = period?.status === 'submitted';
 
@@ -83,18 +81,21 @@ export function readTimesheet(key: TimesheetKey): Timesheet {
     isSelfApproved: stored?.status === 'approved' && stored.reviewedBy === user.id,
     canApprove: project.canApprove && !isLocked && stored?.status === 'submitted',
     lockedByPeriodIndex: isLocked ? period.index : null,
-    years: years.map((year) => {
-      const limit = { year, dayCap: String(DAYS_PER_YEAR), otherHours: sumOtherHours(`${year}`) };
-      return { ...limit, usedDays: calculateUsedDays(entries, limit).toDecimalString(5) };
+    years: listYears(month).map((year) => {
+      const otherDays = convertHoursToDays(record.workingTime, listOtherEntries(`${year}`));
+      const limit = createYearLimit(record.workingTime, year, otherDays);
+      const usedDays = calculateUsedDays(entries, limit).toDecimalString(DAY_DECIMAL_PLACES);
+      return { ...limit, usedDays };
     }),
     otherHoursByDate: Object.fromEntries(
       listDates(month)
         .filter((date) => otherEntries.some((entry) => entry.date === date))
-        .map((date) => [date, sumOtherHours(date)]),
+        .map((date) => [date, sumHours(listOtherEntries(date)).toDecimalString(2)]),
     ),
-    rates,
-    dailyRateEur: rates[0] ? calculateDailyRate(rates[0].annualCostEur).toFixed(2) : null,
-    personnelCostEur: calculateTimesheetCost(entries, rates)?.toFixed(2) ?? null,
+    ...calculateTimesheetPay({ ...month, entries }, 'annual', {
+      ...record,
+      period: period ?? project,
+    }),
   };
 }
 

@@ -30,7 +30,7 @@ export function MemberRateRow({ member, onPress }: Props) {
   };
 
   if (rate) {
-    const dailyRate = formatEuros(rate.dailyRateEur);
+    const dailyRate = rate.dailyRateEur === null ? '–' : formatEuros(rate.dailyRateEur);
     return (
       <ListRow
         {...rowProps}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
-import { costItems, savePersonnelRate } from '../../../dev/fakeServer/handlers/personnel';
+import { costItems } from '../../../dev/fakeServer/handlers/personnel';
+import { savePersonnelRate } from '../../../dev/fakeServer/handlers/personnelRecords';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { createCostItem } from '../../../test/factories/costs';
 import { createProject, lockPeriod } from '../../../test/factories/projects';

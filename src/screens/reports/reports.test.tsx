@@ -13,9 +13,10 @@ const PERSONNEL_ROW = {
   year: 2026,
   hours: '16',
   dayEquivalents: '2',
-  annualCostEur: '64500.00',
   dailyRateEur: '300.00',
   amountEur: '600.00',
+  calculation: null,
+  uncoveredReason: null,
 };
 
 const UNAPPROVED_ITEMS = {
@@ -96,7 +97,7 @@ describe('Financial statement', () => {
   });
 
   it('disables Mark ready while a rate is missing', async () => {
-    const row = { ...PERSONNEL_ROW, annualCostEur: null, dailyRateEur: null, amountEur: null };
+    const row = { ...PERSONNEL_ROW, dailyRateEur: null, amountEur: null };
     await openNewStatement({ hasMissingRates: true }, { personnel: [row] });
     expect(await screen.findByRole('button', { name: 'Mark ready' })).toBeDisabled();
   });

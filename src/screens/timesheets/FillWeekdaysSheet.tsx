@@ -1,7 +1,6 @@
 import { Fraction } from '@consorta/domain/fraction';
 import { formatCount } from '@consorta/domain/numberFormat';
-import { HOURS_PER_DAY } from '@consorta/domain/personnelCost';
-import type { TimesheetEntry } from '@consorta/domain/timesheetRules';
+import { getDayLength, type TimesheetEntry } from '@consorta/domain/timesheetRules';
 import { useState } from 'react';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
@@ -27,6 +26,7 @@ type Props = {
 
 function suggestDayHours({ editor, lastMonthEntries }: Omit<Props, 'onClose'>): DayHours {
   const { entries, activeWorkPackages } = editor;
+  const fullDayHours = getDayLength(editor.baseline.years, editor.month.startDate);
   const [firstWorkPackage, secondWorkPackage] = activeWorkPackages;
   const activeEntries = entries.filter(({ wpId }) =>
     activeWorkPackages.some(({ id }) => id === wpId),
@@ -34,7 +34,7 @@ function suggestDayHours({ editor, lastMonthEntries }: Omit<Props, 'onClose'>): 
   return (
     findMostCommonDay(activeEntries) ??
     findMostCommonDay(lastMonthEntries) ??
-    (firstWorkPackage && !secondWorkPackage ? { [firstWorkPackage.id]: String(HOURS_PER_DAY) } : {})
+    (firstWorkPackage && !secondWorkPackage ? { [firstWorkPackage.id]: fullDayHours } : {})
   );
 }
 

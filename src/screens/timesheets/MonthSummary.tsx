@@ -1,7 +1,8 @@
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
-import { calculateDailyRate, calculateDayEquivalents } from '@consorta/domain/personnelCost';
+import { calculateDailyRate } from '@consorta/domain/personnelCost';
 import {
   calculateTimesheetCost,
+  calculateTimesheetDays,
   calculateUsedDays,
   sumHours,
   type TimesheetEntry,
@@ -66,17 +67,16 @@ type Props = {
 export function MonthSummary({ entries, baseline: { rates, years } }: Props) {
   const hours = sumHours(entries);
   const cost = calculateTimesheetCost(entries, rates);
-  const [firstRate, secondRate] = rates;
-  const costLabel =
-    firstRate && !secondRate
-      ? `Cost at ${formatEuros(calculateDailyRate(firstRate.annualCostEur))} a day`
-      : 'Cost';
+  const [firstRate, secondRate] = new Set(
+    rates.map((rate) => formatEuros(calculateDailyRate(rate.costsEur, rate.divisorDays))),
+  );
+  const costLabel = firstRate && !secondRate ? `Cost at ${firstRate} a day` : 'Cost';
 
   return (
     <Card>
       <View style={styles.figures}>
         <Figure label="Hours" value={formatQuantity(hours)} />
-        <Figure label="Days" value={formatQuantity(calculateDayEquivalents(hours))} />
+        <Figure label="Days" value={formatQuantity(calculateTimesheetDays(entries, years))} />
         {cost && <Figure label={costLabel} value={formatEuros(cost)} align="right" />}
       </View>
       <Divider bold />

@@ -1,8 +1,8 @@
-import { Fraction } from '@consorta/domain/fraction';
-import { DAYS_PER_YEAR, HOURS_PER_DAY } from '@consorta/domain/personnelCost';
-import { HOURS_DECIMAL_PLACES, type TimesheetLimits } from '@consorta/domain/timesheetRules';
+import { intersectRanges, listYears } from '@consorta/domain/dateRange';
+import { createYearLimit, type TimesheetLimits } from '@consorta/domain/timesheetRules';
+import { FULL_TIME } from '@consorta/domain/workingTime';
 import type { Schema } from '../../lib/apiContract';
-import { getYear, type DateRange } from '../../lib/calendar';
+import type { DateRange } from '../../lib/calendar';
 
 type Timesheet = Schema<'TimesheetMonth'>;
 type Rates = Schema<'TimesheetWithCost'>['rates'];
@@ -30,7 +30,6 @@ export function estimateBaseline(
   month: DateRange,
   cachedTimesheets: readonly Timesheet[],
 ): MonthBaseline {
-  const years = [...new Set([getYear(month.startDate), getYear(month.endDate)])];
   const cachedUsages = cachedTimesheets.flatMap((timesheet) => timesheet.years);
   const cachedRates = cachedTimesheets.flatMap(getRates);
   return {
@@ -38,15 +37,10 @@ export function estimateBaseline(
     status: 'draft',
     entries: [],
     otherHoursByDate: {},
-    years: years.map((year) => {
+    years: listYears(month).map((year) => {
       const usage = cachedUsages.find((item) => item.year === year);
-      const otherHours = Fraction.from(usage?.usedDays ?? 0).multiply(HOURS_PER_DAY);
-      return {
-        year,
-        dayCap: usage?.dayCap ?? String(DAYS_PER_YEAR),
-        otherHours: otherHours.toDecimalString(HOURS_DECIMAL_PLACES),
-      };
+      return usage ? { ...usage, otherDays: usage.usedDays } : createYearLimit(FULL_TIME, year, 0);
     }),
-    rates: years.flatMap((year) => cachedRates.find((rate) => rate.year === year) ?? []),
+    rates: cachedRates.filter((rate) => intersectRanges(rate, month)),
   };
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { annualCosts, writeTimesheet } from '../../../dev/fakeServer/handlers/timesheets';
+import { savePersonnelRate } from '../../../dev/fakeServer/handlers/personnelRecords';
+import { writeTimesheet } from '../../../dev/fakeServer/handlers/timesheets';
 import { createAdministrator, createStaffMember } from '../../../test/factories/accounts';
 import { createWorkPackage } from '../../../test/factories/plan';
 import { createProject, lockPeriod } from '../../../test/factories/projects';
@@ -122,7 +123,7 @@ it('deletes the draft when the month is cleared', async () => {
 });
 
 it('shows the cost of the hours as they are entered', async () => {
-  annualCosts.set(`${scenario.user.id}/2026`, '64500.00');
+  savePersonnelRate(scenario.user, 2026, '64500.00');
   await openMonth();
   await enterHours('Tuesday 1 September', '16');
   expect(screen.getByText('€600.00')).toBeOnTheScreen();

@@ -86,7 +86,7 @@ describe('listing costs', () => {
     const response = await coordinator.client
       .get(`/projects/${project.id}/cost-items`)
       .query({ periodId: project.periods[0]?.id });
-    expect(response.body.items).toEqual([item]);
+    expect(response.body.items).toEqual([{ ...item, countedEur: '1000.00' }]);
   });
 
   it('filters by category', async () => {
@@ -95,7 +95,7 @@ describe('listing costs', () => {
     const response = await coordinator.client
       .get(`/projects/${project.id}/cost-items`)
       .query({ category: 'equipment' });
-    expect(response.body.items).toEqual([item]);
+    expect(response.body.items).toEqual([{ ...item, countedEur: '1000.00' }]);
   });
 
   it('rounds the total once and reports the difference', async () => {

@@ -1,3 +1,4 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import {
   executeStatement,
   queryOptionalRow,
@@ -12,13 +13,21 @@ export type CostItemRow = Omit<CostItem, 'amountEur'>;
 
 type PartnerKey = Pick<CostItem, 'projectId' | 'orgId'>;
 
+/** Selects a Depreciation, or null, from cost_items. */
+export const DEPRECIATION_COLUMN = `CASE WHEN use_start_date IS NOT NULL THEN json_build_object(
+    'startDate', use_start_date, 'usefulLifeMonths', useful_life_months,
+    'usageShare', trim_scale(usage_share)::text
+  ) END AS depreciation`;
+
 const COST_ITEM_COLUMNS = `id, project_id AS "projectId", org_id AS "orgId", category, date,
   description, amount, currency, trim_scale(fx_rate) AS "fxRate", supplier,
   accounting_reference AS "accountingReference", work_package_id AS "workPackageId", version,
-  attachment_id AS "attachmentId", ${buildAttachedFileSql('attachment_id')} AS attachment`;
+  attachment_id AS "attachmentId", ${buildAttachedFileSql('attachment_id')} AS attachment,
+  ${DEPRECIATION_COLUMN}`;
 
 const VALUE_COLUMNS = `category, date, description, amount, currency, fx_rate, supplier,
-  accounting_reference, work_package_id, attachment_id`;
+  accounting_reference, work_package_id, attachment_id, use_start_date, useful_life_months,
+  usage_share`;
 
 /** In the order of VALUE_COLUMNS. */
 function toParameters(values: CostItemValues): unknown[] {
@@ -33,24 +42,26 @@ function toParameters(values: CostItemValues): unknown[] {
     values.accountingReference,
     values.workPackageId,
     values.attachmentId,
+    values.depreciation?.startDate,
+    values.depreciation?.usefulLifeMonths,
+    values.depreciation?.usageShare,
   ];
 }
 
+/** The items dated in `range`, and earlier ones that depreciate. */
 export function selectCostItems(
   database: Queryable,
   { projectId, orgId }: PartnerKey,
-  { periodId, category }: CostItemFilter,
+  range: DateRange,
+  category: CostItemFilter['category'],
 ) {
   return queryRows<CostItemRow>(
     database,
     `SELECT ${COST_ITEM_COLUMNS} FROM cost_items
-     WHERE project_id = $1 AND org_id = $2 AND ($4::text IS NULL OR category = $4)
-       AND ($3::uuid IS NULL OR EXISTS (
-         SELECT FROM reporting_periods periods
-         WHERE periods.id = $3 AND date BETWEEN periods.start_date AND periods.end_date
-       ))
+     WHERE project_id = $1 AND org_id = $2 AND ($5::text IS NULL OR category = $5)
+       AND date <= $4 AND (date >= $3 OR use_start_date IS NOT NULL)
      ORDER BY date DESC, description, id`,
-    [projectId, orgId, periodId, category],
+    [projectId, orgId, range.startDate, range.endDate, category],
   );
 }
 
@@ -92,7 +103,8 @@ export function insertCostItem(
   return queryRow<CostItemRow>(
     database,
     `INSERT INTO cost_items (project_id, org_id, ${VALUE_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) RETURNING ${COST_ITEM_COLUMNS}`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+     RETURNING ${COST_ITEM_COLUMNS}`,
     [projectId, orgId, ...toParameters(values)],
   );
 }
@@ -101,7 +113,8 @@ export function updateCostItem(database: Queryable, costItemId: string, values: 
   return queryRow<CostItemRow>(
     database,
     `UPDATE cost_items
-     SET (${VALUE_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11), version = version + 1
+     SET (${VALUE_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14),
+       version = version + 1
      WHERE id = $1 RETURNING ${COST_ITEM_COLUMNS}`,
     [costItemId, ...toParameters(values)],
   );

@@ -4,10 +4,14 @@ import {
   COST_DESCRIPTION_RULE,
   SUPPLIER_RULE,
 } from '@consorta/domain/costItemRules';
+import { validateUsageShare, validateUsefulLife } from '@consorta/domain/equipmentCost';
+import { RATIO_DECIMAL_PLACES } from '@consorta/domain/ratio';
 import { z } from 'zod';
 import { currencyAmountInputSchema } from '../../http/currencySchemas';
 import {
+  applyRule,
   calendarDateSchema,
+  createDecimalSchema,
   createListSchema,
   createTextSchema,
   decimalSchema,
@@ -17,6 +21,20 @@ import {
 import { attachedFileSchema } from '../attachments/schemas';
 
 const costCategorySchema = z.enum(COST_CATEGORIES, 'Choose a category.');
+
+export const depreciationSchema = z
+  .object({
+    startDate: calendarDateSchema.describe('The start of use, on or after the date of the cost'),
+    usefulLifeMonths: z.int('Enter a whole number.').check(applyRule(validateUsefulLife)),
+    usageShare: createDecimalSchema(1, RATIO_DECIMAL_PLACES)
+      .check(applyRule(validateUsageShare))
+      .describe('The share of its use that is for the project: "0.5"'),
+  })
+  .meta({ id: 'Depreciation' });
+
+const optionalDepreciationSchema = z
+  .union([depreciationSchema, z.null()])
+  .describe('For equipment only');
 
 export const costItemSchema = z
   .object({
@@ -35,15 +53,23 @@ export const costItemSchema = z
     workPackageId: idSchema.nullable(),
     attachmentId: idSchema.nullable(),
     attachment: z.union([attachedFileSchema, z.null()]).describe('The invoice'),
+    depreciation: optionalDepreciationSchema,
     version: versionSchema,
   })
   .meta({ id: 'CostItem' });
 export type CostItem = z.infer<typeof costItemSchema>;
 
-export const costItemListSchema = createListSchema(costItemSchema)
+const listedCostItemSchema = z
+  .object({
+    ...costItemSchema.shape,
+    countedEur: decimalSchema.describe('What counts in the period, or in the whole project'),
+  })
+  .meta({ id: 'ListedCostItem' });
+
+export const costItemListSchema = createListSchema(listedCostItemSchema)
   .extend({
     totalEur: decimalSchema,
-    roundingEur: decimalSchema.describe("totalEur minus the sum of the items' amountEur"),
+    roundingEur: decimalSchema.describe("totalEur minus the sum of the items' countedEur"),
   })
   .meta({ id: 'CostItemList' });
 export type CostItemList = z.infer<typeof costItemListSchema>;
@@ -56,6 +82,7 @@ const costItemFieldsSchema = currencyAmountInputSchema.safeExtend({
   accountingReference: createTextSchema(ACCOUNTING_REFERENCE_RULE).optional(),
   workPackageId: idSchema.nullable().optional(),
   attachmentId: idSchema.nullable().optional().describe('The invoice'),
+  depreciation: optionalDepreciationSchema.optional(),
 });
 
 export const costItemInputSchema = costItemFieldsSchema.meta({ id: 'CostItemInput' });

@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sumCostItems } from '@consorta/domain/costItemRules';
+import { summariseCostItems } from '@consorta/domain/costItemRules';
 import { calculateEurValue, normaliseCurrencyAmount } from '@consorta/domain/currency';
+import { ALL_DATES, type DateRange } from '@consorta/domain/dateRange';
+import { validateUseStart } from '@consorta/domain/equipmentCost';
+import { Fraction } from '@consorta/domain/fraction';
+import { RATIO_DECIMAL_PLACES } from '@consorta/domain/ratio';
 import { formatCalendarDate, getProjectMonth } from '../../calendar';
 import { acquireLocks } from '../../database/locks';
 import type { RequestContext } from '../../http/context';
@@ -34,21 +38,52 @@ function toCostItemValues(input: CostItemInput): CostItemValues {
     accountingReference: input.accountingReference ?? '',
     workPackageId: input.workPackageId ?? null,
     attachmentId: input.attachmentId ?? null,
+    depreciation: input.depreciation
+      ? {
+          ...input.depreciation,
+          usageShare: Fraction.from(input.depreciation.usageShare).toDecimalString(
+            RATIO_DECIMAL_PLACES,
+          ),
+        }
+      : null,
   };
+}
+
+function assertValidDepreciation({ category, date, depreciation }: CostItemValues): void {
+  if (!depreciation) {
+    return;
+  }
+  if (category !== 'equipment') {
+    throw new RuleError('INVALID_INPUT', 'Only equipment is depreciated.', 'category');
+  }
+  const message = validateUseStart(depreciation.startDate, date);
+  if (message) {
+    throw new RuleError('INVALID_INPUT', message, 'depreciation.startDate');
+  }
+}
+
+async function requireProjectDates(
+  { database }: RequestContext,
+  projectId: string,
+): Promise<DateRange> {
+  const project = await findProjectCalendar(database, projectId);
+  if (!project) {
+    throw new NotFoundError('project');
+  }
+  const { endDate } = getProjectMonth(project.startDate, project.durationMonths);
+  return { startDate: project.startDate, endDate };
 }
 
 async function assertValidInProject(
   context: RequestContext,
   projectId: string,
-  { date, workPackageId }: CostItemValues,
+  values: CostItemValues,
 ): Promise<void> {
-  const project = await findProjectCalendar(context.database, projectId);
-  if (!project) {
-    throw new NotFoundError('project');
-  }
-  const { endDate } = getProjectMonth(project.startDate, project.durationMonths);
-  if (date < project.startDate || date > endDate) {
-    const range = `${formatCalendarDate(project.startDate)} to ${formatCalendarDate(endDate)}`;
+  const { date, workPackageId } = values;
+  assertValidDepreciation(values);
+  const { startDate, endDate } = await requireProjectDates(context, projectId);
+  if (date < startDate || date > endDate) {
+    const range = `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`;
     throw new RuleError('DATE_OUTSIDE_PROJECT', `Choose a date in the project: ${range}.`, 'date');
   }
   await assertPeriodOpen(context, projectId, date);
@@ -71,11 +106,11 @@ function auditCostItem(
 
 function invalidateStatementOfItem(
   context: RequestContext,
-  { projectId, orgId, date }: queries.CostItemRow,
+  { projectId, orgId, date, depreciation }: queries.CostItemRow,
   reason: string,
 ): Promise<void> {
-  const scope = { projectId, orgId, startDate: date, endDate: date };
-  return invalidateStatements(context, scope, reason);
+  const endDate = depreciation ? ALL_DATES.endDate : date;
+  return invalidateStatements(context, { projectId, orgId, startDate: date, endDate }, reason);
 }
 
 export async function listCostItems(
@@ -84,14 +119,13 @@ export async function listCostItems(
   filter: CostItemFilter,
 ): Promise<CostItemList> {
   const membership = await requireProjectRole(context, projectId, 'partnerAdmin');
-  if (filter.periodId) {
-    const period = await findPeriod(context.database, filter.periodId);
-    if (period?.projectId !== projectId) {
-      throw new NotFoundError('reporting period');
-    }
+  const period = filter.periodId ? await findPeriod(context.database, filter.periodId) : undefined;
+  if (filter.periodId && period?.projectId !== projectId) {
+    throw new NotFoundError('reporting period');
   }
-  const rows = await queries.selectCostItems(context.database, membership, filter);
-  return { items: rows.map(toCostItem), ...sumCostItems(rows) };
+  const range = period ?? (await requireProjectDates(context, projectId));
+  const rows = await queries.selectCostItems(context.database, membership, range, filter.category);
+  return summariseCostItems(rows.map(toCostItem), range);
 }
 
 export async function getCostItem(context: RequestContext, costItemId: string): Promise<CostItem> {

@@ -124,7 +124,8 @@ it.each([
   [{ fundingRate: '0.70' }, 'draft'],
   [PERIOD_METHOD, 'draft'],
   [{ fundingRate: '1' }, 'ready'],
-  [{ pic: '999999999' }, 'ready'],
+  [{ pic: '999999999' }, 'draft'],
+  [{ number: 2 }, 'ready'],
 ])('after %j, a ready statement is %s', async (changes, expectedStatus) => {
   const { coordinator, project } = await setUpProject();
   await markStatementReady(project, coordinator);

@@ -1,5 +1,4 @@
 import {
-  FUNDING_RATE_DECIMAL_PLACES,
   PARTNER_KINDS,
   validateFundingRate,
   validatePartnerNumber,
@@ -7,6 +6,7 @@ import {
 } from '@consorta/domain/partnerRules';
 import { PERSONNEL_COST_METHODS } from '@consorta/domain/personnelCostMethods';
 import { PROJECT_ROLES } from '@consorta/domain/projectRules';
+import { RATIO_DECIMAL_PLACES } from '@consorta/domain/ratio';
 import { z } from 'zod';
 import {
   applyRule,
@@ -46,7 +46,7 @@ export const partnerChangesSchema = z
       .check(applyRule(validatePartnerNumber))
       .describe('Set by the coordinator. The partner that has this number takes the old one'),
     kind: partnerKindSchema.describe('Set by the coordinator'),
-    fundingRate: createDecimalSchema(1, FUNDING_RATE_DECIMAL_PLACES)
+    fundingRate: createDecimalSchema(1, RATIO_DECIMAL_PLACES)
       .check(applyRule(validateFundingRate))
       .describe('Set by the coordinator'),
     pic: z.string().trim().check(applyRule(validatePic)).nullable().describe('Set by the partner'),

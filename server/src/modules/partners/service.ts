@@ -68,13 +68,16 @@ async function assertChangesAllowed(
   }
 }
 
-/** Undefined when the change affects no figure. */
+/** Undefined when the change affects nothing that a snapshot holds. */
 function findInvalidationReason(oldValues: PartnerDetails, newValues: PartnerDetails) {
   if (oldValues.personnelCostMethod !== newValues.personnelCostMethod) {
     return 'The personnel cost method was changed.';
   }
   if (oldValues.fundingRate !== newValues.fundingRate) {
     return 'The funding rate was changed.';
+  }
+  if (oldValues.pic !== newValues.pic) {
+    return 'The PIC was changed.';
   }
   return oldValues.kind === newValues.kind ? undefined : 'Your role in the project was changed.';
 }

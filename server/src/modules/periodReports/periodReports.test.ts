@@ -133,7 +133,7 @@ describe('submitting a period', () => {
 
   it('answers 409 when a recalculation differs from the signed figures', async () => {
     const { coordinator, partner, sendSubmit } = await setUpReport();
-    const sql = 'UPDATE personnel_rates SET annual_cost_eur = 43000 WHERE org_id = $1';
+    const sql = 'UPDATE personnel_cost_entries SET cost_eur = 43000 WHERE org_id = $1';
     await pool.query(sql, [coordinator.orgId]);
     const response = await sendSubmit({ expectedTotalEur: '500', excludedOrgIds: [partner.orgId] });
     expect([response.status, response.body.code]).toEqual([409, 'STATEMENT_CHANGED']);

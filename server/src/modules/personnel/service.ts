@@ -1,116 +1,119 @@
+import { containsDate, getYearRange } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
-import { calculateDailyRate } from '@consorta/domain/personnelCost';
-import { acquireLocks } from '../../database/locks';
+import { DAY_DECIMAL_PLACES } from '@consorta/domain/personnelCost';
+import {
+  isSplitRequired,
+  listEntriesOfYear,
+  proposeCostEntrySplit,
+} from '@consorta/domain/personnelCostEntries';
+import { calculateYearRate } from '@consorta/domain/personnelRates';
+import { sumHours } from '@consorta/domain/timesheetRules';
+import { calculateAnnualDayCap } from '@consorta/domain/workingTime';
 import type { RequestContext } from '../../http/context';
 import { NotFoundError } from '../../http/errors';
 import { requireAdministrator, requireMember } from '../access/service';
-import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
-import { invalidateStatements } from '../periodLock/service';
+import { replaceCostEntries } from './costEntryService';
+import { loadHours, loadYearUsage } from './hours';
 import * as queries from './queries';
-import type { MemberRate, PersonnelRate, PersonnelRateKey } from './schemas';
+import { loadPersonnelRecord, type PersonnelRecord } from './records';
+import type { MemberRate, PersonKey, PersonnelRate, PersonnelYear, PersonYearKey } from './schemas';
 
-function toPersonnelRate(key: PersonnelRateKey, annualCostEur: string): PersonnelRate {
-  return { ...key, annualCostEur, dailyRateEur: calculateDailyRate(annualCostEur).toFixed(2) };
+function toPersonnelRate(record: PersonnelRecord, year: number): PersonnelRate | null {
+  const rate = calculateYearRate(record, year);
+  return rate ? { orgId: record.orgId, userId: record.userId, year, ...rate } : null;
 }
 
-async function getAnnualCost({ database }: RequestContext, key: PersonnelRateKey) {
-  const row = await queries.findAnnualCost(database, key);
-  if (!row) {
-    throw new NotFoundError('person');
+/** Pay is visible to the person and their organisation's administrators only. */
+export function readPersonnelRecord(context: RequestContext, key: PersonKey) {
+  if (key.userId === context.user.id) {
+    requireMember(context, key.orgId);
+  } else {
+    requireAdministrator(context, key.orgId);
   }
-  return row.annualCostEur;
+  return loadPersonnelRecord(context.database, key);
 }
 
-/**
- * The organisation's lock fixes its set of projects, so it is taken before they are read. The two
- * calls keep the global lock order.
- */
-async function lockPay({ database }: RequestContext, { orgId, userId }: PersonnelRateKey) {
-  await acquireLocks(database, { orgIds: [orgId] });
-  const projects = await queries.selectProjectsOfOrganisation(database, orgId);
-  await acquireLocks(database, {
-    sharedProjectIds: projects.map((project) => project.id),
-    userIds: [userId],
-  });
-}
-
-async function recordRateChange(
-  context: RequestContext,
-  key: PersonnelRateKey,
-  change: Pick<AuditEvent, 'action' | 'oldValues' | 'newValues'>,
-): Promise<void> {
-  await appendAuditEvent(context, {
-    entityType: 'personnelRate',
-    entityId: `${key.orgId}/${key.userId}/${key.year}`,
-    orgId: key.orgId,
-    ...change,
-  });
-  for (const scope of await queries.selectAffectedScopes(context.database, key)) {
-    await invalidateStatements(context, scope, `A personnel rate for ${key.year} was changed.`);
-  }
-}
-
+/** Every active member, and the former members who have hours or costs in `year`. */
 export async function listMemberRates(
   context: RequestContext,
   orgId: string,
   year: number,
 ): Promise<MemberRate[]> {
   requireAdministrator(context, orgId);
-  const rows = await queries.selectMemberRates(context.database, orgId, year);
-  return rows.map(({ annualCostEur, ...member }) => ({
-    ...member,
-    rate:
-      annualCostEur === null
-        ? null
-        : toPersonnelRate({ orgId, userId: member.userId, year }, annualCostEur),
-  }));
+  const records = await queries.selectMemberRecords(context.database, orgId);
+  const requests = records.map((record) => ({ record, period: getYearRange(year) }));
+  return (await loadHours(context.database, requests))
+    .map(({ record, hours }) => ({
+      userId: record.userId,
+      displayName: record.displayName,
+      email: record.email,
+      isActive: record.isActive,
+      hours: sumHours(hours).toDecimalString(2),
+      hasHoursWithoutRate: hours.some(
+        ({ date }) => !record.costEntries.some((entry) => containsDate(entry, date)),
+      ),
+      dayCap: calculateAnnualDayCap(record.workingTime, year).toDecimalString(1),
+      rate: toPersonnelRate(record, year),
+    }))
+    .filter(({ isActive, rate, hours }) => isActive || rate !== null || hours !== '0');
 }
 
 export async function getPersonnelRate(
   context: RequestContext,
-  key: PersonnelRateKey,
+  key: PersonYearKey,
 ): Promise<PersonnelRate> {
-  if (key.userId === context.user.id) {
-    requireMember(context, key.orgId);
-  } else {
-    requireAdministrator(context, key.orgId);
-  }
-  const annualCostEur = await getAnnualCost(context, key);
-  if (annualCostEur === null) {
+  const rate = toPersonnelRate(await readPersonnelRecord(context, key), key.year);
+  if (!rate) {
     throw new NotFoundError('personnel rate');
   }
-  return toPersonnelRate(key, annualCostEur);
+  return rate;
 }
 
 export async function setPersonnelRate(
   context: RequestContext,
-  key: PersonnelRateKey,
-  inputCostEur: string,
+  key: PersonYearKey,
+  annualCostEur: string,
 ): Promise<PersonnelRate> {
-  requireAdministrator(context, key.orgId);
-  await lockPay(context, key);
-
-  const annualCostEur = Fraction.from(inputCostEur).toFixed(2);
-  const oldCostEur = await getAnnualCost(context, key);
-  if (annualCostEur !== oldCostEur) {
-    await queries.upsertPersonnelRate(context.database, key, annualCostEur);
-    await recordRateChange(context, key, {
-      action: oldCostEur === null ? 'created' : 'updated',
-      oldValues: oldCostEur === null ? undefined : { annualCostEur: oldCostEur },
-      newValues: { annualCostEur },
-    });
-  }
-  return toPersonnelRate(key, annualCostEur);
+  const entries = [{ ...getYearRange(key.year), costEur: annualCostEur }];
+  await replaceCostEntries(context, key.orgId, [{ ...key, entries }]);
+  return getPersonnelRate(context, key);
 }
 
-export async function deletePersonnelRate(
-  context: RequestContext,
-  key: PersonnelRateKey,
-): Promise<void> {
+export async function deletePersonnelRate(context: RequestContext, key: PersonYearKey) {
   requireAdministrator(context, key.orgId);
-  await lockPay(context, key);
+  await getPersonnelRate(context, key);
+  await replaceCostEntries(context, key.orgId, [{ ...key, entries: [] }]);
+}
 
-  const { annualCostEur } = await getPersonnelRate(context, key);
-  await queries.deletePersonnelRate(context.database, key);
-  await recordRateChange(context, key, { action: 'deleted', oldValues: { annualCostEur } });
+export async function getPersonnelYear(
+  context: RequestContext,
+  key: PersonYearKey,
+): Promise<PersonnelYear> {
+  const { year } = key;
+  const record = await readPersonnelRecord(context, key);
+  const usages = await loadYearUsage(context.database, [{ record, year }]);
+  const periods = await queries.selectPeriodsNeedingSplits(context.database, key);
+  const costEntries = listEntriesOfYear(record.costEntries, year);
+  return {
+    ...key,
+    ...record.workingTime,
+    displayName: record.displayName,
+    version: record.version,
+    costEntries,
+    outsideDays: record.outsideDaysByYear[year] ?? '0',
+    dayCap: calculateAnnualDayCap(record.workingTime, year).toDecimalString(1),
+    usedDays: Fraction.sum(usages.map(({ usedDays }) => usedDays)).toDecimalString(
+      DAY_DECIMAL_PLACES,
+    ),
+    rate: toPersonnelRate(record, year),
+    proposedSplits: costEntries.flatMap((entry) => {
+      const period = periods.find((item) => isSplitRequired(entry, item));
+      if (!period) {
+        return [];
+      }
+      const { projectAcronym, periodIndex } = period;
+      const proposedEntries = proposeCostEntrySplit(entry, period, record.workingTime);
+      return { projectAcronym, periodIndex, entry, proposedEntries };
+    }),
+  };
 }

@@ -1,10 +1,10 @@
-import { calculateEurValue } from '@consorta/domain/currency';
 import { Fraction } from '@consorta/domain/fraction';
 import {
   calculateRoundingDifferences,
   calculateStatementFigures,
   mapCategories,
 } from '@consorta/domain/statementFigures';
+import { toCostItemRow } from './costItemInputs';
 import type { StatementInputs } from './inputs';
 import { calculatePersonnelLine, summariseUnapprovedTimesheets } from './personnel';
 import type { UnapprovedItems } from './schemas';
@@ -19,19 +19,16 @@ export function calculateClaim(inputs: StatementInputs): Claim {
   amounts.personnel.push(...personnel.amounts);
   amounts.travel.push(...expenseReports.map((report) => Fraction.from(report.amountEur)));
   for (const item of inputs.costItems) {
-    amounts[item.category].push(calculateEurValue(item));
+    amounts[item.category].push(item.costEur);
   }
 
   return {
     figures: calculateStatementFigures(amounts),
     personMonths: personnel.personMonths,
     breakdown: {
-      personnel: personnel.rows,
+      personnel: personnel.buildRows(),
       expenseReports,
-      costItems: inputs.costItems.map((item) => ({
-        ...item,
-        amountEur: calculateEurValue(item).toFixed(2),
-      })),
+      costItems: inputs.costItems.map(toCostItemRow),
       roundingEur: calculateRoundingDifferences(amounts),
     },
   };

@@ -1,63 +1,16 @@
 import { queryRows, type Queryable } from '../../database/query';
+import { loadPersonnelCosts, type PersonCost } from '../personnel/periodCosts';
 import type { ReportingPeriod } from '../projects/schemas';
-import type { CostItemRow, ExpenseReportRow } from './schemas';
-
-/** One person's hours in one calendar year of the period. */
-export interface PersonnelInput {
-  orgId: string;
-  userId: string;
-  displayName: string;
-  year: number;
-  approvedHours: string;
-  unapprovedHours: string;
-  unapprovedTimesheetIds: string[];
-  annualCostEur: string | null;
-}
-
-export type CostItemInput = Omit<CostItemRow, 'amountEur'> & { orgId: string };
+import { loadCostItemInputs, type CostItemInput } from './costItemInputs';
+import type { ExpenseReportRow } from './schemas';
 
 export type ExpenseReportInput = ExpenseReportRow & { orgId: string; isApproved: boolean };
 
 /** The records from which the statements of one period are calculated. */
 export interface StatementInputs {
-  personnel: PersonnelInput[];
+  personnel: PersonCost[];
   costItems: CostItemInput[];
   expenseReports: ExpenseReportInput[];
-}
-
-function selectPersonnelInputs(database: Queryable, period: ReportingPeriod, orgIds: string[]) {
-  return queryRows<PersonnelInput>(
-    database,
-    `SELECT hours.*, users.display_name AS "displayName", rates.annual_cost_eur AS "annualCostEur"
-     FROM (
-       SELECT org_id AS "orgId", user_id AS "userId", year,
-         COALESCE(sum(hours) FILTER (WHERE status = 'approved'), 0) AS "approvedHours",
-         COALESCE(sum(hours) FILTER (WHERE status <> 'approved'), 0) AS "unapprovedHours",
-         COALESCE(array_agg(id) FILTER (WHERE status <> 'approved'), '{}')
-           AS "unapprovedTimesheetIds"
-       FROM timesheets JOIN timesheet_totals ON timesheet_id = id
-       WHERE project_id = $1 AND org_id = ANY($2) AND start_date BETWEEN $3 AND $4
-       GROUP BY org_id, user_id, year
-     ) hours
-     JOIN users ON users.id = hours."userId"
-     LEFT JOIN personnel_rates rates
-       ON (rates.org_id, rates.user_id, rates.year) = (hours."orgId", hours."userId", hours.year)
-     ORDER BY lower(users.display_name), users.id, hours.year`,
-    [period.projectId, orgIds, period.startDate, period.endDate],
-  );
-}
-
-function selectCostItemInputs(database: Queryable, period: ReportingPeriod, orgIds: string[]) {
-  return queryRows<CostItemInput>(
-    database,
-    `SELECT id, org_id AS "orgId", category, date, description, supplier,
-       accounting_reference AS "accountingReference", amount, currency,
-       trim_scale(fx_rate) AS "fxRate", array_remove(ARRAY[attachment_id], NULL) AS "attachmentIds"
-     FROM cost_items
-     WHERE project_id = $1 AND org_id = ANY($2) AND date BETWEEN $3 AND $4
-     ORDER BY date, description, id`,
-    [period.projectId, orgIds, period.startDate, period.endDate],
-  );
 }
 
 /** Leaves out reports without items, and those of removed travellers, which cannot be approved. */
@@ -85,8 +38,8 @@ export async function loadPeriodInputs(
   orgIds: string[],
 ): Promise<StatementInputs> {
   return {
-    personnel: await selectPersonnelInputs(database, period, orgIds),
-    costItems: await selectCostItemInputs(database, period, orgIds),
+    personnel: await loadPersonnelCosts(database, period, orgIds),
+    costItems: await loadCostItemInputs(database, period, orgIds),
     expenseReports: await selectExpenseReportInputs(database, period, orgIds),
   };
 }

@@ -2,6 +2,7 @@ import type { Queryable } from '../../database/query';
 import type { ReportingPeriod } from '../projects/schemas';
 import { calculateClaim, summariseUnapprovedItems } from './calculation';
 import { loadPeriodInputs, pickPartnerInputs } from './inputs';
+import { findPersonnelViolation } from './personnel';
 import { selectStatementStates } from './queries';
 import { loadSubmittedStatements } from './snapshots';
 import type { Statement } from './types';
@@ -22,6 +23,7 @@ export async function calculateStatements(
       isExcluded: false,
       claim: calculateClaim(inputs),
       unapproved: summariseUnapprovedItems(inputs),
+      personnelViolation: findPersonnelViolation(inputs.personnel),
     };
   });
 }

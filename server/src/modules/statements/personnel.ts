@@ -1,67 +1,158 @@
+import { intersectRanges } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
-import {
-  calculateDailyRate,
-  calculateDayEquivalents,
-  calculatePersonnelCost,
-} from '@consorta/domain/personnelCost';
+import { formatQuantity } from '@consorta/domain/numberFormat';
+import { DAY_DECIMAL_PLACES } from '@consorta/domain/personnelCost';
+import { sumCostsInPeriod } from '@consorta/domain/personnelCostEntries';
+import type { PersonnelClaimLine } from '@consorta/domain/personnelCostMethods';
 import { calculatePersonMonths } from '@consorta/domain/statementFigures';
-import type { PersonnelInput } from './inputs';
-import type { PersonnelRow, UnapprovedItems } from './schemas';
-
-// Hours have two decimals, so five keep hours / 8 exact.
-const DAY_DECIMAL_PLACES = 5;
+import { sumHours, type RuleViolation } from '@consorta/domain/timesheetRules';
+import {
+  convertHoursToDays,
+  getHoursPerDay,
+  listWorkedRanges,
+  type DatedHours,
+} from '@consorta/domain/workingTime';
+import { getYear } from '../../calendar';
+import { groupBy } from '../../groupBy';
+import type { PersonCost } from '../personnel/periodCosts';
+import type { PersonnelCalculation, PersonnelRow } from './personnelSchemas';
+import type { UnapprovedItems } from './schemas';
 
 export interface PersonnelLine {
-  rows: PersonnelRow[];
   /** Unrounded, one for each row that has a rate. */
   amounts: Fraction[];
   personMonths: string;
+  workPackageDays: Map<string, Fraction>;
+  buildRows(): PersonnelRow[];
 }
 
-function calculateCost({ annualCostEur }: PersonnelInput, hours: string): Fraction | undefined {
-  return annualCostEur === null ? undefined : calculatePersonnelCost(annualCostEur, hours);
-}
-
-function toPersonnelRow(input: PersonnelInput): PersonnelRow {
-  const { userId, displayName, year, approvedHours, annualCostEur } = input;
+function toCalculation(
+  { method, workingTime }: PersonCost,
+  line: PersonnelClaimLine,
+): PersonnelCalculation {
+  const hoursByDayLength = groupBy(line.coveredHours, ({ date }) =>
+    getHoursPerDay(workingTime, date),
+  );
   return {
-    userId,
-    displayName,
-    year,
-    hours: Fraction.from(approvedHours).toDecimalString(2),
-    dayEquivalents: calculateDayEquivalents(approvedHours).toDecimalString(DAY_DECIMAL_PLACES),
-    annualCostEur,
-    dailyRateEur: annualCostEur === null ? null : calculateDailyRate(annualCostEur).toFixed(2),
-    amountEur: calculateCost(input, approvedHours)?.toFixed(2) ?? null,
+    method,
+    startDate: line.startDate,
+    endDate: line.endDate,
+    costEntries: line.costEntries.map((entry) => ({
+      ...entry,
+      countedEur:
+        method === 'annual'
+          ? entry.costEur
+          : sumCostsInPeriod([entry], line, workingTime).toFixed(2),
+    })),
+    costsEur: line.costsEur.toFixed(2),
+    workingTime: line.divisorRanges
+      .flatMap((range) => listWorkedRanges(workingTime, range))
+      .map((range) => ({ ...range, months: range.months.toDecimalString(DAY_DECIMAL_PLACES) })),
+    parentalLeaves: workingTime.parentalLeaves.flatMap((leave) =>
+      line.divisorRanges.flatMap((range) => intersectRanges(leave, range) ?? []),
+    ),
+    divisorDays: line.divisorDays.toDecimalString(1),
+    dayLengths: [...hoursByDayLength].map(([hoursPerDay, hours]) => ({
+      hoursPerDay,
+      hours: sumHours(hours).toDecimalString(2),
+    })),
+    claimedDays: line.claimedDays.toDecimalString(DAY_DECIMAL_PLACES),
   };
 }
 
-/** Line A: one row for each person and calendar year with approved hours. */
-export function calculatePersonnelLine(inputs: readonly PersonnelInput[]): PersonnelLine {
-  const approvedInputs = inputs.filter((input) => !Fraction.from(input.approvedHours).isZero());
-  const days = approvedInputs.map((input) => calculateDayEquivalents(input.approvedHours));
+function describeHours(
+  { userId, displayName, workingTime }: PersonCost,
+  hours: readonly DatedHours[],
+) {
   return {
-    rows: approvedInputs.map(toPersonnelRow),
-    amounts: approvedInputs.flatMap((input) => calculateCost(input, input.approvedHours) ?? []),
-    personMonths: calculatePersonMonths(Fraction.sum(days)).toFixed(2),
+    userId,
+    displayName,
+    hours: sumHours(hours).toDecimalString(2),
+    dayEquivalents: convertHoursToDays(workingTime, hours).toDecimalString(DAY_DECIMAL_PLACES),
+  };
+}
+
+function listRatedRows(person: PersonCost): PersonnelRow[] {
+  return person.claim.lines.map((line) => ({
+    ...describeHours(person, line.coveredHours),
+    year: getYear(line.startDate),
+    dailyRateEur: line.dailyRateEur.toFixed(2),
+    amountEur: line.resultEur.toFixed(2),
+    calculation: toCalculation(person, line),
+    uncoveredReason: null,
+  }));
+}
+
+function listUncoveredRows(person: PersonCost): PersonnelRow[] {
+  return [...groupBy(person.claim.uncoveredHours, ({ date }) => getYear(date))].flatMap(
+    ([year, yearHours]) =>
+      [...groupBy(yearHours, ({ reason }) => reason)].map(([uncoveredReason, hours]) => ({
+        ...describeHours(person, hours),
+        year,
+        dailyRateEur: null,
+        amountEur: null,
+        calculation: null,
+        uncoveredReason,
+      })),
+  );
+}
+
+/** Line A. */
+export function calculatePersonnelLine(people: readonly PersonCost[]): PersonnelLine {
+  const workPackageDays = new Map<string, Fraction>();
+  for (const { workPackageId, days } of people.flatMap((person) => person.workPackages)) {
+    workPackageDays.set(workPackageId, days.add(workPackageDays.get(workPackageId) ?? 0));
+  }
+  return {
+    amounts: people.flatMap(({ claim }) => claim.lines.map((line) => line.resultEur)),
+    personMonths: calculatePersonMonths(Fraction.sum([...workPackageDays.values()])).toFixed(2),
+    workPackageDays,
+    buildRows: () =>
+      people.flatMap((person) => [...listRatedRows(person), ...listUncoveredRows(person)]),
   };
 }
 
 export function summariseUnapprovedTimesheets(
-  inputs: readonly PersonnelInput[],
+  people: readonly PersonCost[],
 ): UnapprovedItems['timesheets'] {
-  const sumHours = (selectedInputs: readonly PersonnelInput[]) =>
-    Fraction.sum(selectedInputs.map((input) => input.unapprovedHours)).toDecimalString(2);
-  const costs = inputs.flatMap((input) => calculateCost(input, input.unapprovedHours) ?? []);
+  const items = people.map((person) => person.unapproved);
   return {
-    // A timesheet that spans New Year appears in two inputs.
-    count: new Set(inputs.flatMap((input) => input.unapprovedTimesheetIds)).size,
-    hours: sumHours(inputs),
-    valueEur: Fraction.sum(costs).toFixed(2),
-    hoursWithoutRate: sumHours(inputs.filter((input) => input.annualCostEur === null)),
+    count: items.flatMap((item) => item.timesheetIds).length,
+    hours: Fraction.sum(items.map((item) => item.hours)).toDecimalString(2),
+    valueEur: Fraction.sum(items.map((item) => item.valueEur)).toFixed(2),
+    hoursWithoutRate: Fraction.sum(items.map((item) => item.hoursWithoutRate)).toDecimalString(2),
   };
 }
 
 export function findRowWithoutRate(rows: readonly PersonnelRow[]): PersonnelRow | undefined {
-  return rows.find((row) => row.annualCostEur === null);
+  return rows.find((row) => row.amountEur === null);
+}
+
+function listViolations({ displayName, claim, yearsAboveCap }: PersonCost): RuleViolation[] {
+  return [
+    ...claim.uncoveredHours.map(({ date, reason }) =>
+      reason === 'noCostEntry'
+        ? {
+            code: 'PERSONNEL_RATE_MISSING',
+            message: `${displayName} has approved hours in ${getYear(date)} but no personnel rate. Add the rate first.`,
+          }
+        : {
+            code: 'EMPLOYMENT_MISSING',
+            message: `${displayName} has approved hours in ${getYear(date)} outside their working time. Check their contracts and parental leave.`,
+          },
+    ),
+    ...claim.entriesToSplit.map(({ entry }) => ({
+      code: 'COST_ENTRY_SPLIT_REQUIRED',
+      message: `The ${getYear(entry.startDate)} costs of ${displayName} cross the start or end of this period. Split them first.`,
+    })),
+    ...yearsAboveCap.map(({ year, usedDays, dayCap }) => ({
+      code: 'DAY_CAP_EXCEEDED',
+      message: `${displayName} has ${formatQuantity(usedDays)} days in ${year}, above their cap of ${formatQuantity(dayCap)}. Correct their hours or their contract first.`,
+    })),
+  ];
+}
+
+/** The first personnel problem that blocks "ready". */
+export function findPersonnelViolation(people: readonly PersonCost[]): RuleViolation | undefined {
+  return people.flatMap(listViolations)[0];
 }

@@ -1,4 +1,3 @@
-import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
 import { mapCategories } from '@consorta/domain/statementFigures';
 import { STATEMENT_STATUSES } from '@consorta/domain/statementRules';
 import { MAX_COMMENT_LENGTH } from '@consorta/domain/textRules';
@@ -10,37 +9,8 @@ import {
   idSchema,
   timestampSchema,
 } from '../../http/schemas';
-
-const personnelRowSchema = z
-  .object({
-    userId: idSchema,
-    displayName: z.string(),
-    year: z.int(),
-    hours: decimalSchema,
-    dayEquivalents: decimalSchema,
-    annualCostEur: decimalSchema.nullable().describe('Null when the year has no personnel rate'),
-    dailyRateEur: decimalSchema.nullable().describe('Rounded for display only'),
-    amountEur: decimalSchema.nullable(),
-  })
-  .meta({ id: 'StatementPersonnelRow' });
-export type PersonnelRow = z.infer<typeof personnelRowSchema>;
-
-const costItemRowSchema = z
-  .object({
-    id: idSchema,
-    category: z.enum(COST_CATEGORIES),
-    date: z.iso.date(),
-    description: z.string(),
-    supplier: z.string(),
-    accountingReference: z.string(),
-    amount: decimalSchema,
-    currency: z.string(),
-    fxRate: decimalSchema,
-    attachmentIds: z.array(idSchema).describe('The invoice, if it has one'),
-    amountEur: decimalSchema,
-  })
-  .meta({ id: 'StatementCostItemRow' });
-export type CostItemRow = z.infer<typeof costItemRowSchema>;
+import { costItemRowSchema } from './costItemSchemas';
+import { personnelRowSchema } from './personnelSchemas';
 
 const expenseReportRowSchema = z
   .object({

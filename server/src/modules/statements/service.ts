@@ -7,7 +7,6 @@ import { findProjectCalendar } from '../projects/queries';
 import type { ReportingPeriod } from '../projects/schemas';
 import { acquireOpenPeriod, assertExpectedTotal, requirePeriodRole } from './guards';
 import { loadStatements } from './loadStatements';
-import { findRowWithoutRate } from './personnel';
 import { upsertStatementStatus } from './queries';
 import { toFinancialStatement, toStatementSummary } from './responses';
 import type { FinancialStatement, StatementKey, StatementResponse } from './schemas';
@@ -46,16 +45,12 @@ function appendStatementEvent(
   });
 }
 
-function assertCanMarkReady({ status, claim }: Statement): void {
+function assertCanMarkReady({ status, personnelViolation }: Statement): void {
   if (!canMarkStatementReady(status)) {
     throw new RuleError('INVALID_STATUS', 'This statement is already marked ready.');
   }
-  const row = findRowWithoutRate(claim.breakdown.personnel);
-  if (row) {
-    throw new RuleError(
-      'PERSONNEL_RATE_MISSING',
-      `${row.displayName} has approved hours in ${row.year} but no personnel rate. Add the rate first.`,
-    );
+  if (personnelViolation) {
+    throw new RuleError(personnelViolation.code, personnelViolation.message);
   }
 }
 

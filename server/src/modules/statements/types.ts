@@ -1,5 +1,6 @@
 import type { StatementFigures } from '@consorta/domain/statementFigures';
 import type { StatementStatus } from '@consorta/domain/statementRules';
+import type { RuleViolation } from '@consorta/domain/timesheetRules';
 import type { Breakdown, Signature, UnapprovedItems } from './schemas';
 
 /** What a partner claims for a period. A snapshot stores exactly this. */
@@ -25,4 +26,6 @@ export interface Statement extends StatementState {
   isExcluded: boolean;
   claim: Claim;
   unapproved: UnapprovedItems;
+  /** Blocks "ready". Absent once the period is submitted. */
+  personnelViolation?: RuleViolation;
 }

@@ -49,7 +49,13 @@ describe('the annual day cap', () => {
     const draft = await createDraftTimesheet({ ...setup, entries });
 
     expect(draft.years).toEqual([
-      { year: 2026, dayCap: '215', usedDays: '215', otherHours: '1712' },
+      {
+        year: 2026,
+        dayCap: '215',
+        usedDays: '215',
+        otherDays: '214',
+        dayLengths: [{ startDate: '2026-01-01', endDate: '2026-12-31', hoursPerDay: '8' }],
+      },
     ]);
   });
 

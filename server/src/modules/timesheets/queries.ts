@@ -1,7 +1,10 @@
 import type { ApprovalStatus } from '@consorta/domain/approvalStatus';
+import type { DateRange } from '@consorta/domain/dateRange';
+import type { PersonnelCostMethod } from '@consorta/domain/personnelCostMethods';
 import type { TimesheetEntry, WorkPackageMonths } from '@consorta/domain/timesheetRules';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import type { ProjectMembership } from '../access/queries';
+import type { PersonnelRecord } from '../personnel/records';
 import type { TimesheetOverview, TimesheetSummary } from './schemas';
 
 export interface TimesheetKey {
@@ -31,13 +34,15 @@ export interface TimesheetRow extends Signatures {
   isLocked: boolean;
   entries: TimesheetEntry[];
   workPackages: WorkPackageMonths[];
-  otherHoursByYear: Record<string, string>;
+  otherEmployerHoursByYear: Record<string, string>;
   otherHoursByDate: Record<string, string>;
-  annualCostsByYear: Record<string, string>;
+  period: DateRange;
+  method: PersonnelCostMethod;
+  personnel: Pick<PersonnelRecord, 'workingTime' | 'costEntries' | 'outsideDaysByYear'>;
 }
 
 /**
- * Everything that reading or checking a month needs, in one query: a row for each of `keys` whose
+ * A month with the records that its rules need, in one query: a row for each of `keys` whose
  * person is or was in the viewer's organisation, whether or not the month has been saved.
  *
  * A project month starts within the calendar month of its key, so the query selects the two
@@ -56,7 +61,7 @@ export function selectTimesheets(
        coalesce(timesheets.version, 0) AS version, coalesce(timesheets.status, 'draft') AS status,
        coalesce(timesheets.comment, '') AS comment, timesheets.submitted_at AS "submittedAt",
        timesheets.reviewed_at AS "reviewedAt", timesheets.reviewed_by AS "reviewedBy",
-       people.display_name AS "displayName", reviewers.display_name AS "reviewerName",
+       members.display_name AS "displayName", reviewers.display_name AS "reviewerName",
        projects.start_date AS "projectStartDate", projects.duration_months AS "durationMonths",
        periods.index AS "periodIndex", periods.submitted_at IS NOT NULL AS "isLocked",
        (
@@ -72,24 +77,23 @@ export function selectTimesheets(
        (
          SELECT coalesce(json_object_agg(year, trim_scale(hours)::text), '{}') FROM (
            SELECT year, sum(hours) AS hours FROM timesheet_totals
-           WHERE timesheet_id = ANY(others.year_ids) GROUP BY year
+           WHERE timesheet_id = ANY(others.other_employer_ids) GROUP BY year
          ) years
-       ) AS "otherHoursByYear",
+       ) AS "otherEmployerHoursByYear",
        (
          SELECT coalesce(json_object_agg(date, trim_scale(hours)::text), '{}') FROM (
            SELECT date, sum(hours) AS hours FROM timesheet_entries
            WHERE timesheet_id = ANY(others.month_ids) GROUP BY date
          ) dates
        ) AS "otherHoursByDate",
-       (
-         SELECT coalesce(json_object_agg(year, annual_cost_eur::text), '{}')
-         FROM personnel_rates WHERE org_id = $2 AND user_id = members.user_id
-       ) AS "annualCostsByYear"
+       json_build_object('startDate', periods.start_date, 'endDate', periods.end_date) AS period,
+       partners.personnel_cost_method AS method,
+       json_build_object('workingTime', members.working_time, 'costEntries', members.cost_entries,
+         'outsideDaysByYear', members.outside_days_by_year) AS personnel
      -- The subqueries hide the arrays' length; otherwise PostgreSQL plans again on every call.
      FROM unnest((SELECT $4::uuid[]), (SELECT $5::text[])) AS keys (user_id, month)
      CROSS JOIN LATERAL to_date(keys.month, 'YYYY-MM') AS first_day
-     JOIN organisation_members members ON members.org_id = $2 AND members.user_id = keys.user_id
-     JOIN users people ON people.id = members.user_id
+     JOIN personnel_records members ON members.org_id = $2 AND members.user_id = keys.user_id
      JOIN partners ON partners.project_id = $1 AND partners.org_id = $2
      JOIN projects ON projects.id = partners.project_id
      JOIN reporting_periods periods
@@ -100,9 +104,10 @@ export function selectTimesheets(
        AND timesheets.start_date < first_day + interval '1 month'
      LEFT JOIN users reviewers ON reviewers.id = timesheets.reviewed_by
      CROSS JOIN LATERAL (
-       SELECT array_agg(other.id) AS year_ids, array_agg(other.id) FILTER (
-         WHERE other.end_date >= first_day AND other.start_date < first_day + interval '2 months'
-       ) AS month_ids
+       SELECT array_agg(other.id) FILTER (WHERE other.org_id <> $2) AS other_employer_ids,
+         array_agg(other.id) FILTER (
+           WHERE other.end_date >= first_day AND other.start_date < first_day + interval '2 months'
+         ) AS month_ids
        FROM timesheets other
        WHERE other.user_id = members.user_id AND other.id IS DISTINCT FROM timesheets.id
          AND (other.org_id = $2 OR other.user_id = $3)

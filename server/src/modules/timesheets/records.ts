@@ -1,7 +1,6 @@
 import { validateApprovalAction, type ApprovalAction } from '@consorta/domain/approvalStatus';
-import { DAYS_PER_YEAR } from '@consorta/domain/personnelCost';
 import type { YearLimit } from '@consorta/domain/timesheetRules';
-import { getMonthNumberOfKey, getProjectMonth, getYear } from '../../calendar';
+import { getMonthNumberOfKey, getProjectMonth } from '../../calendar';
 import { acquireLocks } from '../../database/locks';
 import type { RequestContext } from '../../http/context';
 import { assertCurrentVersion, ForbiddenError, RuleError } from '../../http/errors';
@@ -10,12 +9,16 @@ import type { AuditEvent } from '../audit/auditLog';
 import { assertPeriodOpen } from '../periodLock/service';
 import { selectTimesheets, type TimesheetKey, type TimesheetRow } from './queries';
 import type { TimesheetReference } from './schemas';
+import { loadYearLimits } from './yearLimits';
 
 /** A timesheet with what the rules need. It holds pay, so it is never sent as it is. */
 export interface TimesheetRecord extends TimesheetRow {
   monthNumber: number;
   startDate: string;
   endDate: string;
+}
+
+export interface TimesheetWithLimits extends TimesheetRecord {
   years: YearLimit[];
 }
 
@@ -34,11 +37,6 @@ function findRecord(rows: readonly TimesheetRow[], key: TimesheetKey): Timesheet
     monthNumber,
     startDate,
     endDate,
-    years: [...new Set([getYear(startDate), getYear(endDate)])].map((year) => ({
-      year,
-      dayCap: String(DAYS_PER_YEAR),
-      otherHours: row.otherHoursByYear[year] ?? '0',
-    })),
     otherHoursByDate: Object.fromEntries(
       Object.entries(row.otherHoursByDate).filter(([date]) => date >= startDate && date <= endDate),
     ),
@@ -49,8 +47,9 @@ export async function readRecord(
   { database }: RequestContext,
   viewer: ProjectMembership,
   key: TimesheetKey,
-): Promise<TimesheetRecord> {
-  return findRecord(await selectTimesheets(database, viewer, [key]), key);
+): Promise<TimesheetWithLimits> {
+  const record = findRecord(await selectTimesheets(database, viewer, [key]), key);
+  return { ...record, years: await loadYearLimits(database, viewer.orgId, record) };
 }
 
 function lockPeople(
@@ -85,14 +84,14 @@ export async function lockRecord(
   viewer: ProjectMembership,
   reference: TimesheetReference,
   action: ApprovalAction,
-): Promise<TimesheetRecord> {
+): Promise<TimesheetWithLimits> {
   await lockPeople(context, viewer, [reference]);
   const record = await readRecord(context, viewer, reference);
   await assertActionAllowed(context, record, reference.version, action);
   return record;
 }
 
-/** As lockRecord, with the same two queries for any number of timesheets. */
+/** As lockRecord without the limits, with the same two queries for any number of timesheets. */
 export async function lockRecords(
   context: RequestContext,
   viewer: ProjectMembership,

@@ -1,25 +1,18 @@
 import { isActionAllowed } from '@consorta/domain/approvalStatus';
-import { calculateDailyRate } from '@consorta/domain/personnelCost';
-import {
-  calculateTimesheetCost,
-  calculateUsedDays,
-  HOURS_DECIMAL_PLACES,
-  sumHours,
-} from '@consorta/domain/timesheetRules';
+import { DAY_DECIMAL_PLACES } from '@consorta/domain/personnelCost';
+import { calculateTimesheetPay } from '@consorta/domain/personnelRates';
+import { calculateUsedDays, HOURS_DECIMAL_PLACES, sumHours } from '@consorta/domain/timesheetRules';
 import { getYear } from '../../calendar';
 import type { RequestContext } from '../../http/context';
 import type { ProjectMembership } from '../access/queries';
 import { isSoleApprover } from '../access/service';
-import type { TimesheetRecord } from './records';
+import type { TimesheetWithLimits } from './records';
 import type { TimesheetMonth, TimesheetWithCost, TimesheetWithoutCost } from './schemas';
-
-// Hours with two decimals, divided by 8, are exact at five.
-const DAYS_DECIMAL_PLACES = 5;
 
 async function canViewerApprove(
   context: RequestContext,
   viewer: ProjectMembership,
-  record: TimesheetRecord,
+  record: TimesheetWithLimits,
 ): Promise<boolean> {
   if (!viewer.canApprove || record.isLocked || !isActionAllowed(record.status, 'approve')) {
     return false;
@@ -28,7 +21,7 @@ async function canViewerApprove(
 }
 
 function toTimesheetWithoutCost(
-  record: TimesheetRecord,
+  record: TimesheetWithLimits,
   canApprove: boolean,
 ): TimesheetWithoutCost {
   return {
@@ -56,31 +49,22 @@ function toTimesheetWithoutCost(
     lockedByPeriodIndex: record.isLocked ? record.periodIndex : null,
     years: record.years.map((limit) => ({
       ...limit,
-      usedDays: calculateUsedDays(record.entries, limit).toDecimalString(DAYS_DECIMAL_PLACES),
+      usedDays: calculateUsedDays(record.entries, limit).toDecimalString(DAY_DECIMAL_PLACES),
     })),
     otherHoursByDate: record.otherHoursByDate,
   };
 }
 
-function addCost(timesheet: TimesheetWithoutCost, record: TimesheetRecord): TimesheetWithCost {
-  const rates = record.years.flatMap(({ year }) => {
-    const annualCostEur = record.annualCostsByYear[year];
-    return annualCostEur === undefined ? [] : [{ year, annualCostEur }];
-  });
-  const startRate = rates.find((rate) => rate.year === timesheet.year);
-  return {
-    ...timesheet,
-    rates,
-    dailyRateEur: startRate ? calculateDailyRate(startRate.annualCostEur).toFixed(2) : null,
-    personnelCostEur: calculateTimesheetCost(record.entries, rates)?.toFixed(2) ?? null,
-  };
+function addCost(timesheet: TimesheetWithoutCost, record: TimesheetWithLimits): TimesheetWithCost {
+  const rateInput = { ...record.personnel, period: record.period };
+  return { ...timesheet, ...calculateTimesheetPay(record, record.method, rateInput) };
 }
 
 /** Pay is visible to the person and their organisation's administrators only. */
 export async function createTimesheetResponse(
   context: RequestContext,
   viewer: ProjectMembership,
-  record: TimesheetRecord,
+  record: TimesheetWithLimits,
 ): Promise<TimesheetMonth> {
   const canApprove = await canViewerApprove(context, viewer, record);
   const timesheet = toTimesheetWithoutCost(record, canApprove);

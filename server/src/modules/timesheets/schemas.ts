@@ -12,6 +12,7 @@ import {
   timestampSchema,
   versionSchema,
 } from '../../http/schemas';
+import { dateRangeSchema } from '../personnel/schemas';
 
 // More than the daily limit needs, so that too many hours are refused by the rule that names it.
 const MAX_HOURS_DIGITS = 4;
@@ -71,12 +72,15 @@ export const approvalBatchSchema = z.object({
     ),
 });
 
+const dayLengthSchema = dateRangeSchema.extend({ hoursPerDay: decimalSchema });
+
 const yearUsageSchema = z
   .object({
     year: z.int(),
     dayCap: decimalSchema,
     usedDays: decimalSchema.describe('In all projects and statuses, this timesheet included'),
-    otherHours: decimalSchema.describe('Recorded outside this timesheet'),
+    otherDays: decimalSchema.describe('Recorded outside this timesheet'),
+    dayLengths: z.array(dayLengthSchema).describe('One for each employment. Other dates have 8'),
   })
   .meta({ id: 'YearUsage' });
 
@@ -113,8 +117,10 @@ export type TimesheetWithoutCost = z.infer<typeof timesheetWithoutCostSchema>;
 const timesheetWithCostSchema = z
   .object({
     ...timesheetWithoutCostSchema.shape,
-    rates: z.array(z.object({ year: z.int(), annualCostEur: decimalSchema })),
-    dailyRateEur: decimalSchema.nullable().describe('For the year in which the month starts'),
+    rates: z
+      .array(dayLengthSchema.extend({ costsEur: decimalSchema, divisorDays: decimalSchema }))
+      .describe('Those that overlap the month. The daily rate is costsEur / divisorDays'),
+    dailyRateEur: decimalSchema.nullable().describe('The first of the rates'),
     personnelCostEur: decimalSchema.nullable().describe('Null while a rate is missing'),
   })
   .meta({ id: 'TimesheetWithCost' });

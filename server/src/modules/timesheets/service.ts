@@ -13,7 +13,7 @@ import type { ProjectMembership } from '../access/queries';
 import { isSoleApprover, requireApprover, requireProjectRole } from '../access/service';
 import { appendAuditEvent } from '../audit/auditLog';
 import * as queries from './queries';
-import { createAuditEvent, lockRecord, readRecord, type TimesheetRecord } from './records';
+import { createAuditEvent, lockRecord, readRecord, type TimesheetWithLimits } from './records';
 import { createTimesheetResponse } from './responses';
 import type {
   TimesheetInput,
@@ -54,7 +54,7 @@ function normaliseEntries(entries: readonly TimesheetEntry[]): TimesheetEntry[] 
     .toSorted((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
-function assertValidEntries(entries: readonly TimesheetEntry[], record: TimesheetRecord): void {
+function assertValidEntries(entries: readonly TimesheetEntry[], record: TimesheetWithLimits): void {
   const outsideEntry = entries.find(({ date }) => date < record.startDate || date > record.endDate);
   if (outsideEntry) {
     const range = `${formatCalendarDate(record.startDate)} to ${formatCalendarDate(record.endDate)}`;

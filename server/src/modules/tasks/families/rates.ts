@@ -2,7 +2,7 @@ import { formatCount } from '@consorta/domain/numberFormat';
 import { queryRows } from '../../../database/query';
 import { listAdministeredProjects, type DerivedTask, type TaskScope } from '../taskFamily';
 
-/** For administrators: people who have hours in an open period, and no rate for that year. */
+/** For administrators: people who have hours in an open period, on dates that no cost entry covers. */
 export async function listMissingRateTasks(scope: TaskScope): Promise<DerivedTask[]> {
   const rows = await queryRows<{
     projectId: string;
@@ -21,10 +21,20 @@ export async function listMissingRateTasks(scope: TaskScope): Promise<DerivedTas
      JOIN reporting_periods periods ON periods.project_id = timesheets.project_id
        AND timesheets.start_date BETWEEN periods.start_date AND periods.end_date
      WHERE timesheets.project_id = ANY($1) AND org_id = $2 AND periods.submitted_at IS NULL
-       AND NOT EXISTS (
-         SELECT FROM personnel_rates rates
-         WHERE (rates.org_id, rates.user_id, rates.year) = ($2, timesheets.user_id, totals.year)
-       )
+       -- Only a timesheet that no single cost entry covers is checked date by date.
+       AND CASE WHEN EXISTS (
+         SELECT FROM personnel_cost_entries costs
+         WHERE (costs.org_id, costs.user_id) = ($2, timesheets.user_id)
+           AND costs.start_date <= timesheets.start_date AND costs.end_date >= timesheets.end_date
+       ) THEN false ELSE EXISTS (
+         SELECT FROM timesheet_entries entries
+         WHERE entries.timesheet_id = timesheets.id AND extract(year FROM date) = totals.year
+           AND NOT EXISTS (
+             SELECT FROM personnel_cost_entries costs
+             WHERE (costs.org_id, costs.user_id) = ($2, timesheets.user_id)
+               AND entries.date BETWEEN costs.start_date AND costs.end_date
+           )
+       ) END
      GROUP BY timesheets.project_id, totals.year
      ORDER BY totals.year`,
     [listAdministeredProjects(scope).map(({ id }) => id), scope.orgId],

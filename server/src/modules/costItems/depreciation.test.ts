@@ -1,0 +1,66 @@
+import { expect, it } from 'vitest';
+import { buildCostItemInput, createCostItem } from '../../../test/factories/costs';
+import { lockPeriod, setUpProject } from '../../../test/factories/projects';
+import { getStatement } from '../../../test/factories/reports';
+import {
+  insertReadyStatements,
+  listStatementStatuses,
+} from '../../../test/factories/statementRows';
+
+const DEPRECIATION = { startDate: '2026-07-01', usefulLifeMonths: 12, usageShare: '0.5' };
+const EQUIPMENT = buildCostItemInput({
+  category: 'equipment',
+  amount: '100000.00',
+  depreciation: DEPRECIATION,
+});
+
+it('counts equipment in each period of its useful life', async () => {
+  const { coordinator, project } = await setUpProject();
+  await createCostItem(coordinator, project, EQUIPMENT);
+  const statements = await Promise.all(
+    [1, 2, 3].map((index) => getStatement(project, coordinator, index)),
+  );
+  expect(statements.map(({ equipmentEur }) => equipmentEur)).toEqual([
+    '25000.00',
+    '25000.00',
+    '0.00',
+  ]);
+});
+
+it("lists equipment in a later period with that period's part", async () => {
+  const { coordinator, project } = await setUpProject();
+  await createCostItem(coordinator, project, EQUIPMENT);
+  const path = `/projects/${project.id}/cost-items?periodId=${project.periods[1]?.id}`;
+  expect((await coordinator.client.get(path)).body).toMatchObject({
+    items: [{ amountEur: '100000.00', countedEur: '25000.00' }],
+    totalEur: '25000.00',
+  });
+});
+
+it('puts the ready statements from its date on back to draft', async () => {
+  const { coordinator, project } = await setUpProject();
+  await insertReadyStatements(project);
+  const depreciation = { ...DEPRECIATION, startDate: '2027-07-01' };
+  await createCostItem(coordinator, project, { ...EQUIPMENT, date: '2027-07-01', depreciation });
+  expect(await listStatementStatuses(project)).toEqual(['ready', 'draft', 'draft']);
+});
+
+it('locks the depreciation once its first period is submitted', async () => {
+  const { coordinator, project } = await setUpProject();
+  const { id, version } = await createCostItem(coordinator, project, EQUIPMENT);
+  await lockPeriod(project);
+  const body = { ...EQUIPMENT, version, depreciation: { ...DEPRECIATION, usageShare: '1' } };
+  const response = await coordinator.client.put(`/cost-items/${id}`).send(body);
+  expect(response.body.code).toBe('PERIOD_LOCKED');
+});
+
+it.each([
+  ['another category', { category: 'otherGoods' }],
+  ['a use before the purchase', { date: '2026-07-02' }],
+  ['a useful life of 0', { depreciation: { ...DEPRECIATION, usefulLifeMonths: 0 } }],
+  ['a share above 100%', { depreciation: { ...DEPRECIATION, usageShare: '1.5' } }],
+])('rejects depreciation with %s', async (_, overrides) => {
+  const { coordinator, project } = await setUpProject();
+  const body = { ...EQUIPMENT, ...overrides };
+  await coordinator.client.post(`/projects/${project.id}/cost-items`).send(body).expect(422);
+});

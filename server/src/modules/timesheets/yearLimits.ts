@@ -1,0 +1,36 @@
+import { listYears, type DateRange } from '@consorta/domain/dateRange';
+import { Fraction } from '@consorta/domain/fraction';
+import { calculateDayEquivalents, DAYS_PER_YEAR } from '@consorta/domain/personnelCost';
+import { createYearLimit, type YearLimit } from '@consorta/domain/timesheetRules';
+import { calculateAnnualDayCap, convertHoursToDays } from '@consorta/domain/workingTime';
+import { getYear } from '../../calendar';
+import type { Queryable } from '../../database/query';
+import { loadYearUsage } from '../personnel/hours';
+import type { TimesheetRow } from './queries';
+
+/** Days at another employer count towards 215, so they first fill what the pro-rata cap leaves. */
+function countOtherEmployerDays(timesheet: TimesheetRow, year: number): Fraction {
+  const days = calculateDayEquivalents(timesheet.otherEmployerHoursByYear[year] ?? 0);
+  const dayCap = calculateAnnualDayCap(timesheet.personnel.workingTime, year);
+  return days.subtract(Fraction.min(days, Fraction.from(DAYS_PER_YEAR).subtract(dayCap)));
+}
+
+/** The day cap, and the days used outside `timesheet`, for each calendar year that it touches. */
+export async function loadYearLimits(
+  database: Queryable,
+  orgId: string,
+  timesheet: TimesheetRow & DateRange,
+): Promise<YearLimit[]> {
+  const record = { ...timesheet.personnel, orgId, userId: timesheet.userId };
+  const usages = await loadYearUsage(
+    database,
+    listYears(timesheet).map((year) => ({ record, year })),
+  );
+  return usages.map(({ year, usedDays }) => {
+    const entries = timesheet.entries.filter(({ date }) => getYear(date) === year);
+    const otherDays = usedDays
+      .subtract(convertHoursToDays(record.workingTime, entries))
+      .add(countOtherEmployerDays(timesheet, year));
+    return createYearLimit(record.workingTime, year, otherDays);
+  });
+}
