@@ -49,8 +49,6 @@ async function pickDocuments(maxCount: number): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({
     type: [...ATTACHMENT_MIME_TYPES, 'image/heif'],
     multiple: maxCount > 1,
-    // The file store deletes what it imports, so it must never receive the user's original.
-    copyToCacheDirectory: true,
   });
   return (assets ?? []).map(({ uri, name, mimeType }) => ({
     uri,

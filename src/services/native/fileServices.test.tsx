@@ -95,6 +95,13 @@ describe('the file store', () => {
     expect(await readStoredInvoice()).toBe('12345');
   });
 
+  it("leaves a picked file alone when it lies outside the app's cache", async () => {
+    const original = new File(Paths.document, 'original.pdf');
+    original.write('12345');
+    await nativeFileStore.importFile(original.uri, INVOICE);
+    expect(original.exists).toBe(true);
+  });
+
   it("keeps a file's name inside the file's own directory", async () => {
     const file = { ...INVOICE, fileName: '../../secret' };
     await nativeFileStore.importFile(writePickedFile('copy.pdf'), file);

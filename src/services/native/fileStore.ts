@@ -36,7 +36,10 @@ export const nativeFileStore: FileStore = {
     const pickedFile = new File(sourceUri);
     await copyFile(pickedFile, locateFile(Paths.cache, file));
     // The pickers return a copy in the cache, which clearCache() would leave behind at sign-out.
-    pickedFile.delete();
+    // Any other address may be the user's original.
+    if (pickedFile.uri.startsWith(Paths.cache.uri)) {
+      pickedFile.delete();
+    }
   },
   async findFileUri(file) {
     const copies = [Paths.cache, Paths.document].map((root) => locateFile(root, file));
