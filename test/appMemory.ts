@@ -1,5 +1,6 @@
 import { closeAccountData } from '../src/offline/accountData';
 import { useConnectionStore } from '../src/store/connectionStore';
+import { clearPendingLink } from '../src/store/pendingLinkStore';
 import { usePreferencesStore } from '../src/store/preferencesStore';
 import { useSessionStore } from '../src/store/sessionStore';
 import { hideSnackbar } from '../src/store/snackbarStore';
@@ -10,5 +11,6 @@ export function clearAppMemory(): void {
   useConnectionStore.setState(useConnectionStore.getInitialState(), true);
   usePreferencesStore.setState(usePreferencesStore.getInitialState(), true);
   hideSnackbar();
+  clearPendingLink();
   closeAccountData();
 }

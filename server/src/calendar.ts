@@ -5,6 +5,7 @@ import {
   format,
   formatISO,
   parseISO,
+  startOfISOWeek,
 } from 'date-fns';
 
 // Calendar dates are "YYYY-MM-DD" strings, which compare correctly with < and >. date-fns parses
@@ -33,6 +34,11 @@ export function getYear(date: string): number {
 
 export function getMonthKey(date: string): string {
   return date.slice(0, 7);
+}
+
+/** The Monday of the week that contains `date`. */
+export function getWeekStart(date: string): string {
+  return toCalendarDate(startOfISOWeek(parseISO(date)));
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {

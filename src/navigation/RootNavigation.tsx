@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { attachmentScreens } from '../screens/attachments/screens';
 import { onboardingScreens, signInScreens } from '../screens/auth/screens';
 import { documentScreens } from '../screens/documents/screens';
+import { historyScreens } from '../screens/history/screens';
 import { peopleScreens } from '../screens/people/screens';
 import { personnelScreens } from '../screens/personnel/screens';
 import { planScreens } from '../screens/plan/screens';
@@ -17,20 +18,12 @@ import { timelineScreens } from '../screens/timeline/screens';
 import { tripScreens } from '../screens/trips/screens';
 import { useSessionStore } from '../store/sessionStore';
 import { useAppTheme } from '../theme/theme';
+import { LINKING, navigationRef, openPendingLink } from './linking';
 import { MainTabs } from './MainTabs';
 import { ScreenProviders } from './ScreenProviders';
+import { getSessionStage } from './sessionStage';
 
-function useSessionStage(): 'signedOut' | 'onboarding' | 'ready' {
-  return useSessionStore(({ session }) => {
-    if (!session) {
-      return 'signedOut';
-    }
-    // Support agents need no organisation.
-    const { displayName, orgId, isSupportAgent } = session.user;
-    return displayName && (orgId || isSupportAgent) ? 'ready' : 'onboarding';
-  });
-}
-
+const useSessionStage = () => useSessionStore(({ session }) => getSessionStage(session));
 const useIsSignedOut = () => useSessionStage() === 'signedOut';
 const useIsOnboarding = () => useSessionStage() === 'onboarding';
 const useIsReady = () => useSessionStage() === 'ready';
@@ -56,6 +49,7 @@ const RootStack = createNativeStackNavigator({
         ...reportScreens,
         ...supportScreens,
         ...offlineScreens,
+        ...historyScreens,
         ...settingsScreens,
       },
     },
@@ -73,14 +67,13 @@ declare module '@react-navigation/core' {
 
 const Navigation = createStaticNavigation(RootStack);
 
-// A screen's link is its name in kebab case, with its parameters, all strings, in the query:
-// consorta://project-home?projectId=…
-const LINKING = {
-  enabled: 'auto' as const,
-  prefixes: ['consorta://'],
-  config: { initialRouteName: 'Tabs' },
-};
-
 export function RootNavigation() {
-  return <Navigation theme={useAppTheme().navigationTheme} linking={LINKING} />;
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={useAppTheme().navigationTheme}
+      linking={LINKING}
+      onStateChange={openPendingLink}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import type { Handler } from '../handler';
 import { accountHandlers } from './accounts';
 import { attachmentHandlers } from './attachments';
+import { notificationHandlers } from './notifications';
 import { peopleHandlers } from './people';
 import { personnelHandlers } from './personnel';
 import { planHandlers } from './plan';
@@ -14,6 +15,7 @@ import { tripHandlers } from './trips';
 export const handlers: Handler[] = [
   ...accountHandlers,
   ...attachmentHandlers,
+  ...notificationHandlers,
   ...peopleHandlers,
   ...personnelHandlers,
   ...planHandlers,

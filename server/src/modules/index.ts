@@ -9,8 +9,11 @@ import { costItemRoutes } from './costItems/routes';
 import { deliverableRoutes } from './deliverables/routes';
 import { expenseReportRoutes } from './expenseReports/routes';
 import { healthRoutes } from './health/routes';
+import { historyRoutes } from './history/routes';
 import { inviteRoutes } from './invites/routes';
 import { memberRoutes } from './members/routes';
+import { sendWeeklyDigestsJob } from './notifications/digestJob';
+import { notificationRoutes } from './notifications/routes';
 import { organisationRoutes } from './organisations/routes';
 import { partnerRoutes } from './partners/routes';
 import { periodReportRoutes } from './periodReports/routes';
@@ -33,8 +36,10 @@ export const routes: Route[] = [
   ...deliverableRoutes,
   ...expenseReportRoutes,
   ...healthRoutes,
+  ...historyRoutes,
   ...inviteRoutes,
   ...memberRoutes,
+  ...notificationRoutes,
   ...organisationRoutes,
   ...partnerRoutes,
   ...periodReportRoutes,
@@ -53,4 +58,5 @@ export const scheduledJobs: ScheduledJob[] = [
   closeResolvedRequestsJob,
   deleteExpiredRecordsJob,
   deleteUnusedAttachmentsJob,
+  sendWeeklyDigestsJob,
 ];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import type { Schema } from '../../lib/apiContract';
+import { HistoryRow } from '../history/HistoryRow';
 import { createBaseline } from '../timesheets/monthBaseline';
 import { MonthGrid } from '../timesheets/MonthGrid';
 import { MonthSummary } from '../timesheets/MonthSummary';
@@ -64,6 +65,7 @@ export function ReviewedMonth({ timesheet, workPackages }: Props) {
       />
       <MonthSummary entries={entries} baseline={createBaseline(timesheet)} />
       <Signatures timesheet={timesheet} />
+      <HistoryRow record={{ recordType: 'timesheet', ...timesheet }} />
       {selectedDate && (
         <DayHoursSheet
           date={selectedDate}

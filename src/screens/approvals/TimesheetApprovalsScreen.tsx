@@ -14,6 +14,7 @@ import { useCurrentUser } from '../../hooks/session';
 import { useTimesheetOverview } from '../../hooks/timesheetApprovals';
 import type { Schema } from '../../lib/apiContract';
 import { SPACING } from '../../theme/metrics';
+import { ReminderNotice } from '../reminders/ReminderNotice';
 import { BatchApprovalSheet } from './BatchApprovalSheet';
 import { PeopleByMonth } from './PeopleByMonth';
 import { useMonthPage } from './useMonthPage';
@@ -92,6 +93,7 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
           selectedValue={tab}
           onSelect={setTab}
         />
+        {project.role !== 'staff' && <ReminderNotice projectId={projectId} subject="timesheets" />}
       </View>
       {tab === 'waiting' ? (
         <WaitingList
@@ -131,5 +133,5 @@ export function TimesheetApprovalsScreen({ route }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  tabs: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

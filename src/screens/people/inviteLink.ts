@@ -1,26 +1,24 @@
-import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { clearPendingLink, usePendingLinkStore } from '../../store/pendingLinkStore';
 
-const INVITE_LINK_PREFIX = 'consorta://enter-invite-code?code=';
+const inviteRouteSchema = z.object({
+  name: z.literal('EnterInviteCode'),
+  params: z.object({ code: z.string() }),
+});
 
-export function createInviteLink(code: string): string {
-  return `${INVITE_LINK_PREFIX}${code}`;
+function getInviteCode({ target }: ReturnType<typeof usePendingLinkStore.getState>) {
+  return inviteRouteSchema.safeParse(target?.routes.at(-1)).data?.params.code;
 }
 
-/** The code of the link that opened the app. The navigator drops links during Onboarding. */
+function clearPendingInviteLink(): void {
+  if (getInviteCode(usePendingLinkStore.getState())) {
+    clearPendingLink();
+  }
+}
+
+/** The code of a pending invite link. Onboarding uses it, so it does not open again afterwards. */
 export function useLinkedInviteCode(): string | undefined {
-  const [code, setCode] = useState<string>();
-
-  useEffect(() => {
-    function readLink(url: string | null) {
-      if (url?.startsWith(INVITE_LINK_PREFIX)) {
-        setCode(url.slice(INVITE_LINK_PREFIX.length));
-      }
-    }
-    void Linking.getInitialURL().then(readLink);
-    const subscription = Linking.addEventListener('url', ({ url }) => readLink(url));
-    return () => subscription.remove();
-  }, []);
-
-  return code;
+  useEffect(() => clearPendingInviteLink, []);
+  return usePendingLinkStore(getInviteCode);
 }

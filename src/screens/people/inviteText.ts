@@ -1,7 +1,7 @@
+import { createDeepLink } from '@consorta/domain/deepLinks';
 import { formatInviteCode } from '@consorta/domain/inviteCode';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
-import { createInviteLink } from './inviteLink';
 
 type Invite = Schema<'Invite'>;
 
@@ -23,6 +23,6 @@ export function createInviteMessage(invite: Invite): string {
     `${invitee} invited to join ${getInviteTarget(invite)} on Consorta.`,
     `Invite code: ${formatInviteCode(invite.code)}`,
     `${describeExpiry(invite)}. Enter it in the app, or open this link on your phone:`,
-    createInviteLink(invite.code),
+    createDeepLink('EnterInviteCode', { code: invite.code }),
   ].join('\n');
 }

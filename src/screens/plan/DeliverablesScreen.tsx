@@ -13,6 +13,7 @@ import { useProject } from '../../hooks/projects';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
 import { describeProgress } from '../../lib/projectProgress';
+import { ReminderNotice } from '../reminders/ReminderNotice';
 import { isLate } from './deliverableLabels';
 import { DeliverableRow } from './DeliverableRow';
 
@@ -109,12 +110,15 @@ export function DeliverablesScreen({ route }: Props) {
         )}
         header={
           hasDeliverables && (
-            <ChipGroup<Filter>
-              label="Show"
-              options={FILTER_OPTIONS}
-              selectedValue={filter}
-              onSelect={setFilter}
-            />
+            <>
+              {canEdit && <ReminderNotice projectId={projectId} subject="deliverables" />}
+              <ChipGroup<Filter>
+                label="Show"
+                options={FILTER_OPTIONS}
+                selectedValue={filter}
+                onSelect={setFilter}
+              />
+            </>
           )
         }
         emptyState={emptyState}

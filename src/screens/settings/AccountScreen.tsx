@@ -18,6 +18,7 @@ import {
 import { showFailure } from '../../store/snackbarStore';
 import { OfflineQueueRow } from '../offline/OfflineQueueRow';
 import { DisplayNameSheet } from './DisplayNameSheet';
+import { EmailSection } from './EmailSection';
 import { OrganisationSection } from './OrganisationSection';
 import { SignOutButton } from './SignOutButton';
 
@@ -53,6 +54,7 @@ export function AccountScreen() {
           />
         </ListCard>
         <OrganisationSection />
+        <EmailSection />
         <Section title="Appearance">
           <Card>
             <ChipGroup

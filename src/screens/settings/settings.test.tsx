@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fakeServer } from '../../../dev/fakeServer/fakeServer';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { fillField, pressButton, pressControl, pressSheetButton } from '../../../test/interactions';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { advanceTime, renderApp, restartApp } from '../../../test/renderApp';
 
 beforeEach(() => renderApp({ user: createAdministrator(), link: 'settings' }));
 
@@ -38,4 +39,22 @@ it('renames the organisation', async () => {
 it('leads an administrator to Personnel rates', async () => {
   await pressButton(/^Personnel rates/);
   expect(await screen.findByRole('heading', { name: 'Personnel rates' })).toBeOnTheScreen();
+});
+
+describe('an email topic', () => {
+  async function turnOffWeeklySummary() {
+    fireEvent(await screen.findByRole('switch', { name: 'Weekly summary' }), 'valueChange', false);
+    await advanceTime(100);
+  }
+
+  it('can be turned off', async () => {
+    await turnOffWeeklySummary();
+    expect(screen.getByRole('switch', { name: 'Weekly summary' })).not.toBeChecked();
+  });
+
+  it('stays on when saving fails', async () => {
+    fakeServer.injectFault('patch', '/me/email-preferences', { type: 'networkFailure' });
+    await turnOffWeeklySummary();
+    expect(screen.getByRole('switch', { name: 'Weekly summary' })).toBeChecked();
+  });
 });

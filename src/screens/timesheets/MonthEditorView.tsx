@@ -5,6 +5,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { STATUSES } from '../../components/statuses';
 import { getQueueBadge } from '../../hooks/offlineRecords';
+import { HistoryRow } from '../history/HistoryRow';
 import { DaySheet } from './DaySheet';
 import { MonthFooter } from './MonthFooter';
 import { MonthGrid } from './MonthGrid';
@@ -58,6 +59,7 @@ export function MonthEditorView({ data, onSelectMonth }: Props) {
           onSelectDate={setSelectedDate}
         />
         <MonthSummary entries={entries} baseline={baseline} />
+        {data.timesheet && <HistoryRow record={{ recordType: 'timesheet', ...data.timesheet }} />}
         {isEditable && entries.length > 0 && (
           <AppButton
             label="Clear month"

@@ -3,6 +3,7 @@ import { EMPTY_REPORT_MESSAGE } from '@consorta/domain/expenseRules';
 import type { RequestContext } from '../../http/context';
 import { ForbiddenError, RuleError } from '../../http/errors';
 import { requireApprover } from '../access/service';
+import { notifyExpenseReportReturned } from '../notifications/returnEmails';
 import { invalidateTripStatement } from '../trips/tripAccess';
 import { selectPendingReports, updateSignatures, type ReportSignatures } from './queries';
 import {
@@ -98,5 +99,6 @@ export async function returnReport(
   if (access.report.status === 'approved') {
     await invalidateTripStatement(context, access.trip, 'An approved expense report was returned.');
   }
+  await notifyExpenseReportReturned(context, access.trip, access.report.filedBy, comment);
   return reviewReport(context, access, 'return', comment);
 }

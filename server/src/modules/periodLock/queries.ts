@@ -18,16 +18,16 @@ export function findPeriodOfDate(database: Queryable, projectId: string, date: s
 }
 
 export function resetReadyStatements(database: Queryable, scope: CostScope, reason: string) {
-  return queryRows<{ periodId: string; periodIndex: number; projectId: string; acronym: string }>(
+  return queryRows<{ periodId: string; periodIndex: number; projectId: string }>(
     database,
     `UPDATE financial_statements statements SET status = 'draft', invalidation_reason = $5
-     FROM reporting_periods periods JOIN projects ON projects.id = periods.project_id
+     FROM reporting_periods periods
      WHERE periods.id = statements.period_id AND periods.submitted_at IS NULL
        AND statements.org_id = $1 AND statements.status = 'ready'
-       AND ($2::uuid IS NULL OR projects.id = $2)
+       AND ($2::uuid IS NULL OR periods.project_id = $2)
        AND periods.start_date <= $4 AND periods.end_date >= $3
      RETURNING periods.id AS "periodId", periods.index AS "periodIndex",
-       projects.id AS "projectId", projects.acronym`,
+       periods.project_id AS "projectId"`,
     [scope.orgId, scope.projectId, scope.startDate, scope.endDate, reason],
   );
 }

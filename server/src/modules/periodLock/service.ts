@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../http/context';
 import { NotFoundError, RuleError } from '../../http/errors';
-import { selectAdministrators } from '../access/queries';
 import { appendAuditEvent } from '../audit/auditLog';
+import { notifyStatementInvalidated } from '../notifications/returnEmails';
 import { findPeriodOfDate, resetReadyStatements, type CostScope } from './queries';
 
 // Every write that affects costs calls this module, after it has taken the project's lock.
@@ -33,7 +33,8 @@ export async function invalidateStatements(
   reason: string,
 ): Promise<void> {
   const statements = await resetReadyStatements(context.database, scope, reason);
-  for (const { periodId, periodIndex, projectId, acronym } of statements) {
+  for (const statement of statements) {
+    const { periodId, projectId } = statement;
     await appendAuditEvent(context, {
       entityType: 'statement',
       entityId: `${periodId}/${scope.orgId}`,
@@ -43,12 +44,6 @@ export async function invalidateStatements(
       oldValues: { status: 'ready' },
       newValues: { status: 'draft', reason },
     });
-    for (const { email } of await selectAdministrators(context.database, scope.orgId)) {
-      await context.enqueueEmail({
-        to: email,
-        subject: `${acronym}: your period ${periodIndex} statement is a draft again`,
-        text: `${reason}\n\nOpen the statement in Consorta, check it and mark it ready again.`,
-      });
-    }
+    await notifyStatementInvalidated(context, { ...statement, orgId: scope.orgId }, reason);
   }
 }

@@ -1,6 +1,7 @@
 import { getDefaultPeriodEndMonths, validatePeriodEndMonths } from '@consorta/domain/projectRules';
 import { getMonthKey, getProjectMonth, getToday, listProjectMonths } from '../../calendar';
 import { acquireLocks } from '../../database/locks';
+import type { Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import { NotFoundError, RuleError } from '../../http/errors';
 import { requireAdministrator, requireProjectRole } from '../access/service';
@@ -32,7 +33,13 @@ export function toProjectPlan(input: ProjectInput, now: Date): ProjectPlan {
   return { ...input, title, startDate, periodEndMonths };
 }
 
-export async function listProjects({ database, user }: RequestContext): Promise<Project[]> {
+export async function listProjects({
+  database,
+  user,
+}: {
+  database: Queryable;
+  user: { id: string };
+}): Promise<Project[]> {
   const rows = await queries.selectProjectsOfUser(database, user.id);
   const periods = await queries.selectPeriods(
     database,

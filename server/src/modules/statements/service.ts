@@ -1,9 +1,8 @@
 import { canMarkStatementReady, canReturnStatement } from '@consorta/domain/statementRules';
 import type { RequestContext } from '../../http/context';
 import { ForbiddenError, HttpError, NotFoundError, RuleError } from '../../http/errors';
-import { selectAdministrators } from '../access/queries';
 import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
-import { findProjectCalendar } from '../projects/queries';
+import { notifyStatementReturned } from '../notifications/returnEmails';
 import type { ReportingPeriod } from '../projects/schemas';
 import { acquireOpenPeriod, assertExpectedTotal, requirePeriodRole } from './guards';
 import { loadStatements } from './loadStatements';
@@ -51,25 +50,6 @@ function assertCanMarkReady({ status, personnelViolation }: Statement): void {
   }
   if (personnelViolation) {
     throw new RuleError(personnelViolation.code, personnelViolation.message);
-  }
-}
-
-async function enqueueReturnEmails(
-  context: RequestContext,
-  period: ReportingPeriod,
-  orgId: string,
-  comment: string,
-): Promise<void> {
-  const project = await findProjectCalendar(context.database, period.projectId);
-  if (!project) {
-    throw new NotFoundError('project');
-  }
-  for (const { email } of await selectAdministrators(context.database, orgId)) {
-    await context.enqueueEmail({
-      to: email,
-      subject: `${project.acronym}: your period ${period.index} statement was returned`,
-      text: `The coordinator wrote:\n\n${comment}\n\nOpen the statement in Consorta, correct it and mark it ready again.`,
-    });
   }
 }
 
@@ -128,6 +108,7 @@ export async function returnStatement(
     action: 'returned',
     newValues: { status: 'returned', comment },
   });
-  await enqueueReturnEmails(context, period, key.orgId, comment);
+  const address = { ...key, projectId: period.projectId, periodIndex: period.index };
+  await notifyStatementReturned(context, address, comment);
   return getStatement(context, key);
 }

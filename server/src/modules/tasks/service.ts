@@ -1,5 +1,5 @@
 import { getToday } from '../../calendar';
-import type { RequestContext } from '../../http/context';
+import type { AuthenticatedUser, RequestContext } from '../../http/context';
 import { listProjects } from '../projects/service';
 import { listExpenseApprovalTasks, listTimesheetApprovalTasks } from './families/approvals';
 import { listDeliverableTasks } from './families/deliverables';
@@ -10,6 +10,11 @@ import { listTimesheetTasks } from './families/timesheets';
 import { listTripTasks } from './families/trips';
 import { TASK_URGENCIES, type Task } from './schemas';
 import type { DerivedTask, TaskFamily } from './taskFamily';
+
+/** The digest job has a user, but no request. */
+type TaskContext = Pick<RequestContext, 'database' | 'now'> & {
+  user: Pick<AuthenticatedUser, 'id' | 'orgId'>;
+};
 
 /** Tasks of equal urgency are listed in this order. */
 const TASK_FAMILIES: TaskFamily[] = [
@@ -24,7 +29,7 @@ const TASK_FAMILIES: TaskFamily[] = [
 ];
 
 /** Tasks are derived from the records and never stored, so each ends when its work is done. */
-export async function listTasks(context: RequestContext): Promise<Task[]> {
+export async function listTasks(context: TaskContext): Promise<Task[]> {
   const { database, user, now } = context;
   const projects = await listProjects(context);
   if (user.orgId === null || projects.length === 0) {

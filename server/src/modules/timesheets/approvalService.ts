@@ -5,6 +5,7 @@ import { ForbiddenError, RuleError } from '../../http/errors';
 import type { ProjectMembership } from '../access/queries';
 import { isSoleApprover, requireApprover } from '../access/service';
 import { appendAuditEvents } from '../audit/auditLog';
+import { notifyTimesheetReturned } from '../notifications/returnEmails';
 import { invalidateStatements } from '../periodLock/service';
 import { updateSignatures, type Signatures } from './queries';
 import {
@@ -131,6 +132,7 @@ export async function returnTimesheet(
     comment,
     ...createReviewSignature(context),
   });
+  await notifyTimesheetReturned(context, params, comment);
   if (record.status === 'approved') {
     const reason = 'An approved timesheet was returned.';
     await invalidateStatementsOfRecords(context, approver, [record], reason);

@@ -1,0 +1,287 @@
+import { describe, expect, it } from 'vitest';
+import { createAdministrator, type TestMember } from '../../../test/factories/accounts';
+import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
+import { getHistory, sendHistoryRequest } from '../../../test/factories/history';
+import {
+  createPartnerAdministrator,
+  createStaffMember,
+  setUpProject,
+} from '../../../test/factories/projects';
+import {
+  getStatementPath,
+  markStatementReady,
+  submitPeriod,
+} from '../../../test/factories/reports';
+import {
+  createDraftTimesheet,
+  createEntries,
+  createSubmittedTimesheet,
+  sendTimesheet,
+  sendTimesheetAction,
+  setUpTimesheet,
+} from '../../../test/factories/timesheets';
+import {
+  createDraftReport,
+  createExpenseItem,
+  createTrip,
+  setUpTrip,
+} from '../../../test/factories/trips';
+import { dependencies, pool, setTime } from '../../../test/testServer';
+import { createRequestContext } from '../../http/route';
+import type { HistoryQuery } from './schemas';
+import { listPartnerPeriodHistory } from './service';
+
+async function setUpTimesheetHistory() {
+  const scenario = await setUpTimesheet();
+  const recordId = `${scenario.project.id}/${scenario.member.id}/2026-03`;
+  const query: HistoryQuery = { recordType: 'timesheet', recordId };
+  return { ...scenario, query };
+}
+
+function insertTimesheetEvents(member: TestMember, recordId: string, count: number, values = {}) {
+  return pool.query(
+    `INSERT INTO audit_events (occurred_at, actor_id, entity_type, entity_id, action, org_id, new_values)
+     SELECT now(), $1, 'timesheet', $2, 'submitted', $3, $5 FROM generate_series(1, $4)`,
+    [member.id, recordId, member.orgId, count, values],
+  );
+}
+
+describe('a timesheet', () => {
+  it('lists who did what and when, the newest first', async () => {
+    const scenario = await setUpTimesheetHistory();
+    const submitted = await createSubmittedTimesheet(scenario);
+    setTime('2026-10-13T10:00:00.000Z');
+    await sendTimesheetAction(scenario.approver, submitted, 'return').expect(200);
+    expect((await getHistory(scenario.member, scenario.query)).items).toMatchObject([
+      {
+        title: 'Returned',
+        actorName: 'Marta Lind',
+        occurredAt: '2026-10-13T10:00:00.000Z',
+        comment: 'Check the first week.',
+        changes: [{ label: 'Status', oldValue: 'Submitted', newValue: 'Returned' }],
+      },
+      { title: 'Submitted', actorName: 'Jonas Weber', comment: null },
+      { title: 'Hours entered', actorName: 'Jonas Weber' },
+    ]);
+  });
+
+  it('shows only the total and the days that changed', async () => {
+    const scenario = await setUpTimesheetHistory();
+    await createDraftTimesheet(scenario);
+    setTime('2026-10-13T10:00:00.000Z');
+    const entries = createEntries(scenario.workPackage, '2026-03-16', 12.5);
+    await sendTimesheet({ ...scenario, entries }, 1).expect(200);
+    expect((await getHistory(scenario.member, scenario.query)).items[0]?.changes).toEqual([
+      { label: 'Total', oldValue: '16 h', newValue: '12.5 h' },
+      { label: 'Tue 17 Mar · WP1', oldValue: '8 h', newValue: '4.5 h' },
+    ]);
+  });
+
+  it('combines consecutive saves of one day into their net change', async () => {
+    const scenario = await setUpTimesheetHistory();
+    await createDraftTimesheet(scenario);
+    await sendTimesheet({ ...scenario, entries: scenario.entries.slice(0, 1) }, 1).expect(200);
+    expect((await getHistory(scenario.member, scenario.query)).items).toMatchObject([
+      {
+        saveCount: 2,
+        changes: [
+          { label: 'Total', oldValue: null, newValue: '8 h' },
+          { label: 'Mon 16 Mar · WP1', oldValue: null, newValue: '8 h' },
+        ],
+      },
+    ]);
+  });
+
+  it('continues on the next page after 50 events', async () => {
+    const { member, query } = await setUpTimesheetHistory();
+    await insertTimesheetEvents(member, query.recordId, 52);
+    const { nextCursor } = await getHistory(member, query);
+    const lastPage = await getHistory(member, { ...query, cursor: String(nextCursor) });
+    expect([lastPage.items.length, lastPage.nextCursor]).toEqual([2, null]);
+  });
+
+  it('shows a supervisor no stored value outside the allowlist', async () => {
+    const { project, member, query } = await setUpTimesheetHistory();
+    const supervisor = await createStaffMember(project, member, { canApprove: true });
+    await insertTimesheetEvents(member, query.recordId, 1, { dailyRateEur: '300.00' });
+    expect((await getHistory(supervisor, query)).items).toMatchObject([{ changes: [] }]);
+  });
+
+  it("refuses a colleague and another partner's administrator", async () => {
+    const { project, member, query } = await setUpTimesheetHistory();
+    await sendHistoryRequest(await createStaffMember(project, member), query).expect(403);
+    await sendHistoryRequest(await createPartnerAdministrator(project), query).expect(403);
+  });
+});
+
+describe('an expense report', () => {
+  it('shows the items that changed', async () => {
+    const { trip, traveller } = await setUpTrip();
+    const meal = createExpenseItem({ category: 'subsistence' });
+    const { id, version } = await createDraftReport(trip, traveller, [createExpenseItem(), meal]);
+    setTime('2026-10-13T10:00:00.000Z');
+    const items = [{ ...meal, currency: 'SEK', fxRate: '0.09' }];
+    await traveller.client.put(`/expense-reports/${id}`).send({ items, version }).expect(200);
+    const history = await getHistory(traveller, { recordType: 'expenseReport', recordId: id });
+    expect(history.items[0]?.changes).toEqual([
+      {
+        label: 'Subsistence · 5 Oct 2026',
+        oldValue: '€100.00, no receipt',
+        newValue: 'SEK 100.00 at 1 SEK = 0.09 EUR, no receipt',
+      },
+      { label: 'Transport · 5 Oct 2026', oldValue: '€100.00, no receipt', newValue: null },
+    ]);
+  });
+
+  it('refuses a colleague', async () => {
+    const { project, trip, traveller } = await setUpTrip();
+    const { id } = await createDraftReport(trip, traveller);
+    const colleague = await createStaffMember(project, traveller);
+    await sendHistoryRequest(colleague, { recordType: 'expenseReport', recordId: id }).expect(403);
+  });
+
+  it('omits a deleted report that had the same ID', async () => {
+    const first = await setUpTrip();
+    const { id } = await createDraftReport(first.trip, first.traveller);
+    await first.traveller.client.delete(`/expense-reports/${id}`).expect(204);
+    const { trip, traveller } = await setUpTrip();
+    const path = `/trips/${trip.id}/expense-reports`;
+    await traveller.client.post(path).send({ id, items: [] }).expect(201);
+    const history = await getHistory(traveller, { recordType: 'expenseReport', recordId: id });
+    expect(history.items).toMatchObject([{ title: 'Report started', changes: [] }]);
+  });
+});
+
+describe('pay', () => {
+  async function setUpPay() {
+    const { project, coordinator, member } = await setUpTimesheet();
+    await setAnnualCost(coordinator, member);
+    const query: HistoryQuery = { recordType: 'pay', recordId: `${member.orgId}/${member.id}` };
+    return { project, coordinator, member, query };
+  }
+
+  it('shows the person their old and new costs', async () => {
+    const { coordinator, member, query } = await setUpPay();
+    await setAnnualCost(coordinator, member, { annualCostEur: '70000' });
+    expect((await getHistory(member, query)).items[0]?.changes).toMatchObject([
+      { oldValue: '€64,500.00', newValue: '€70,000.00' },
+    ]);
+  });
+
+  it("refuses a supervisor and another organisation's administrator", async () => {
+    const { project, member, query } = await setUpPay();
+    const supervisor = await createStaffMember(project, member, { canApprove: true });
+    await sendHistoryRequest(supervisor, query).expect(403);
+    await sendHistoryRequest(await createAdministrator(), query).expect(403);
+  });
+});
+
+describe('a cost item', () => {
+  it('is shown to its own administrators only', async () => {
+    const { project, coordinator } = await setUpProject();
+    const partner = await createPartnerAdministrator(project);
+    const { id } = await createCostItem(partner, project);
+    await sendHistoryRequest(partner, { recordType: 'costItem', recordId: id }).expect(200);
+    await sendHistoryRequest(coordinator, { recordType: 'costItem', recordId: id }).expect(403);
+  });
+});
+
+describe('statements and periods', () => {
+  async function setUpReadyStatement() {
+    const { project, coordinator } = await setUpProject();
+    const partner = await createPartnerAdministrator(project);
+    await createCostItem(partner, project);
+    const { periodId } = await markStatementReady(project, partner);
+    const query: HistoryQuery = {
+      recordType: 'statement',
+      recordId: `${periodId}/${partner.orgId}`,
+    };
+    const periodQuery: HistoryQuery = { recordType: 'period', recordId: periodId };
+    return { project, coordinator, partner, periodId, query, periodQuery };
+  }
+
+  it('tells a partner why its statement became a draft', async () => {
+    const { project, partner, query } = await setUpReadyStatement();
+    await createCostItem(partner, project);
+    expect((await getHistory(partner, query)).items[0]).toMatchObject({
+      actorName: 'Piet Smit',
+      comment: 'A cost was added.',
+    });
+  });
+
+  it("shows the coordinator neither a partner's people nor its reasons", async () => {
+    const { project, coordinator, partner, query } = await setUpReadyStatement();
+    await createCostItem(partner, project);
+    expect((await getHistory(coordinator, query)).items).toMatchObject([
+      { actorName: 'Brenholt', comment: null },
+      { actorName: 'Brenholt', title: 'Statement marked ready' },
+    ]);
+  });
+
+  it("shows a partner the coordinator's comment", async () => {
+    const { project, coordinator, partner, query } = await setUpReadyStatement();
+    const path = `${getStatementPath(project, partner.orgId)}/return`;
+    await coordinator.client.post(path).send({ comment: 'Check it.' }).expect(200);
+    expect((await getHistory(partner, query)).items[0]).toMatchObject({
+      actorName: 'The coordinator',
+      comment: 'Check it.',
+    });
+  });
+
+  it("lists a period's submission after its statements", async () => {
+    const { project, coordinator, periodQuery } = await setUpReadyStatement();
+    await submitPeriod(project, coordinator);
+    expect((await getHistory(coordinator, periodQuery)).items).toMatchObject([
+      {
+        changes: [
+          { label: 'Status', oldValue: 'In review', newValue: 'Submitted' },
+          { label: 'Total costs', newValue: '€1,250.00' },
+          { label: 'Version', newValue: '1' },
+          { label: 'Left out', newValue: 'Nordvik' },
+        ],
+      },
+      { title: 'Statement marked ready' },
+    ]);
+  });
+
+  it("refuses a partner the period and another partner's statement", async () => {
+    const { project, query, periodQuery } = await setUpReadyStatement();
+    const otherPartner = await createPartnerAdministrator(project, 'Tatra');
+    await sendHistoryRequest(otherPartner, query).expect(403);
+    await sendHistoryRequest(otherPartner, periodQuery).expect(403);
+  });
+});
+
+it('answers 404 for a malformed record ID', async () => {
+  const query: HistoryQuery = { recordType: 'statement', recordId: 'undefined' };
+  await sendHistoryRequest(await createAdministrator(), query).expect(404);
+});
+
+it("lists one partner's events of one period for the archive", async () => {
+  const scenario = await setUpTimesheet();
+  const { project, coordinator, member, workPackage } = scenario;
+  await createDraftTimesheet(scenario);
+  await createDraftTimesheet({ ...scenario, entries: createEntries(workPackage, '2027-01-04', 8) });
+  await setAnnualCost(coordinator, member);
+  await createDraftReport(await createTrip(project, member), member);
+  await createCostItem(coordinator, project);
+  await createCostItem(coordinator, project, { date: '2027-03-10' });
+  await createCostItem(await createPartnerAdministrator(project), project);
+  const { periodId } = await markStatementReady(project, coordinator);
+
+  const user = {
+    ...coordinator,
+    isAdministrator: true,
+    isSupportAgent: false,
+    tokenHash: Buffer.of(),
+  };
+  const context = createRequestContext(dependencies, pool, user);
+  const entries = await listPartnerPeriodHistory(context, periodId);
+  expect(entries.map(({ recordName }) => recordName)).toEqual([
+    'Timesheet of Jonas Weber, 2026-03',
+    'Personnel costs of Jonas Weber',
+    'Expense report of Jonas Weber, Brno, Czechia',
+    'Cost item: Sensors',
+    'Financial statement',
+  ]);
+});

@@ -1,0 +1,99 @@
+import { createDeepLink } from '@consorta/domain/deepLinks';
+import { formatCalendarDate, getToday } from '../../calendar';
+import { queryRows } from '../../database/query';
+import type { RequestContext } from '../../http/context';
+import type { ProjectMembership } from '../access/queries';
+import { selectDeliverables } from '../deliverables/queries';
+import type { Project } from '../projects/schemas';
+import { listLateTeamMonths } from '../tasks/families/timesheets';
+import type { ReminderParams } from './schemas';
+
+interface LateItem {
+  subject: ReminderParams['subject'];
+  name: string;
+  link: string;
+}
+
+/** A person who is late, or a partner, whose administrators receive the reminder. */
+export interface LateParty {
+  id: string;
+  name: string;
+  userIds: string[];
+  items: LateItem[];
+}
+
+/** The sender's colleagues who have an open task for a month that has ended. */
+export async function listLateStaff(
+  { database, now }: RequestContext,
+  project: Project,
+  sender: ProjectMembership,
+): Promise<LateParty[]> {
+  const projectId = project.id;
+  const lateMonths = await listLateTeamMonths(database, project, sender.orgId, getToday(now));
+  const colleagues = await queryRows<{ id: string; name: string }>(
+    database,
+    `SELECT id, display_name AS name FROM project_memberships JOIN users ON users.id = user_id
+     WHERE project_id = $1 AND org_id = $2 AND user_id <> $3
+     ORDER BY lower(display_name), id`,
+    [projectId, sender.orgId, sender.userId],
+  );
+  return colleagues.map((colleague) => ({
+    ...colleague,
+    userIds: [colleague.id],
+    items: (lateMonths.get(colleague.id) ?? []).map(({ key, startDate }) => ({
+      subject: 'timesheets',
+      name: `${formatCalendarDate(startDate, 'MMMM yyyy')} timesheet`,
+      link: createDeepLink('Timesheet', { projectId, month: key }),
+    })),
+  }));
+}
+
+function selectOtherPartners({ database }: RequestContext, project: Project) {
+  return queryRows<Omit<LateParty, 'items'> & { isAssociated: boolean; readyPeriodIds: string[] }>(
+    database,
+    `SELECT organisations.id, short_name AS name, kind = 'associated' AS "isAssociated",
+       ARRAY(
+         SELECT user_id FROM organisation_members
+         WHERE org_id = partners.org_id AND is_active AND is_administrator
+       ) AS "userIds",
+       ARRAY(
+         SELECT period_id FROM financial_statements
+         WHERE period_id = ANY($3) AND org_id = partners.org_id AND status = 'ready'
+       ) AS "readyPeriodIds"
+     FROM partners JOIN organisations ON organisations.id = org_id
+     WHERE project_id = $1 AND org_id <> $2 ORDER BY number`,
+    [project.id, project.coordinatorOrgId, project.periods.map(({ id }) => id)],
+  );
+}
+
+/** Each other partner, with its unready statements of ended periods and its overdue deliverables. */
+export async function listLatePartners(
+  context: RequestContext,
+  project: Project,
+): Promise<LateParty[]> {
+  const projectId = project.id;
+  const today = getToday(context.now);
+  const endedPeriods = project.periods.filter(
+    ({ status, endDate }) => status !== 'submitted' && endDate < today,
+  );
+  const overdueDeliverables = (await selectDeliverables(context.database, [projectId])).filter(
+    ({ status, dueDate }) => status !== 'submitted' && dueDate < today,
+  );
+  const partners = await selectOtherPartners(context, project);
+
+  return partners.map(({ isAssociated, readyPeriodIds, ...partner }) => {
+    const statementItems = endedPeriods
+      .filter(({ id }) => !isAssociated && !readyPeriodIds.includes(id))
+      .map(({ id: periodId, index }): LateItem => {
+        const link = createDeepLink('Statement', { projectId, periodId, orgId: partner.id });
+        return { subject: 'statements', name: `Period ${index} statement`, link };
+      });
+    const deliverableItems = overdueDeliverables
+      .filter(({ leadOrgId }) => leadOrgId === partner.id)
+      .map(({ id: deliverableId, number, title }): LateItem => {
+        const link = createDeepLink('Deliverable', { projectId, deliverableId });
+        return { subject: 'deliverables', name: `${number} ${title}`, link };
+      });
+    return { ...partner, items: [...statementItems, ...deliverableItems] };
+  });
+}

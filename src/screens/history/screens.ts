@@ -1,0 +1,5 @@
+import { HistoryScreen } from './HistoryScreen';
+
+export const historyScreens = {
+  History: HistoryScreen,
+};
