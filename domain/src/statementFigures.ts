@@ -20,34 +20,65 @@ const MONTHS_PER_YEAR = 12;
 /** The unrounded euro amounts in each category. A category without costs can be omitted. */
 export type CategoryAmounts = Partial<Record<StatementCategory, readonly FractionInput[]>>;
 
-export type StatementFigures = ReturnType<typeof calculateStatementFigures>;
+/** A statement's lines: the direct cost categories, and E. */
+export const STATEMENT_LINE_KEYS = [...STATEMENT_CATEGORIES, 'indirect'] as const;
+export type StatementLineKey = (typeof STATEMENT_LINE_KEYS)[number];
+
+/** The amount of each line in whole cents. Every other figure derives from these. */
+export type LineAmounts = Record<`${StatementLineKey}Eur`, string>;
+
+export type StatementFigures = ReturnType<typeof deriveStatementFigures>;
 
 function calculateCategoryTotal(amounts: readonly FractionInput[] = []): Fraction {
   return Fraction.sum(amounts).round(2);
 }
 
-/** Rounds each category once. Every other figure derives from the rounded categories. */
-export function calculateStatementFigures(amounts: CategoryAmounts) {
-  const totals = mapCategories((category) => calculateCategoryTotal(amounts[category]));
-  const sumCategories = (categories: readonly StatementCategory[]) =>
-    Fraction.sum(categories.map((category) => totals[category]));
-
-  const directCosts = sumCategories(STATEMENT_CATEGORIES);
-  const indirectBase = sumCategories(INDIRECT_BASE_CATEGORIES);
-  const indirectCosts = indirectBase.multiply(INDIRECT_COST_PERCENTAGE).divide(100).round(2);
+function deriveStatementFigures(getAmount: (line: StatementLineKey) => Fraction) {
+  const sumLines = (lines: readonly StatementLineKey[]) =>
+    Fraction.sum(lines.map(getAmount)).toFixed(2);
   return {
-    personnelEur: totals.personnel.toFixed(2),
-    subcontractingEur: totals.subcontracting.toFixed(2),
-    travelEur: totals.travel.toFixed(2),
-    equipmentEur: totals.equipment.toFixed(2),
-    otherGoodsEur: totals.otherGoods.toFixed(2),
-    otherEur: totals.equipment.add(totals.otherGoods).toFixed(2),
-    otherCategoryEur: totals.otherCategory.toFixed(2),
-    directEur: directCosts.toFixed(2),
-    indirectBaseEur: indirectBase.toFixed(2),
-    indirectEur: indirectCosts.toFixed(2),
-    totalEur: directCosts.add(indirectCosts).toFixed(2),
+    personnelEur: sumLines(['personnel']),
+    subcontractingEur: sumLines(['subcontracting']),
+    travelEur: sumLines(['travel']),
+    equipmentEur: sumLines(['equipment']),
+    otherGoodsEur: sumLines(['otherGoods']),
+    otherEur: sumLines(['equipment', 'otherGoods']),
+    otherCategoryEur: sumLines(['otherCategory']),
+    directEur: sumLines(STATEMENT_CATEGORIES),
+    indirectBaseEur: sumLines(INDIRECT_BASE_CATEGORIES),
+    indirectEur: sumLines(['indirect']),
+    totalEur: sumLines(STATEMENT_LINE_KEYS),
   };
+}
+
+/** Rounds each category once, and takes the indirect costs from the rounded categories. */
+export function calculateStatementFigures(amounts: CategoryAmounts): StatementFigures {
+  const totals = mapCategories((category) => calculateCategoryTotal(amounts[category]));
+  const indirectBase = Fraction.sum(INDIRECT_BASE_CATEGORIES.map((category) => totals[category]));
+  const indirect = indirectBase.multiply(INDIRECT_COST_PERCENTAGE).divide(100).round(2);
+  return deriveStatementFigures((line) => (line === 'indirect' ? indirect : totals[line]));
+}
+
+function sumLine(items: readonly LineAmounts[], line: StatementLineKey): Fraction {
+  return Fraction.sum(items.map((item) => item[`${line}Eur`]));
+}
+
+/** Adds line by line. Indirect costs are added as they are, not calculated again. */
+export function sumStatementFigures(items: readonly LineAmounts[]): StatementFigures {
+  return deriveStatementFigures((line) => sumLine(items, line));
+}
+
+export function subtractStatementFigures(
+  minuend: LineAmounts,
+  subtrahend: LineAmounts,
+): StatementFigures {
+  return deriveStatementFigures((line) =>
+    Fraction.from(minuend[`${line}Eur`]).subtract(subtrahend[`${line}Eur`]),
+  );
+}
+
+export function listNonZeroLines(figures: LineAmounts): StatementLineKey[] {
+  return STATEMENT_LINE_KEYS.filter((line) => !Fraction.from(figures[`${line}Eur`]).isZero());
 }
 
 /** For each category, the amount that makes its rows, displayed in cents, add up to its total. */

@@ -16,3 +16,10 @@ export function findEarlierOpenPeriod<Period extends { index: number; status: st
 ): Period | undefined {
   return periods.find((period) => period.index < periodIndex && period.status !== 'submitted');
 }
+
+/** Only this period can be reopened. `periods` are in the order of their index. */
+export function findLatestSubmittedPeriod<Period extends { status: string }>(
+  periods: readonly Period[],
+): Period | undefined {
+  return periods.filter((period) => period.status === 'submitted').at(-1);
+}

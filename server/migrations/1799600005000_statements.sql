@@ -65,6 +65,26 @@ CREATE TABLE period_submission_statements (
   FOREIGN KEY (period_id, org_id, snapshot_number) REFERENCES statement_snapshots
 );
 
+-- The statements that count as claimed: those of each submitted period's latest submission.
+CREATE VIEW current_submission_statements AS
+SELECT submitted.*, periods.project_id, periods.index AS period_index
+FROM period_submission_statements submitted
+JOIN reporting_periods periods ON periods.id = submitted.period_id
+WHERE periods.submitted_at IS NOT NULL
+  AND submission_number = (SELECT max(number) FROM period_submissions WHERE period_id = periods.id);
+
+-- A submission that the coordinator took back. The submission itself is kept.
+CREATE TABLE period_reopenings (
+  period_id uuid NOT NULL,
+  submission_number integer NOT NULL,
+  reason text NOT NULL,
+  reopened_at timestamptz NOT NULL,
+  reopened_by uuid NOT NULL REFERENCES users,
+  reopened_by_name text NOT NULL,
+  PRIMARY KEY (period_id, submission_number),
+  FOREIGN KEY (period_id, submission_number) REFERENCES period_submissions
+);
+
 -- For tables with a period_id column.
 CREATE FUNCTION enforce_period_lock_by_id() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -100,4 +120,8 @@ CREATE TRIGGER period_submissions_append_only
 
 CREATE TRIGGER period_submission_statements_append_only
   BEFORE UPDATE OR DELETE OR TRUNCATE ON period_submission_statements
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+
+CREATE TRIGGER period_reopenings_append_only
+  BEFORE UPDATE OR DELETE OR TRUNCATE ON period_reopenings
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();

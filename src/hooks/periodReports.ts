@@ -3,15 +3,20 @@ import type { RequestBody } from '../lib/apiContract';
 import { sendRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
-function getPeriodReportQuery(periodId: string) {
+function getPeriodReportQuery(periodId: string, submission?: string) {
   return queryOptions({
-    queryKey: ['periodReports', periodId],
-    queryFn: () => sendRequest('get', '/periods/{periodId}/report', { path: { periodId } }),
+    queryKey: ['periodReports', periodId, submission],
+    queryFn: () =>
+      sendRequest('get', '/periods/{periodId}/report', {
+        path: { periodId },
+        query: { submission: submission ? Number(submission) : undefined },
+      }),
   });
 }
 
-export function usePeriodReport(periodId: string) {
-  return useQuery(getPeriodReportQuery(periodId));
+/** `submission` is the number of a submission that was reopened. */
+export function usePeriodReport(periodId: string, submission?: string) {
+  return useQuery(getPeriodReportQuery(periodId, submission));
 }
 
 export function useSubmitPeriod(periodId: string) {
@@ -19,6 +24,14 @@ export function useSubmitPeriod(periodId: string) {
     mutationFn: (body: RequestBody<'post', '/periods/{periodId}/submit'>) =>
       sendWrite('post', '/periods/{periodId}/submit', { path: { periodId }, body }),
     // The response holds only the period, so the mutation waits for the submitted report.
+    onSuccess: () => queryClient.invalidateQueries(getPeriodReportQuery(periodId)),
+  });
+}
+
+export function useReopenPeriod(periodId: string) {
+  return useMutation({
+    mutationFn: (reason: string) =>
+      sendWrite('post', '/periods/{periodId}/reopen', { path: { periodId }, body: { reason } }),
     onSuccess: () => queryClient.invalidateQueries(getPeriodReportQuery(periodId)),
   });
 }

@@ -7,11 +7,18 @@ const STATEMENT_PATH = '/periods/{periodId}/statements/{orgId}';
 
 type StatementKey = { periodId: string; orgId: string };
 
+/** The route parameters of a statement's screens. `submission` selects a reopened submission. */
+export type StatementParams = StatementKey & { projectId: string; submission?: string };
+
 // A statement contains other people's pay, so it is never persisted.
-function getStatementQuery({ periodId, orgId }: StatementKey) {
+function getStatementQuery({ periodId, orgId, submission }: StatementParams) {
   return queryOptions({
-    queryKey: ['statements', periodId, orgId],
-    queryFn: () => sendRequest('get', STATEMENT_PATH, { path: { periodId, orgId } }),
+    queryKey: ['statements', periodId, orgId, submission],
+    queryFn: () =>
+      sendRequest('get', STATEMENT_PATH, {
+        path: { periodId, orgId },
+        query: { submission: submission ? Number(submission) : undefined },
+      }),
   });
 }
 
@@ -19,8 +26,14 @@ function cacheStatement(statement: Schema<'StatementResponse'>): void {
   queryClient.setQueryData(getStatementQuery(statement).queryKey, statement);
 }
 
-export function useStatement(key: StatementKey) {
-  return useQuery(getStatementQuery(key));
+export function getStatementParams(statement: Schema<'StatementResponse'>): StatementParams {
+  const { projectId, periodId, orgId, isSuperseded, submissionNumber } = statement;
+  const params = { projectId, periodId, orgId };
+  return isSuperseded ? { ...params, submission: String(submissionNumber) } : params;
+}
+
+export function useStatement(params: StatementParams) {
+  return useQuery(getStatementQuery(params));
 }
 
 export function useMarkStatementReady({ periodId, orgId }: StatementKey) {

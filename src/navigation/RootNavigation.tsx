@@ -9,6 +9,8 @@ import { personnelScreens } from '../screens/personnel/screens';
 import { planScreens } from '../screens/plan/screens';
 import { projectScreens } from '../screens/projects/screens';
 import { reportScreens } from '../screens/reports/screens';
+import { adjustmentScreens } from '../screens/adjustments/screens';
+import { ruleScreens } from '../screens/rules/screens';
 import { settingsScreens } from '../screens/settings/screens';
 import { supportScreens } from '../screens/support/screens';
 import { approvalScreens } from '../screens/approvals/screens';
@@ -47,6 +49,8 @@ const RootStack = createNativeStackNavigator({
         ...attachmentScreens,
         ...documentScreens,
         ...reportScreens,
+        ...adjustmentScreens,
+        ...ruleScreens,
         ...supportScreens,
         ...offlineScreens,
         ...historyScreens,

@@ -1,7 +1,7 @@
+import { consolidateStatements } from '@consorta/domain/consolidation';
 import {
   calculateRoundingDifferences,
   calculateStatementFigures,
-  sumStatementTotals,
   type CategoryAmounts,
 } from '@consorta/domain/statementFigures';
 import type { Schema } from '../../../src/lib/apiContract';
@@ -21,6 +21,16 @@ export function saveStatement(statement: Statement): Statement {
   return statements.saveItem(`${statement.periodId}/${statement.orgId}`, statement);
 }
 
+function buildTotals(amounts: CategoryAmounts) {
+  const figures = calculateStatementFigures(amounts);
+  return {
+    ...figures,
+    periodCostsEur: figures.totalEur,
+    adjustmentFigures: calculateStatementFigures({}),
+    euContributionEur: figures.totalEur,
+  };
+}
+
 export function buildStatement(
   period: Period,
   organisation: Pick<Schema<'Organisation'>, 'id' | 'shortName' | 'legalName'>,
@@ -37,16 +47,26 @@ export function buildStatement(
     status: 'draft',
     comment: '',
     invalidationReason: null,
+    submissionNumber: period.status === 'submitted' ? 1 : null,
     isLocked: period.status === 'submitted',
+    isSuperseded: false,
     isExcluded: false,
     signature: null,
-    ...calculateStatementFigures(amounts),
+    ...buildTotals(amounts),
+    pic: null,
+    fundingRate: '1.00',
+    personnelCostMethod: 'annual',
     personMonths: '0.00',
+    workPackages: [],
+    checkCounts: { blocking: 0, warning: 0, note: 0 },
+    checks: [],
+    submissions: [],
     hasMissingRates: false,
     breakdown: {
       personnel: [],
       expenseReports: [],
       costItems: [],
+      adjustments: [],
       roundingEur: calculateRoundingDifferences(amounts),
     },
     unapproved: {
@@ -82,6 +102,13 @@ function listStatements(period: Period): Statement[] {
   return statements.listItems().filter(({ periodId }) => periodId === period.id);
 }
 
+function savePeriod(period: Period): Period {
+  const project = projects.requireItem(period.projectId);
+  const periods = project.periods.map((item) => (item.id === period.id ? period : item));
+  projects.set(project.id, { ...project, periods });
+  return period;
+}
+
 export const reportHandlers = [
   defineHandler('get', STATEMENT_PATH, (request) => {
     const statement = requireStatement(request);
@@ -104,28 +131,33 @@ export const reportHandlers = [
     const period = requirePeriod(request);
     const { submittedAt } = period;
     const summaries = listStatements(period).map(toSummary);
+    const totals = consolidateStatements(summaries);
+    const submittedByName = request.user.displayName;
+    const submission = submittedAt
+      ? { number: 1, submittedAt, submittedByName, totalEur: totals.totalEur, reopening: null }
+      : null;
     return {
       period,
       statements: summaries,
+      associatedPartners: [],
       deliverables: [],
-      totalEur: sumStatementTotals(summaries),
-      readyTotalEur: sumStatementTotals(summaries.filter(({ status }) => status === 'ready')),
-      submission: submittedAt
-        ? { number: 1, submittedAt, submittedByName: request.user.displayName }
-        : null,
+      ...totals,
+      submission,
+      submissions: submission ? [submission] : [],
     };
   }),
   defineHandler('post', '/periods/{periodId}/submit', (request) => {
     const submittedAt = new Date().toISOString();
-    const period: Period = { ...requirePeriod(request), status: 'submitted', submittedAt };
-    const project = projects.requireItem(period.projectId);
-    const periods = project.periods.map((item) => (item.id === period.id ? period : item));
-    projects.set(project.id, { ...project, periods });
+    const period = savePeriod({ ...requirePeriod(request), status: 'submitted', submittedAt });
     for (const statement of listStatements(period)) {
       const isExcluded = request.body.excludedOrgIds?.includes(statement.orgId) ?? false;
-      const figures = isExcluded ? calculateStatementFigures({}) : {};
-      saveStatement({ ...statement, ...figures, isLocked: true, isExcluded });
+      const figures = isExcluded ? buildTotals({}) : {};
+      saveStatement({ ...statement, ...figures, submissionNumber: 1, isLocked: true, isExcluded });
     }
     return period;
   }),
+  defineHandler('post', '/periods/{periodId}/reopen', (request) =>
+    savePeriod({ ...requirePeriod(request), status: 'inReview', submittedAt: null }),
+  ),
+  defineHandler('get', '/periods/{periodId}/adjustments', () => ({ items: [], proposals: [] })),
 ];

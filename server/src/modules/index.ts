@@ -1,6 +1,7 @@
 import type { Route } from '../http/route';
 import { deleteExpiredRecordsJob } from '../jobs/deleteExpiredRecords';
 import type { ScheduledJob } from '../jobs/jobQueue';
+import { adjustmentRoutes } from './adjustments/routes';
 import { deleteUnusedAttachmentsJob } from './attachments/cleanupJob';
 import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
@@ -29,6 +30,7 @@ import { userRoutes } from './users/routes';
 import { workPackageRoutes } from './workPackages/routes';
 
 export const routes: Route[] = [
+  ...adjustmentRoutes,
   ...attachmentRoutes,
   ...authRoutes,
   ...budgetRoutes,

@@ -4,13 +4,13 @@ import { formatEuros, formatQuantity, groupThousands } from '@consorta/domain/nu
 import type { StatementCategory } from '@consorta/domain/statementFigures';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { EmptyState } from '../../components/states/EmptyState';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate, formatDateRange } from '../../lib/calendar';
+import { ExplanationCard } from './ExplanationCard';
 import { FigureRow } from './FigureRow';
 import { getLineAmount, STATEMENT_LINES } from './statementLines';
 
@@ -78,11 +78,6 @@ export function CategoryBreakdown({ statement, category }: Props) {
   const roundingEur = statement.breakdown.roundingEur[category];
   const isInset = rows.some((row) => row.onPress);
 
-  const header = (
-    <AppText variant="secondary" tone="secondary">
-      {explanation}
-    </AppText>
-  );
   const footer = (
     <ListCard>
       {!Fraction.from(roundingEur).isZero() && (
@@ -102,7 +97,7 @@ export function CategoryBreakdown({ statement, category }: Props) {
       items={rows}
       getKey={(row) => row.id}
       renderItem={(row) => <ListRow {...row} />}
-      header={rows.length > 0 && header}
+      header={rows.length > 0 && <ExplanationCard {...STATEMENT_LINES[category]} />}
       footer={rows.length > 0 && footer}
       emptyState={
         <EmptyState

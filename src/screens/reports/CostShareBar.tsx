@@ -1,24 +1,25 @@
 import { Fraction } from '@consorta/domain/fraction';
+import { STATEMENT_LINE_KEYS } from '@consorta/domain/statementFigures';
 import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../lib/apiContract';
 import { getCategoryColor } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
-import { getLineAmount, LINE_KEYS, STATEMENT_LINES } from './statementLines';
+import { getLineAmount, STATEMENT_LINES } from './statementLines';
 
 type Props = {
   statement: Schema<'StatementResponse'>;
 };
 
-/** Each line's share of the total. The rows under it are its text equivalent. */
+/** Each line's share of the period's own costs. The rows under it are its text equivalent. */
 export function CostShareBar({ statement }: Props) {
   const palette = usePalette();
-  const segments = LINE_KEYS.map((key) => ({
+  const segments = STATEMENT_LINE_KEYS.map((key) => ({
     key,
     amount: Fraction.from(getLineAmount(statement, key)).toNumber(),
     color: getCategoryColor(palette, STATEMENT_LINES[key].colorIndex),
   })).filter(({ amount }) => amount > 0);
-  const total = Fraction.from(statement.totalEur).toNumber();
+  const total = Fraction.from(statement.periodCostsEur).toNumber();
 
   return (
     <View

@@ -11,10 +11,10 @@ type Props = {
 };
 
 /** A submitted report keeps the deliverables as they were, so its rows do not open today's. */
-export function DueDeliverablesSection({ report: { period, deliverables } }: Props) {
+export function DueDeliverablesSection({ report: { period, deliverables, submission } }: Props) {
   const navigation = useNavigation();
   const { projectId } = period;
-  const isOpen = period.status !== 'submitted';
+  const isOpen = submission === null;
   const submittedCount = deliverables.filter(({ status }) => status === 'submitted').length;
   const addAction = {
     label: 'Add',

@@ -8,10 +8,17 @@ import { usePalette } from '../../theme/theme';
 
 const CHEVRON_SIZE = 16;
 
+const VARIANTS = {
+  line: { titleVariant: 'secondary', valueVariant: 'label', tone: 'default', isFilled: false },
+  subtotal: { titleVariant: 'label', valueVariant: 'label', tone: 'default', isFilled: false },
+  total: { titleVariant: 'strong', valueVariant: 'strong', tone: 'default', isFilled: true },
+  contribution: { titleVariant: 'label', valueVariant: 'strong', tone: 'accent', isFilled: true },
+} as const;
+
 type Props = {
   title: string;
   value: string;
-  variant?: 'line' | 'subtotal' | 'total';
+  variant?: keyof typeof VARIANTS;
   /** A smaller second line, such as "of which subcontracting". */
   detail?: { title: string; value: string };
   leading?: ReactNode;
@@ -24,18 +31,18 @@ type Props = {
 export function FigureRow(props: Props) {
   const { title, value, variant = 'line', detail, leading, isInset, onPress } = props;
   const { surfaceInput } = usePalette();
-  const emphasis = variant === 'total' ? 'strong' : 'label';
-  const style = [styles.row, variant === 'total' && { backgroundColor: surfaceInput }];
+  const { titleVariant, valueVariant, tone, isFilled } = VARIANTS[variant];
+  const style = [styles.row, isFilled && { backgroundColor: surfaceInput }];
   const label = [title, value, detail?.title, detail?.value].filter(Boolean).join(', ');
   const content = (
     <>
       {leading}
       <View style={styles.cells}>
         <View style={styles.pair}>
-          <AppText variant={variant === 'line' ? 'secondary' : emphasis} style={styles.title}>
+          <AppText variant={titleVariant} tone={tone} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant={emphasis} align="right" isFigure style={styles.value}>
+          <AppText variant={valueVariant} tone={tone} align="right" isFigure style={styles.value}>
             {value}
           </AppText>
         </View>

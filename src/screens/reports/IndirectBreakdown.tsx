@@ -3,10 +3,10 @@ import {
   INDIRECT_BASE_CATEGORIES,
   INDIRECT_COST_PERCENTAGE,
 } from '@consorta/domain/statementFigures';
-import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import type { Schema } from '../../lib/apiContract';
+import { ExplanationCard } from './ExplanationCard';
 import { FigureRow } from './FigureRow';
 import { LineRow } from './LineRow';
 import { STATEMENT_LINES } from './statementLines';
@@ -18,12 +18,10 @@ type Props = {
 export function IndirectBreakdown({ statement }: Props) {
   return (
     <ScreenScrollView>
-      <AppText variant="secondary" tone="secondary">
-        {STATEMENT_LINES.indirect.explanation}
-      </AppText>
+      <ExplanationCard {...STATEMENT_LINES.indirect} />
       <ListCard>
         {INDIRECT_BASE_CATEGORIES.map((category) => (
-          <LineRow key={category} statement={statement} lineKey={category} />
+          <LineRow key={category} figures={statement} lineKey={category} />
         ))}
         <FigureRow variant="subtotal" title="Base" value={formatEuros(statement.indirectBaseEur)} />
         <FigureRow

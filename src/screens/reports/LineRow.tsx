@@ -1,24 +1,26 @@
 import { formatEuros } from '@consorta/domain/numberFormat';
+import type { LineAmounts, StatementLineKey } from '@consorta/domain/statementFigures';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ColorDot } from '../../components/ColorDot';
-import type { Schema } from '../../lib/apiContract';
 import { SPACING } from '../../theme/metrics';
 import { FigureRow } from './FigureRow';
-import { getLineAmount, STATEMENT_LINES, type LineKey } from './statementLines';
+import { getLineAmount, STATEMENT_LINES } from './statementLines';
 
 type Props = {
-  statement: Schema<'StatementResponse'>;
-  lineKey: LineKey;
+  figures: LineAmounts;
+  lineKey: StatementLineKey;
+  isInset?: boolean;
+  formatAmount?(amount: string): string;
   onPress?(): void;
 };
 
-export function LineRow({ statement, lineKey, onPress }: Props) {
+export function LineRow({ figures, lineKey, isInset, formatAmount = formatEuros, onPress }: Props) {
   const { code, title, colorIndex } = STATEMENT_LINES[lineKey];
   return (
     <FigureRow
       title={title}
-      value={formatEuros(getLineAmount(statement, lineKey))}
+      value={formatAmount(getLineAmount(figures, lineKey))}
       leading={
         <View style={styles.code}>
           <ColorDot colorIndex={colorIndex} />
@@ -27,6 +29,7 @@ export function LineRow({ statement, lineKey, onPress }: Props) {
           </AppText>
         </View>
       }
+      isInset={isInset}
       onPress={onPress}
     />
   );

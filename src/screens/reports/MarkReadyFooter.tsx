@@ -16,9 +16,10 @@ type Props = {
   isCoordinator: boolean;
 };
 
-function getHint({ status, hasMissingRates }: Props['statement'], unapprovedItems: string) {
-  if (hasMissingRates) {
-    return { icon: 'lock-closed', text: 'Add the missing personnel rates first' } as const;
+function getHint({ status, checks }: Props['statement'], unapprovedItems: string) {
+  const blockingCheck = checks.find(({ severity }) => severity === 'blocking');
+  if (blockingCheck) {
+    return { icon: 'lock-closed', text: `Fix this first: ${blockingCheck.title}` } as const;
   }
   if (status === 'ready') {
     return { icon: 'information-circle', text: 'Any change puts it back to draft' } as const;
@@ -55,7 +56,7 @@ export function MarkReadyFooter({ statement, isCoordinator }: Props) {
         {canMarkReady && (
           <AppButton
             label="Mark ready"
-            isDisabled={statement.hasMissingRates}
+            isDisabled={statement.checkCounts.blocking > 0}
             needsConnection
             onPress={() => setIsConfirming(true)}
           />

@@ -11,6 +11,7 @@ import {
   getToday,
 } from '../../lib/calendar';
 import { getPeriodStatus } from '../projects/PeriodRow';
+import { SUPERSEDED_STATUS } from './statementLabels';
 
 /** The countdown starts when the period has ended. */
 function getDeadlineStatus(period: Schema<'ReportingPeriod'>): StatusAppearance {
@@ -34,7 +35,8 @@ type Props = {
   report: Schema<'PeriodReport'>;
 };
 
-export function PeriodReportHeader({ acronym, report: { period, totalEur } }: Props) {
+export function PeriodReportHeader({ acronym, report: { period, totalEur, submission } }: Props) {
+  const status = submission?.reopening ? SUPERSEDED_STATUS : getDeadlineStatus(period);
   return (
     <ScreenHeader
       title={`Period ${period.index} report`}
@@ -42,7 +44,7 @@ export function PeriodReportHeader({ acronym, report: { period, totalEur } }: Pr
     >
       <HeaderSummary
         leadingLabel={`Due ${formatCalendarDate(period.dueDate)}`}
-        leading={<HeaderBadge status={getDeadlineStatus(period)} />}
+        leading={<HeaderBadge status={status} />}
         amountLabel="Consolidated total"
         amount={formatEuros(totalEur)}
       />

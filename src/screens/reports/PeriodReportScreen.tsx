@@ -1,14 +1,13 @@
+import { Fraction } from '@consorta/domain/fraction';
 import { formatEuros } from '@consorta/domain/numberFormat';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Monogram } from '../../components/Monogram';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
-import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { ScreenList } from '../../components/screen/ScreenList';
 import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
-import { StatusBadge } from '../../components/StatusBadge';
 import { usePeriodReport } from '../../hooks/periodReports';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
@@ -16,59 +15,112 @@ import { formatCalendarDate } from '../../lib/calendar';
 import { DueDeliverablesSection } from './DueDeliverablesSection';
 import { FigureRow } from './FigureRow';
 import { PeriodReportHeader } from './PeriodReportHeader';
+import { PersonMonthsSection } from './PersonMonthsSection';
 import { PortalNotice } from './PortalNotice';
-import { describeUnapprovedItems, getStatementStatus } from './statementLabels';
+import { ReopenFooter } from './ReopenFooter';
+import { ReportPartnerRow } from './ReportPartnerRow';
+import { describeUnapprovedItems, formatSignedEuros } from './statementLabels';
+import { ReopeningNotice, SubmissionsSection } from './SubmissionsSection';
 import { SubmitPeriodFooter } from './SubmitPeriodFooter';
 
-function PartnerStatementRow({ statement }: { statement: Schema<'StatementSummary'> }) {
-  const navigation = useNavigation();
-  const { projectId, periodId, orgId, orgShortName } = statement;
-  const status = getStatementStatus(statement);
-  return (
-    <ListRow
-      title={orgShortName}
-      subtitle={statement.hasMissingRates ? 'Rates missing' : undefined}
-      detail={<StatusBadge status={status} isInline />}
-      value={formatEuros(statement.totalEur)}
-      leading={<Monogram name={orgShortName} />}
-      statusLabel={status.label}
-      onPress={() => navigation.navigate('Statement', { projectId, periodId, orgId })}
-    />
-  );
-}
+type ReportProps = { report: Schema<'PeriodReport'> };
 
-function PartnersSection({ report }: { report: Schema<'PeriodReport'> }) {
-  const { statements, submission } = report;
+function ReportIntroduction({ report }: ReportProps) {
+  const { period, statements, submission, submissions } = report;
   const readyCount = statements.filter(
     ({ status, isExcluded }) => status === 'ready' && !isExcluded,
   ).length;
-  const summary = `${readyCount} of ${statements.length} ${submission ? 'included' : 'ready'}`;
 
   return (
-    <Section title="Partners" summary={summary}>
-      <ListCard>
-        {statements.map((statement) => (
-          <PartnerStatementRow key={statement.orgId} statement={statement} />
-        ))}
-        {!submission && (
-          <FigureRow
-            variant="total"
-            title="Ready total"
-            value={formatEuros(report.readyTotalEur)}
-            detail={{ title: 'Expected total', value: formatEuros(report.totalEur) }}
-            isInset
-          />
-        )}
-      </ListCard>
-    </Section>
+    <>
+      {submission && (
+        <Notice
+          tone="neutral"
+          icon={submission.reopening ? 'archive' : undefined}
+          title={
+            submission.reopening
+              ? `Version ${submission.number}, as it was submitted`
+              : `Period ${period.index} is locked`
+          }
+          message={`Submitted by ${submission.submittedByName} on ${formatCalendarDate(submission.submittedAt)}.`}
+        />
+      )}
+      <ReopeningNotice submission={submission ?? submissions.at(-1)} />
+      <Section
+        title="Partners"
+        summary={`${readyCount} of ${statements.length} ${submission ? 'included' : 'ready'}`}
+      />
+    </>
   );
 }
 
-type Props = StaticScreenProps<{ projectId: string; periodId: string }>;
+function ReportTotals({ report }: ReportProps) {
+  const { submission, adjustmentsEur } = report;
+  return (
+    <ListCard>
+      {!submission && (
+        <FigureRow
+          variant="subtotal"
+          title="Ready total"
+          value={formatEuros(report.readyTotalEur)}
+        />
+      )}
+      <FigureRow
+        variant="subtotal"
+        title={submission ? 'Total' : 'Expected total'}
+        value={formatEuros(report.totalEur)}
+        detail={
+          Fraction.from(adjustmentsEur).isZero()
+            ? undefined
+            : { title: 'of which adjustments', value: formatSignedEuros(adjustmentsEur) }
+        }
+      />
+      <FigureRow
+        variant="contribution"
+        title="EU contribution"
+        value={formatEuros(report.euContributionEur)}
+      />
+    </ListCard>
+  );
+}
+
+function ReportDetails({ report }: ReportProps) {
+  const navigation = useNavigation();
+  const { projectId, id: periodId } = report.period;
+  const unapprovedItems = describeUnapprovedItems(report.statements);
+  const openSubmission = (submission: string) =>
+    navigation.dispatch(StackActions.push('PeriodReport', { projectId, periodId, submission }));
+
+  return (
+    <>
+      <ReportTotals report={report} />
+      {unapprovedItems ? (
+        <Notice
+          tone="warning"
+          title="Not approved, and not in the totals"
+          message={unapprovedItems}
+        />
+      ) : null}
+      <DueDeliverablesSection report={report} />
+      <PersonMonthsSection {...report} />
+      {!report.submission?.reopening && (
+        <SubmissionsSection submissions={report.submissions} onOpen={openSubmission} />
+      )}
+      <PortalNotice />
+    </>
+  );
+}
+
+type Props = StaticScreenProps<{
+  projectId: string;
+  periodId: string;
+  /** The number of a submission that was reopened. */
+  submission?: string;
+}>;
 
 export function PeriodReportScreen({ route: { params } }: Props) {
   const projectQuery = useProject(params.projectId);
-  const reportQuery = usePeriodReport(params.periodId);
+  const reportQuery = usePeriodReport(params.periodId, params.submission);
   const project = projectQuery.data;
   const report = reportQuery.data;
   if (!project || !report) {
@@ -76,33 +128,30 @@ export function PeriodReportScreen({ route: { params } }: Props) {
   }
 
   const { period, submission } = report;
-  const unapprovedItems = describeUnapprovedItems(report.statements);
+  const footer = submission ? (
+    !submission.reopening && <ReopenFooter project={project} period={period} />
+  ) : (
+    <SubmitPeriodFooter project={project} report={report} />
+  );
   return (
     <Screen
       header={<PeriodReportHeader acronym={project.acronym} report={report} />}
-      footer={
-        period.status !== 'submitted' && <SubmitPeriodFooter project={project} report={report} />
-      }
+      footer={footer}
     >
-      <ScreenScrollView>
-        {submission && (
-          <Notice
-            tone="neutral"
-            title={`Period ${period.index} is locked`}
-            message={`Submitted by ${submission.submittedByName} on ${formatCalendarDate(submission.submittedAt)}.`}
+      <ScreenList
+        items={[...report.statements, ...report.associatedPartners]}
+        getKey={({ orgId }) => orgId}
+        renderItem={(partner) => <ReportPartnerRow partner={partner} />}
+        header={<ReportIntroduction report={report} />}
+        footer={<ReportDetails report={report} />}
+        emptyState={
+          <EmptyState
+            icon="people"
+            title="No statements"
+            message="Each beneficiary’s statement is listed here."
           />
-        )}
-        <PartnersSection report={report} />
-        {unapprovedItems ? (
-          <Notice
-            tone="warning"
-            title="Not approved, and not in the totals"
-            message={unapprovedItems}
-          />
-        ) : null}
-        <DueDeliverablesSection report={report} />
-        <PortalNotice />
-      </ScreenScrollView>
+        }
+      />
     </Screen>
   );
 }

@@ -1,51 +1,35 @@
 import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
 import { formatEuros } from '@consorta/domain/numberFormat';
+import { STATEMENT_LINE_KEYS, type StatementLineKey } from '@consorta/domain/statementFigures';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { AppButton } from '../../components/AppButton';
-import { HeaderSummary } from '../../components/screen/HeaderSummary';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { EmptyState } from '../../components/states/EmptyState';
-import { QueryFallbackScreen } from '../../components/states/QueryFallback';
-import { HeaderBadge } from '../../components/StatusBadge';
-import { useProject } from '../../hooks/projects';
-import { useStatement } from '../../hooks/statements';
+import type { StatementParams } from '../../hooks/statements';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { IndirectBreakdown } from './IndirectBreakdown';
-import { describeStatement, getStatementStatus } from './statementLabels';
-import { getLineAmount, LINE_KEYS, STATEMENT_LINES } from './statementLines';
+import { StatementHeader } from './StatementHeader';
+import { getLineAmount, STATEMENT_LINES } from './statementLines';
+import { StatementLoader, type LoadedStatement } from './StatementLoader';
 
-type Props = StaticScreenProps<{
-  projectId: string;
-  periodId: string;
-  orgId: string;
-  line: string;
-}>;
-
-export function StatementBreakdownScreen({ route: { params } }: Props) {
+function LineBreakdown({
+  project,
+  statement,
+  lineKey,
+}: LoadedStatement & { lineKey: StatementLineKey }) {
   const navigation = useNavigation();
-  const { projectId, periodId } = params;
-  const projectQuery = useProject(projectId);
-  const statementQuery = useStatement(params);
-  const project = projectQuery.data;
-  const statement = statementQuery.data;
-  const lineKey = LINE_KEYS.find((key) => key === params.line) ?? 'personnel';
+  const { projectId, periodId } = statement;
   const { code, title } = STATEMENT_LINES[lineKey];
-  if (!project || !statement) {
-    return <QueryFallbackScreen title={title} queries={[projectQuery, statementQuery]} />;
-  }
-
   const header = (
-    <ScreenHeader title={title} subtitle={describeStatement(project, statement)}>
-      <HeaderSummary
-        leadingLabel="Statement"
-        leading={<HeaderBadge status={getStatementStatus(statement)} />}
-        amountLabel={`Line ${code}`}
-        amount={formatEuros(getLineAmount(statement, lineKey))}
-      />
-    </ScreenHeader>
+    <StatementHeader
+      project={project}
+      statement={statement}
+      title={title}
+      amountLabel={`Line ${code}`}
+      amount={formatEuros(getLineAmount(statement, lineKey))}
+    />
   );
   if (statement.audience === 'coordinator') {
     const message = `The details stay with ${statement.orgShortName}.`;
@@ -78,5 +62,18 @@ export function StatementBreakdownScreen({ route: { params } }: Props) {
         <CategoryBreakdown statement={statement} category={lineKey} />
       )}
     </Screen>
+  );
+}
+
+type Props = StaticScreenProps<StatementParams & { line: string }>;
+
+export function StatementBreakdownScreen({ route: { params } }: Props) {
+  const lineKey = STATEMENT_LINE_KEYS.find((key) => key === params.line) ?? 'personnel';
+  return (
+    <StatementLoader
+      title={STATEMENT_LINES[lineKey].title}
+      params={params}
+      renderScreen={(loaded) => <LineBreakdown {...loaded} lineKey={lineKey} />}
+    />
   );
 }

@@ -1,13 +1,18 @@
-import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
-import { STATEMENT_CATEGORIES } from '@consorta/domain/statementFigures';
+import { formatEuros } from '@consorta/domain/numberFormat';
+import {
+  listNonZeroLines,
+  STATEMENT_CATEGORIES,
+  type StatementLineKey,
+} from '@consorta/domain/statementFigures';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListCard } from '../../components/Card';
+import { getStatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { CostShareBar } from './CostShareBar';
 import { FigureRow } from './FigureRow';
 import { LineRow } from './LineRow';
-import type { LineKey } from './statementLines';
+import { formatFundingRate, formatSignedEuros } from './statementLabels';
 
 type Props = {
   statement: Schema<'StatementResponse'>;
@@ -15,16 +20,18 @@ type Props = {
 
 export function StatementFiguresCard({ statement }: Props) {
   const navigation = useNavigation();
-  const { projectId, periodId, orgId } = statement;
+  const params = getStatementParams(statement);
   const hasBreakdown = statement.audience === 'partner' && !statement.isExcluded;
+  const { adjustmentFigures } = statement;
 
-  function renderLine(lineKey: LineKey) {
+  function renderLine(lineKey: StatementLineKey) {
     const openBreakdown = () =>
-      navigation.navigate('StatementBreakdown', { projectId, periodId, orgId, line: lineKey });
+      navigation.navigate('StatementBreakdown', { ...params, line: lineKey });
     return (
       <LineRow
-        statement={statement}
+        figures={statement}
         lineKey={lineKey}
+        isInset
         onPress={hasBreakdown ? openBreakdown : undefined}
       />
     );
@@ -46,16 +53,25 @@ export function StatementFiguresCard({ statement }: Props) {
           title: 'of which subcontracting',
           value: formatEuros(statement.subcontractingEur),
         }}
-        isInset={hasBreakdown}
+        isInset
       />
       {renderLine('indirect')}
-      <FigureRow
-        variant="total"
-        title="Total"
-        value={formatEuros(statement.totalEur)}
-        detail={{ title: 'Person-months', value: formatQuantity(statement.personMonths) }}
-        isInset={hasBreakdown}
-      />
+      {listNonZeroLines(adjustmentFigures).length > 0 && (
+        <FigureRow
+          title="Adjustments"
+          value={formatSignedEuros(adjustmentFigures.totalEur)}
+          onPress={() => navigation.navigate('Adjustments', params)}
+        />
+      )}
+      <View>
+        <FigureRow variant="total" title="Total" value={formatEuros(statement.totalEur)} isInset />
+        <FigureRow
+          variant="contribution"
+          title={`EU contribution, ${formatFundingRate(statement.fundingRate)}`}
+          value={formatEuros(statement.euContributionEur)}
+          onPress={() => navigation.navigate('StatementContribution', params)}
+        />
+      </View>
     </ListCard>
   );
 }

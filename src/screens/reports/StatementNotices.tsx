@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
@@ -14,6 +13,16 @@ export function StatusNotice({ statement, periodName }: Props) {
     ? `Marked ready by ${signature.signedByName} on ${formatCalendarDate(signature.signedAt)}`
     : '';
 
+  if (statement.isSuperseded) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="archive"
+        title={`Version ${statement.submissionNumber}, as it was submitted`}
+        message={`${periodName} was reopened afterwards. ${signatureText || 'This statement was left out'}.`}
+      />
+    );
+  }
   if (statement.isExcluded) {
     return (
       <Notice
@@ -55,24 +64,4 @@ export function StatusNotice({ statement, periodName }: Props) {
     );
   }
   return null;
-}
-
-export function MissingRateNotice({ statement }: Pick<Props, 'statement'>) {
-  const navigation = useNavigation();
-  const title = 'Approved hours have no rate';
-  if (statement.audience === 'coordinator') {
-    return <Notice tone="danger" title={title} message="Personnel costs are incomplete." />;
-  }
-
-  const rows = statement.breakdown.personnel.filter((row) => row.amountEur === null);
-  const people = rows.map(({ displayName, year }) => `${displayName} (${year})`).join(', ');
-  const year = rows[0]?.year.toString();
-  return (
-    <Notice
-      tone="danger"
-      title={title}
-      message={`The figures lack the cost of ${people}.`}
-      action={{ label: 'Add rate', onPress: () => navigation.navigate('PersonnelRates', { year }) }}
-    />
-  );
 }

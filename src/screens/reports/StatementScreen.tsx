@@ -1,51 +1,58 @@
-import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { ListCard } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { formatEuros } from '@consorta/domain/numberFormat';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
-import { HeaderSummary } from '../../components/screen/HeaderSummary';
 import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { Section } from '../../components/Section';
-import { EmptyState } from '../../components/states/EmptyState';
-import { QueryFallbackScreen } from '../../components/states/QueryFallback';
-import { HeaderBadge } from '../../components/StatusBadge';
-import { useProject } from '../../hooks/projects';
-import { useStatement } from '../../hooks/statements';
+import { getStatementParams, type StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
-import { ApiError } from '../../lib/apiError';
+import { ProposalNotices } from '../adjustments/ProposalNotices';
+import { ChecksCard } from './ChecksCard';
 import { MarkReadyFooter } from './MarkReadyFooter';
+import { PersonMonthsSection } from './PersonMonthsSection';
+import { RecordsSection } from './RecordsSection';
 import { ReturnFooter } from './ReturnFooter';
 import { StatementFiguresCard } from './StatementFiguresCard';
-import {
-  describeStatement,
-  describeUnapprovedItems,
-  getPeriodName,
-  getStatementStatus,
-} from './statementLabels';
-import { MissingRateNotice, StatusNotice } from './StatementNotices';
+import { StatementHeader } from './StatementHeader';
+import { describeUnapprovedItems, getPeriodName } from './statementLabels';
+import { StatementLoader, type LoadedStatement } from './StatementLoader';
+import { StatusNotice } from './StatementNotices';
+import { ReopeningNotice, SubmissionsSection } from './SubmissionsSection';
 import { UnapprovedSection } from './UnapprovedSection';
 
 const TITLE = 'Financial statement';
 
-function PartnerDetails({ statement }: { statement: Schema<'FinancialStatement'> }) {
+type PartnerProps = {
+  statement: Schema<'FinancialStatement'>;
+  hasEarlierPeriod: boolean;
+};
+
+function PartnerNotices({ statement, hasEarlierPeriod }: PartnerProps) {
+  const { submissions, submissionNumber, isLocked } = statement;
+  const submission = isLocked
+    ? submissions.find(({ number }) => number === submissionNumber)
+    : submissions.at(-1);
+  return (
+    <>
+      <ReopeningNotice submission={submission} />
+      {hasEarlierPeriod && !isLocked && <ProposalNotices params={getStatementParams(statement)} />}
+    </>
+  );
+}
+
+function PartnerDetails({ statement, hasEarlierPeriod }: PartnerProps) {
   const navigation = useNavigation();
-  const { projectId, periodId, breakdown } = statement;
+  const openSubmission = (submission: string) =>
+    navigation.dispatch(
+      StackActions.push('Statement', { ...getStatementParams(statement), submission }),
+    );
   return (
     <>
       <UnapprovedSection statement={statement} />
-      <Section title="Records">
-        <ListCard>
-          <ListRow
-            title="Cost items"
-            subtitle={`${formatCount(breakdown.costItems.length, 'item')} in this statement`}
-            leading={<IconTile icon="receipt" />}
-            onPress={() => navigation.navigate('CostItems', { projectId, periodId })}
-          />
-        </ListCard>
-      </Section>
+      <PersonMonthsSection {...statement} />
+      <RecordsSection statement={statement} hasEarlierPeriod={hasEarlierPeriod} />
+      {!statement.isSuperseded && (
+        <SubmissionsSection submissions={statement.submissions} onOpen={openSubmission} />
+      )}
     </>
   );
 }
@@ -61,6 +68,7 @@ function CoordinatorDetails({ statement }: { statement: Schema<'StatementSummary
           message={unapprovedItems}
         />
       ) : null}
+      <PersonMonthsSection {...statement} />
       <Notice
         tone="neutral"
         icon="eye-off"
@@ -71,36 +79,17 @@ function CoordinatorDetails({ statement }: { statement: Schema<'StatementSummary
   );
 }
 
-type Props = StaticScreenProps<{ projectId: string; periodId: string; orgId: string }>;
-
-export function StatementScreen({ route: { params } }: Props) {
-  const projectQuery = useProject(params.projectId);
-  const statementQuery = useStatement(params);
-  const project = projectQuery.data;
-  const { data: statement, error } = statementQuery;
-
-  if (error instanceof ApiError && error.code === 'NOT_IN_SUBMISSION') {
-    return (
-      <Screen header={<ScreenHeader title={TITLE} />}>
-        <ScreenScrollView>
-          <EmptyState icon="lock-closed" title="No statement" message={error.message} />
-        </ScreenScrollView>
-      </Screen>
-    );
-  }
-  if (!project || !statement) {
-    return <QueryFallbackScreen title={TITLE} queries={[projectQuery, statementQuery]} />;
-  }
-
+function StatementView({ project, statement }: LoadedStatement) {
+  const hasEarlierPeriod = project.periods[0]?.id !== statement.periodId;
   const header = (
-    <ScreenHeader title={TITLE} subtitle={describeStatement(project, statement)}>
-      <HeaderSummary
-        leadingLabel="Status"
-        leading={<HeaderBadge status={getStatementStatus(statement)} />}
-        amountLabel={statement.hasMissingRates ? 'Total costs, incomplete' : 'Total costs'}
-        amount={formatEuros(statement.totalEur)}
-      />
-    </ScreenHeader>
+    <StatementHeader
+      project={project}
+      statement={statement}
+      title={TITLE}
+      statusLabel="Status"
+      amountLabel={statement.hasMissingRates ? 'Total costs, incomplete' : 'Total costs'}
+      amount={formatEuros(statement.totalEur)}
+    />
   );
   const footer =
     statement.audience === 'partner' ? (
@@ -112,15 +101,31 @@ export function StatementScreen({ route: { params } }: Props) {
   return (
     <Screen header={header} footer={statement.isLocked ? undefined : footer}>
       <ScreenScrollView>
-        <StatusNotice statement={statement} periodName={getPeriodName(project, params.periodId)} />
-        {statement.hasMissingRates && <MissingRateNotice statement={statement} />}
+        <StatusNotice
+          statement={statement}
+          periodName={getPeriodName(project, statement.periodId)}
+        />
+        {statement.audience === 'partner' && (
+          <PartnerNotices statement={statement} hasEarlierPeriod={hasEarlierPeriod} />
+        )}
         <StatementFiguresCard statement={statement} />
+        {!statement.isExcluded && <ChecksCard statement={statement} />}
         {statement.audience === 'partner' ? (
-          <PartnerDetails statement={statement} />
+          <PartnerDetails statement={statement} hasEarlierPeriod={hasEarlierPeriod} />
         ) : (
           <CoordinatorDetails statement={statement} />
         )}
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+export function StatementScreen({ route }: StaticScreenProps<StatementParams>) {
+  return (
+    <StatementLoader
+      title={TITLE}
+      params={route.params}
+      renderScreen={(loaded) => <StatementView {...loaded} />}
+    />
   );
 }

@@ -1,4 +1,5 @@
-import { formatCount } from '@consorta/domain/numberFormat';
+import { Fraction } from '@consorta/domain/fraction';
+import { formatCount, formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import { STATUSES, type StatusAppearance } from '../../components/statuses';
 import type { Schema } from '../../lib/apiContract';
 
@@ -10,11 +11,31 @@ const EXCLUDED_STATUS: StatusAppearance = {
   tone: 'neutral',
 };
 
-export function getStatementStatus({ status, isLocked, isExcluded }: Statement): StatusAppearance {
+export const SUPERSEDED_STATUS: StatusAppearance = {
+  label: 'Earlier version',
+  icon: 'archive',
+  tone: 'neutral',
+};
+
+export function getStatementStatus(statement: Statement): StatusAppearance {
+  const { status, isLocked, isExcluded, isSuperseded } = statement;
   if (isExcluded) {
     return EXCLUDED_STATUS;
   }
+  if (isSuperseded) {
+    return SUPERSEDED_STATUS;
+  }
   return isLocked ? STATUSES.locked : STATUSES[status];
+}
+
+/** "70%". */
+export function formatFundingRate(fundingRate: string): string {
+  return `${formatQuantity(Fraction.from(fundingRate).multiply(100))}%`;
+}
+
+/** "+€12.00" or "-€12.00". */
+export function formatSignedEuros(amount: string): string {
+  return `${Fraction.from(amount).isGreaterThan(0) ? '+' : ''}${formatEuros(amount)}`;
 }
 
 /** "Period 1". */

@@ -39,6 +39,12 @@ const ATTACHMENT_REFERENCES: AttachmentReference[] = [
       'FROM statement_snapshots snapshots WHERE snapshots.attachment_ids ? attachments.id::text',
     readCondition: buildAdministratorCondition('snapshots.org_id'),
   },
+  {
+    source: `FROM cost_adjustment_attachments evidence
+      JOIN cost_adjustments adjustments ON adjustments.id = evidence.adjustment_id
+      WHERE evidence.attachment_id = attachments.id`,
+    readCondition: buildAdministratorCondition('adjustments.org_id'),
+  },
 ];
 
 function joinExistenceTests(toSubquery: (reference: AttachmentReference) => string): string {

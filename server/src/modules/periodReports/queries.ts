@@ -1,20 +1,24 @@
-import { executeStatement, queryOptionalRow, queryRow, type Queryable } from '../../database/query';
+import { executeStatement, queryRow, queryRows, type Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import type { Deliverable } from '../deliverables/schemas';
-import type { Statement } from '../statements/types';
-import type { Submission } from './schemas';
+import type { CostScope } from '../periodLock/queries';
+import type { ReportingPeriod } from '../projects/schemas';
+import type { ClaimSummary, Statement } from '../statements/types';
 
 /** The layout of the stored deliverables and unapproved items. Increment it when they change. */
 const SUBMISSION_FORMAT_VERSION = 1;
 
-export function findLatestSubmission(database: Queryable, periodId: string) {
-  return queryOptionalRow<Submission & { deliverables: Deliverable[] }>(
+export async function selectSubmittedDeliverables(
+  database: Queryable,
+  periodId: string,
+  submissionNumber: number,
+): Promise<Deliverable[]> {
+  const row = await queryRow<{ deliverables: Deliverable[] }>(
     database,
-    `SELECT number, submitted_at AS "submittedAt", submitted_by_name AS "submittedByName",
-       deliverables
-     FROM period_submissions WHERE period_id = $1 ORDER BY number DESC LIMIT 1`,
-    [periodId],
+    'SELECT deliverables FROM period_submissions WHERE period_id = $1 AND number = $2',
+    [periodId, submissionNumber],
   );
+  return row.deliverables;
 }
 
 /** The caller holds the project's exclusive lock, which makes the next number safe to take. */
@@ -39,7 +43,7 @@ export function insertSubmissionStatements(
   database: Queryable,
   periodId: string,
   submissionNumber: number,
-  statements: readonly Statement[],
+  statements: readonly Statement<ClaimSummary>[],
 ) {
   const rows = statements.map((statement) => ({
     orgId: statement.orgId,
@@ -66,5 +70,41 @@ export function markPeriodSubmitted({ database, user, now }: RequestContext, per
     database,
     'UPDATE reporting_periods SET submitted_at = $2, submitted_by = $3 WHERE id = $1',
     [periodId, now, user.id],
+  );
+}
+
+export function markPeriodOpen(database: Queryable, periodId: string) {
+  return executeStatement(
+    database,
+    'UPDATE reporting_periods SET submitted_at = NULL, submitted_by = NULL WHERE id = $1',
+    [periodId],
+  );
+}
+
+/** Refers to the period's latest submission. */
+export function insertReopening(
+  { database, user, now }: RequestContext,
+  periodId: string,
+  reason: string,
+) {
+  return queryRow<{ submissionNumber: number }>(
+    database,
+    `INSERT INTO period_reopenings (period_id, submission_number, reason, reopened_at, reopened_by,
+       reopened_by_name)
+     SELECT $1, max(number), $2, $3, $4, (SELECT display_name FROM users WHERE id = $4)
+     FROM period_submissions WHERE period_id = $1
+     RETURNING submission_number AS "submissionNumber"`,
+    [periodId, reason, now, user.id],
+  );
+}
+
+export function selectLaterReadyStatements(database: Queryable, period: ReportingPeriod) {
+  return queryRows<CostScope>(
+    database,
+    `SELECT project_id AS "projectId", org_id AS "orgId", start_date AS "startDate",
+       end_date AS "endDate"
+     FROM financial_statements JOIN reporting_periods ON id = period_id
+     WHERE project_id = $1 AND index > $2 AND status = 'ready'`,
+    [period.projectId, period.index],
   );
 }

@@ -1,6 +1,9 @@
 import { defineRoute } from '../../http/route';
 import { reportingPeriodSchema } from '../projects/schemas';
-import { periodParamsSchema, periodReportSchema, submitInputSchema } from './schemas';
+import { periodParamsSchema } from '../statements/figureSchemas';
+import { submissionQuerySchema } from '../statements/schemas';
+import { reopenPeriod } from './reopenService';
+import { periodReportSchema, reopenInputSchema, submitInputSchema } from './schemas';
 import { getPeriodReport, submitPeriod } from './service';
 
 export const periodReportRoutes = [
@@ -10,8 +13,10 @@ export const periodReportRoutes = [
     operationId: 'getPeriodReport',
     summary: "Reads each partner's status and totals, and the deliverables due (coordinator)",
     params: periodParamsSchema,
+    query: submissionQuerySchema,
     response: periodReportSchema,
-    handle: (context, { params }) => getPeriodReport(context, params.periodId),
+    handle: (context, { params, query }) =>
+      getPeriodReport(context, params.periodId, query.submission),
   }),
   defineRoute({
     method: 'post',
@@ -22,5 +27,15 @@ export const periodReportRoutes = [
     body: submitInputSchema,
     response: reportingPeriodSchema,
     handle: (context, { params, body }) => submitPeriod(context, params.periodId, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/periods/{periodId}/reopen',
+    operationId: 'reopenPeriod',
+    summary: 'Unlocks the latest submitted period, and keeps its submission (coordinator)',
+    params: periodParamsSchema,
+    body: reopenInputSchema,
+    response: reportingPeriodSchema,
+    handle: (context, { params, body }) => reopenPeriod(context, params.periodId, body.reason),
   }),
 ];

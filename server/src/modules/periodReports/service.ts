@@ -1,10 +1,12 @@
+import { consolidateStatements } from '@consorta/domain/consolidation';
 import { sumStatementTotals } from '@consorta/domain/statementFigures';
 import { findEarlierOpenPeriod } from '@consorta/domain/statementRules';
-import { isDeepStrictEqual } from 'node:util';
+import type { Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
-import { ConflictError, RuleError } from '../../http/errors';
+import { ConflictError, NotFoundError, RuleError } from '../../http/errors';
 import { appendAuditEvent } from '../audit/auditLog';
 import { selectDeliverablesDue } from '../deliverables/queries';
+import { selectPartners } from '../partners/queries';
 import { selectPeriods } from '../projects/queries';
 import type { ReportingPeriod } from '../projects/schemas';
 import {
@@ -13,10 +15,15 @@ import {
   requirePeriod,
   requirePeriodRole,
 } from '../statements/guards';
-import { calculateStatements, loadStatements } from '../statements/loadStatements';
+import { calculateStatementSummaries, loadStatementSummaries } from '../statements/loadStatements';
 import { toStatementSummary } from '../statements/responses';
-import { loadSignedFigures } from '../statements/snapshots';
-import type { Statement } from '../statements/types';
+import type { Submission } from '../statements/schemas';
+import {
+  listChangedStatements,
+  loadSubmittedSummaries,
+  selectSubmissions,
+} from '../statements/snapshots';
+import type { ClaimSummary, Statement } from '../statements/types';
 import * as queries from './queries';
 import type { PeriodReport, SubmitInput } from './schemas';
 
@@ -32,12 +39,12 @@ async function assertEarlierPeriodsSubmitted(
 }
 
 function applyExclusions(
-  statements: readonly Statement[],
+  statements: readonly Statement<ClaimSummary>[],
   excludedOrgIds: readonly string[],
-): Statement[] {
+): Statement<ClaimSummary>[] {
   const partnerOrgIds = new Set(statements.map((statement) => statement.orgId));
   if (!excludedOrgIds.every((orgId) => partnerOrgIds.has(orgId))) {
-    const message = 'Only partners of this project can be left out.';
+    const message = 'Only beneficiaries of this project can be left out.';
     throw new RuleError('INVALID_INPUT', message, 'excludedOrgIds');
   }
   return statements.map((statement) => ({
@@ -46,45 +53,89 @@ function applyExclusions(
   }));
 }
 
-/** Each statement must be ready, and its recalculation must equal the figures that were signed. */
+/** Each statement must be ready, and its recalculation must equal what was signed. */
 async function assertStatementsSigned(
   { database }: RequestContext,
   periodId: string,
-  statements: readonly Statement[],
+  statements: readonly Statement<ClaimSummary>[],
 ): Promise<void> {
-  const signedFigures = await loadSignedFigures(database, periodId);
-  for (const { orgId, orgShortName, status, claim } of statements) {
-    if (status !== 'ready') {
-      const message = `The statement of ${orgShortName} is not ready. Wait for it, or leave this partner out.`;
-      throw new RuleError('STATEMENT_NOT_READY', message);
-    }
-    if (!isDeepStrictEqual(claim.figures, signedFigures.get(orgId))) {
-      const message = `The figures of ${orgShortName} have changed since they were marked ready. Return the statement so that they can check it.`;
-      throw new ConflictError('STATEMENT_CHANGED', message);
-    }
+  const unreadyStatement = statements.find(({ status }) => status !== 'ready');
+  if (unreadyStatement) {
+    const message = `The statement of ${unreadyStatement.orgShortName} is not ready. Wait for it, or leave this partner out.`;
+    throw new RuleError('STATEMENT_NOT_READY', message);
   }
+  const [changedStatement] = await listChangedStatements(database, periodId, statements);
+  if (changedStatement) {
+    const message = `The figures of ${changedStatement.orgShortName} have changed since they were marked ready. Return the statement so that they can check it.`;
+    throw new ConflictError('STATEMENT_CHANGED', message);
+  }
+}
+
+/** By default the latest submission of a submitted period, and none of an open one. */
+function findShownSubmission(
+  period: ReportingPeriod,
+  submissions: readonly Submission[],
+  submissionNumber: number | undefined,
+): Submission | undefined {
+  if (submissionNumber === undefined) {
+    return period.status === 'submitted' ? submissions.at(-1) : undefined;
+  }
+  const submission = submissions.find(({ number }) => number === submissionNumber);
+  if (!submission) {
+    throw new NotFoundError('version of the report');
+  }
+  return submission;
+}
+
+async function loadReportContent(
+  database: Queryable,
+  period: ReportingPeriod,
+  submissionNumber: number | undefined,
+) {
+  return submissionNumber === undefined
+    ? {
+        statements: await loadStatementSummaries(database, period),
+        deliverables: await selectDeliverablesDue(database, period.projectId, period),
+      }
+    : {
+        statements: await loadSubmittedSummaries(database, period.id, { submissionNumber }),
+        deliverables: await queries.selectSubmittedDeliverables(
+          database,
+          period.id,
+          submissionNumber,
+        ),
+      };
 }
 
 export async function getPeriodReport(
   context: RequestContext,
   periodId: string,
+  submissionNumber?: number,
 ): Promise<PeriodReport> {
   const { database } = context;
   const { period } = await requirePeriodRole(context, periodId, 'coordinator');
-  const statements = await loadStatements(database, period);
-  const summaries = statements.map((statement) => toStatementSummary(period, statement));
-  const submission =
-    period.status === 'submitted'
-      ? await queries.findLatestSubmission(database, periodId)
-      : undefined;
+  const submissions = await selectSubmissions(database, periodId);
+  const submission = findShownSubmission(period, submissions, submissionNumber);
+  const content = await loadReportContent(database, period, submission?.number);
+  const statements = content.statements.map((statement) => toStatementSummary(period, statement));
+  const associatedPartners = (await selectPartners(database, period.projectId))
+    .filter(
+      ({ kind, orgId }) =>
+        kind === 'associated' && !statements.some((item) => item.orgId === orgId),
+    )
+    .map(({ orgId, number, shortName }) => ({
+      orgId,
+      partnerNumber: number,
+      orgShortName: shortName,
+    }));
   return {
     period,
-    statements: summaries,
-    deliverables:
-      submission?.deliverables ?? (await selectDeliverablesDue(database, period.projectId, period)),
-    totalEur: sumStatementTotals(summaries),
-    readyTotalEur: sumStatementTotals(summaries.filter(({ status }) => status === 'ready')),
+    statements,
+    associatedPartners,
+    deliverables: content.deliverables,
+    ...consolidateStatements(statements),
     submission: submission ?? null,
+    submissions,
   };
 }
 
@@ -98,10 +149,13 @@ export async function submitPeriod(
   const period = await acquireOpenPeriod(context, access.period);
   await assertEarlierPeriodsSubmitted(context, period);
 
-  const statements = applyExclusions(await calculateStatements(database, period), excludedOrgIds);
+  const statements = applyExclusions(
+    await calculateStatementSummaries(database, period),
+    excludedOrgIds,
+  );
   const includedStatements = statements.filter((statement) => !statement.isExcluded);
   await assertStatementsSigned(context, periodId, includedStatements);
-  const totalEur = sumStatementTotals(includedStatements.map(({ claim }) => claim.figures));
+  const totalEur = sumStatementTotals(includedStatements.map(({ claim }) => claim));
   assertExpectedTotal(totalEur, expectedTotalEur);
 
   const deliverables = await selectDeliverablesDue(database, period.projectId, period);

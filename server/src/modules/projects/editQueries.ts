@@ -79,6 +79,22 @@ export function selectEverSubmittedPeriods(database: Queryable, projectId: strin
   );
 }
 
+/** The adjustments that are claimed in a period after `periodIndex`, by partner and period. */
+export function selectAdjustmentsAfterPeriod(
+  database: Queryable,
+  projectId: string,
+  periodIndex: number,
+) {
+  return queryRows<{ orgShortName: string; index: number }>(
+    database,
+    `SELECT DISTINCT short_name AS "orgShortName", index FROM cost_adjustments
+     JOIN reporting_periods periods ON periods.id = period_id
+     JOIN organisations ON organisations.id = org_id
+     WHERE periods.project_id = $1 AND index > $2 ORDER BY index, short_name`,
+    [projectId, periodIndex],
+  );
+}
+
 export function selectReadyStatements(database: Queryable, periodIds: readonly string[]) {
   return queryRows<{ orgId: string; startDate: string; endDate: string }>(
     database,

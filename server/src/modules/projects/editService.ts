@@ -50,6 +50,23 @@ async function assertSubmittedPeriodsUnchanged(
   }
 }
 
+async function assertAdjustmentsKeepPeriod(
+  database: Queryable,
+  projectId: string,
+  { periodEndMonths }: ProjectPlan,
+): Promise<void> {
+  const rows = await queries.selectAdjustmentsAfterPeriod(
+    database,
+    projectId,
+    periodEndMonths.length,
+  );
+  assertNoRecords(
+    rows.map(({ orgShortName, index }) => `those of ${orgShortName} in period ${index}`),
+    'RECORDS_OUT_OF_RANGE',
+    'These adjustments are claimed in a period that would be removed',
+  );
+}
+
 async function assertRecordsStayInRange(
   database: Queryable,
   { id: projectId, coordinatorOrgId }: Project,
@@ -135,6 +152,7 @@ export async function updateProject(
   assertCurrentVersion('project', project.version, version);
   await assertSubmittedPeriodsUnchanged(database, project, plan);
   await assertRecordsStayInRange(database, project, plan);
+  await assertAdjustmentsKeepPeriod(database, projectId, plan);
 
   const months = listProjectMonths(plan.startDate, plan.durationMonths);
   const timesheets = await queries.deleteEmptyTimesheetsOutsideMonths(database, projectId, months);

@@ -3,13 +3,15 @@ import { formatEuros } from '@consorta/domain/numberFormat';
 import type { ProjectRole } from '@consorta/domain/projectRules';
 import { acquireLocks } from '../../database/locks';
 import type { RequestContext } from '../../http/context';
-import { ConflictError, NotFoundError } from '../../http/errors';
+import { ConflictError, HttpError, NotFoundError } from '../../http/errors';
 import { requireProjectRole } from '../access/service';
+import { selectPartners } from '../partners/queries';
+import type { PartnerKey } from '../partners/schemas';
 import { assertPeriodOpen } from '../periodLock/service';
 import { findPeriod } from '../projects/queries';
 import type { ReportingPeriod } from '../projects/schemas';
 
-// The checks that statements and period reports share.
+// The checks that statements, period reports and adjustments share.
 
 export async function requirePeriod(
   { database }: RequestContext,
@@ -41,6 +43,20 @@ export async function acquireOpenPeriod(
   const period = await requirePeriod(context, id);
   await assertPeriodOpen(context, projectId, period.startDate);
   return period;
+}
+
+export async function assertBeneficiary(
+  { database }: RequestContext,
+  { projectId, orgId }: PartnerKey,
+): Promise<void> {
+  const partner = (await selectPartners(database, projectId)).find((item) => item.orgId === orgId);
+  if (!partner) {
+    throw new NotFoundError('partner');
+  }
+  if (partner.kind === 'associated') {
+    const message = `${partner.shortName} is an associated partner, so it claims no costs and files no statement.`;
+    throw new HttpError(404, 'ASSOCIATED_PARTNER', message);
+  }
 }
 
 /** Nobody signs a figure that they have not seen. */

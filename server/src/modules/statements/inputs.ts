@@ -1,17 +1,29 @@
+import type { ApprovalStatus } from '@consorta/domain/approvalStatus';
 import { queryRows, type Queryable } from '../../database/query';
-import { loadPersonnelCosts, type PersonCost } from '../personnel/periodCosts';
+import { selectAdjustments } from '../adjustments/queries';
+import { selectPlannedTotals } from '../budgets/queries';
+import {
+  selectEarlierClaims,
+  selectFlaggedTimesheets,
+  selectPayments,
+  selectTimesheetGaps,
+} from '../complianceChecks/queries';
+import { loadPersonnelCosts } from '../personnel/periodCosts';
 import type { ReportingPeriod } from '../projects/schemas';
-import { loadCostItemInputs, type CostItemInput } from './costItemInputs';
+import { selectWorkPackages } from '../workPackages/queries';
+import { loadCostItemInputs } from './costItemInputs';
 import type { ExpenseReportRow } from './schemas';
 
-export type ExpenseReportInput = ExpenseReportRow & { orgId: string; isApproved: boolean };
-
-/** The records from which the statements of one period are calculated. */
-export interface StatementInputs {
-  personnel: PersonCost[];
-  costItems: CostItemInput[];
-  expenseReports: ExpenseReportInput[];
+export interface ExpenseReportInput extends ExpenseReportRow {
+  orgId: string;
+  status: ApprovalStatus;
+  isSelfApproved: boolean;
 }
+
+type PeriodInputs = Awaited<ReturnType<typeof loadPeriodInputs>>;
+
+/** The records from which one partner's statement is calculated and checked. */
+export type StatementInputs = ReturnType<typeof pickPartnerInputs>;
 
 /** Leaves out reports without items, and those of removed travellers, which cannot be approved. */
 function selectExpenseReportInputs(database: Queryable, period: ReportingPeriod, orgIds: string[]) {
@@ -19,7 +31,8 @@ function selectExpenseReportInputs(database: Queryable, period: ReportingPeriod,
     database,
     `SELECT reports.id, org_id AS "orgId", trip_id AS "tripId", display_name AS "displayName",
        destination, start_date AS "startDate", end_date AS "endDate", total_eur AS "amountEur",
-       status = 'approved' AS "isApproved", items.attachment_ids AS "attachmentIds"
+       status, status = 'approved' AND reviewed_by = filed_by AS "isSelfApproved",
+       items.attachment_ids AS "attachmentIds"
      FROM expense_report_details reports
      JOIN users ON users.id = reports.filed_by
      JOIN LATERAL (
@@ -32,23 +45,38 @@ function selectExpenseReportInputs(database: Queryable, period: ReportingPeriod,
   );
 }
 
+/** The same number of queries for one partner or for all. */
 export async function loadPeriodInputs(
   database: Queryable,
   period: ReportingPeriod,
   orgIds: string[],
-): Promise<StatementInputs> {
+) {
   return {
     personnel: await loadPersonnelCosts(database, period, orgIds),
     costItems: await loadCostItemInputs(database, period, orgIds),
     expenseReports: await selectExpenseReportInputs(database, period, orgIds),
+    adjustments: await selectAdjustments(database, period.id, orgIds),
+    workPackages: await selectWorkPackages(database, period.projectId),
+    flaggedTimesheets: await selectFlaggedTimesheets(database, period, orgIds),
+    timesheetGaps: await selectTimesheetGaps(database, period, orgIds),
+    payments: await selectPayments(database, period, orgIds),
+    earlierClaims: await selectEarlierClaims(database, period, orgIds),
+    plannedTotals: await selectPlannedTotals(database, period.projectId),
   };
 }
 
-export function pickPartnerInputs(inputs: StatementInputs, orgId: string): StatementInputs {
+export function pickPartnerInputs(inputs: PeriodInputs, orgId: string) {
   const belongsToPartner = (input: { orgId: string }) => input.orgId === orgId;
   return {
     personnel: inputs.personnel.filter(belongsToPartner),
     costItems: inputs.costItems.filter(belongsToPartner),
     expenseReports: inputs.expenseReports.filter(belongsToPartner),
+    adjustments: inputs.adjustments.filter(belongsToPartner).filter(({ isVoid }) => !isVoid),
+    workPackages: inputs.workPackages,
+    flaggedTimesheets: inputs.flaggedTimesheets.filter(belongsToPartner),
+    timesheetGaps: inputs.timesheetGaps.filter(belongsToPartner),
+    payments: inputs.payments.filter(belongsToPartner),
+    earlierClaims: inputs.earlierClaims.filter(belongsToPartner),
+    plannedTotalEur: inputs.plannedTotals.get(orgId),
   };
 }

@@ -1,31 +1,42 @@
 import type { Queryable } from '../../database/query';
 import type { ReportingPeriod } from '../projects/schemas';
-import { calculateClaim, summariseUnapprovedItems } from './calculation';
+import { calculateStatement, type Calculation } from './calculation';
 import { loadPeriodInputs, pickPartnerInputs } from './inputs';
-import { findPersonnelViolation } from './personnel';
 import { selectStatementStates } from './queries';
-import { loadSubmittedStatements } from './snapshots';
-import type { Statement } from './types';
+import { loadSubmittedStatements, loadSubmittedSummaries } from './snapshots';
+import type { ClaimSummary, Statement } from './types';
 
-/** From today's records, in the same number of queries for one partner (`orgId`) or for all. */
-export async function calculateStatements(
+// Each function returns every beneficiary's statement, or only that of `orgId` when it is given.
+
+async function calculateStatements<Content extends ClaimSummary>(
+  database: Queryable,
+  period: ReportingPeriod,
+  orgId: string | undefined,
+  getClaim: (calculation: Calculation) => Content,
+): Promise<Statement<Content>[]> {
+  const states = await selectStatementStates(database, period.id, orgId);
+  const orgIds = states.map((state) => state.orgId);
+  const inputs = await loadPeriodInputs(database, period, orgIds);
+  return states.map(({ terms, ...state }) => {
+    const calculation = calculateStatement(terms, pickPartnerInputs(inputs, state.orgId));
+    return {
+      ...state,
+      submissionNumber: null,
+      isSuperseded: false,
+      isExcluded: false,
+      claim: getClaim(calculation),
+      unapproved: calculation.unapproved,
+    };
+  });
+}
+
+/** From today's records, even when the period is submitted. */
+export function calculateStatementSummaries(
   database: Queryable,
   period: ReportingPeriod,
   orgId?: string,
-): Promise<Statement[]> {
-  const states = await selectStatementStates(database, period.id, orgId);
-  const orgIds = states.map((state) => state.orgId);
-  const periodInputs = await loadPeriodInputs(database, period, orgIds);
-  return states.map((state) => {
-    const inputs = pickPartnerInputs(periodInputs, state.orgId);
-    return {
-      ...state,
-      isExcluded: false,
-      claim: calculateClaim(inputs),
-      unapproved: summariseUnapprovedItems(inputs),
-      personnelViolation: findPersonnelViolation(inputs.personnel),
-    };
-  });
+): Promise<Statement<ClaimSummary>[]> {
+  return calculateStatements(database, period, orgId, ({ summary }) => summary);
 }
 
 /** A submitted period reads from its snapshots, and any other from today's records. */
@@ -35,6 +46,17 @@ export function loadStatements(
   orgId?: string,
 ): Promise<Statement[]> {
   return period.status === 'submitted'
-    ? loadSubmittedStatements(database, period.id, orgId)
-    : calculateStatements(database, period, orgId);
+    ? loadSubmittedStatements(database, period.id, { orgId })
+    : calculateStatements(database, period, orgId, (calculation) => calculation.buildClaim());
+}
+
+/** As `loadStatements`, without the breakdown and the checks' words. */
+export function loadStatementSummaries(
+  database: Queryable,
+  period: ReportingPeriod,
+  orgId?: string,
+): Promise<Statement<ClaimSummary>[]> {
+  return period.status === 'submitted'
+    ? loadSubmittedSummaries(database, period.id, { orgId })
+    : calculateStatementSummaries(database, period, orgId);
 }

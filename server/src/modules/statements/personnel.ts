@@ -1,11 +1,10 @@
 import { intersectRanges } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
-import { formatQuantity } from '@consorta/domain/numberFormat';
 import { DAY_DECIMAL_PLACES } from '@consorta/domain/personnelCost';
 import { sumCostsInPeriod } from '@consorta/domain/personnelCostEntries';
 import type { PersonnelClaimLine } from '@consorta/domain/personnelCostMethods';
 import { calculatePersonMonths } from '@consorta/domain/statementFigures';
-import { sumHours, type RuleViolation } from '@consorta/domain/timesheetRules';
+import { sumHours } from '@consorta/domain/timesheetRules';
 import {
   convertHoursToDays,
   getHoursPerDay,
@@ -122,37 +121,4 @@ export function summariseUnapprovedTimesheets(
     valueEur: Fraction.sum(items.map((item) => item.valueEur)).toFixed(2),
     hoursWithoutRate: Fraction.sum(items.map((item) => item.hoursWithoutRate)).toDecimalString(2),
   };
-}
-
-export function findRowWithoutRate(rows: readonly PersonnelRow[]): PersonnelRow | undefined {
-  return rows.find((row) => row.amountEur === null);
-}
-
-function listViolations({ displayName, claim, yearsAboveCap }: PersonCost): RuleViolation[] {
-  return [
-    ...claim.uncoveredHours.map(({ date, reason }) =>
-      reason === 'noCostEntry'
-        ? {
-            code: 'PERSONNEL_RATE_MISSING',
-            message: `${displayName} has approved hours in ${getYear(date)} but no personnel rate. Add the rate first.`,
-          }
-        : {
-            code: 'EMPLOYMENT_MISSING',
-            message: `${displayName} has approved hours in ${getYear(date)} outside their working time. Check their contracts and parental leave.`,
-          },
-    ),
-    ...claim.entriesToSplit.map(({ entry }) => ({
-      code: 'COST_ENTRY_SPLIT_REQUIRED',
-      message: `The ${getYear(entry.startDate)} costs of ${displayName} cross the start or end of this period. Split them first.`,
-    })),
-    ...yearsAboveCap.map(({ year, usedDays, dayCap }) => ({
-      code: 'DAY_CAP_EXCEEDED',
-      message: `${displayName} has ${formatQuantity(usedDays)} days in ${year}, above their cap of ${formatQuantity(dayCap)}. Correct their hours or their contract first.`,
-    })),
-  ];
-}
-
-/** The first personnel problem that blocks "ready". */
-export function findPersonnelViolation(people: readonly PersonCost[]): RuleViolation | undefined {
-  return people.flatMap(listViolations)[0];
 }

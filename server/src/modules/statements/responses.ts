@@ -1,10 +1,8 @@
 import type { ReportingPeriod } from '../projects/schemas';
-import { findRowWithoutRate } from './personnel';
-import type { FinancialStatement, StatementSummary } from './schemas';
-import type { Statement } from './types';
+import type { FinancialStatement, StatementSummary, Submission } from './schemas';
+import type { ClaimSummary, Statement } from './types';
 
-function toCommonFields(period: ReportingPeriod, statement: Statement) {
-  const { figures, personMonths, breakdown } = statement.claim;
+function toCommonFields(period: ReportingPeriod, { claim, ...statement }: Statement<ClaimSummary>) {
   return {
     projectId: period.projectId,
     periodId: period.id,
@@ -12,14 +10,25 @@ function toCommonFields(period: ReportingPeriod, statement: Statement) {
     partnerNumber: statement.partnerNumber,
     orgShortName: statement.orgShortName,
     orgLegalName: statement.orgLegalName,
+    pic: claim.pic,
     status: statement.status,
     comment: statement.comment,
-    isLocked: period.status === 'submitted',
+    submissionNumber: statement.submissionNumber,
+    isLocked: statement.submissionNumber !== null,
+    isSuperseded: statement.isSuperseded,
     isExcluded: statement.isExcluded,
     signature: statement.signature,
-    ...figures,
-    personMonths,
-    hasMissingRates: findRowWithoutRate(breakdown.personnel) !== undefined,
+    ...claim.figures,
+    periodCostsEur: claim.figures.totalEur,
+    adjustmentFigures: claim.adjustmentFigures,
+    totalEur: claim.totalEur,
+    fundingRate: claim.fundingRate,
+    euContributionEur: claim.euContributionEur,
+    personnelCostMethod: claim.personnelCostMethod,
+    personMonths: claim.personMonths,
+    workPackages: claim.workPackages,
+    hasMissingRates: claim.hasMissingRates,
+    checkCounts: claim.checkCounts,
   };
 }
 
@@ -27,19 +36,22 @@ function toCommonFields(period: ReportingPeriod, statement: Statement) {
 export function toFinancialStatement(
   period: ReportingPeriod,
   statement: Statement,
+  submissions: Submission[],
 ): FinancialStatement {
   return {
     audience: 'partner',
     ...toCommonFields(period, statement),
     invalidationReason: statement.invalidationReason,
     breakdown: statement.claim.breakdown,
+    checks: statement.claim.checks,
     unapproved: statement.unapproved,
+    submissions,
   };
 }
 
 export function toStatementSummary(
   period: ReportingPeriod,
-  statement: Statement,
+  statement: Statement<ClaimSummary>,
 ): StatementSummary {
   return {
     audience: 'coordinator',

@@ -5,6 +5,7 @@ import {
   returnInputSchema,
   statementParamsSchema,
   statementResponseSchema,
+  submissionQuerySchema,
 } from './schemas';
 import { getStatement, markStatementReady, returnStatement } from './service';
 
@@ -15,8 +16,9 @@ export const statementRoutes = [
     operationId: 'getStatement',
     summary: "Reads a statement (administrator), or another partner's totals (coordinator)",
     params: statementParamsSchema,
+    query: submissionQuerySchema,
     response: statementResponseSchema,
-    handle: (context, { params }) => getStatement(context, params),
+    handle: (context, { params, query }) => getStatement(context, params, query.submission),
   }),
   defineRoute({
     method: 'post',

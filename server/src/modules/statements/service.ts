@@ -1,31 +1,56 @@
+import type { CheckCode } from '@consorta/domain/complianceChecks';
 import { canMarkStatementReady, canReturnStatement } from '@consorta/domain/statementRules';
 import type { RequestContext } from '../../http/context';
 import { ForbiddenError, HttpError, NotFoundError, RuleError } from '../../http/errors';
 import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
 import { notifyStatementReturned } from '../notifications/returnEmails';
 import type { ReportingPeriod } from '../projects/schemas';
-import { acquireOpenPeriod, assertExpectedTotal, requirePeriodRole } from './guards';
+import {
+  acquireOpenPeriod,
+  assertBeneficiary,
+  assertExpectedTotal,
+  requirePeriodRole,
+} from './guards';
 import { loadStatements } from './loadStatements';
 import { upsertStatementStatus } from './queries';
 import { toFinancialStatement, toStatementSummary } from './responses';
 import type { FinancialStatement, StatementKey, StatementResponse } from './schemas';
-import { insertSnapshot } from './snapshots';
+import { insertSnapshot, loadSubmittedStatements, selectSubmissions } from './snapshots';
 import type { Statement } from './types';
 
+const BLOCKING_ERROR_CODES: Partial<Record<CheckCode, string>> = {
+  uncoveredHours: 'PERSONNEL_RATE_MISSING',
+  costEntryToSplit: 'COST_ENTRY_SPLIT_REQUIRED',
+  annualCapExceeded: 'DAY_CAP_EXCEEDED',
+};
+
 async function requireStatement(
-  { database }: RequestContext,
+  context: RequestContext,
   period: ReportingPeriod,
   orgId: string,
+  submissionNumber?: number,
 ): Promise<Statement> {
-  const [statement] = await loadStatements(database, period, orgId);
+  const { database } = context;
+  const [statement] = submissionNumber
+    ? await loadSubmittedStatements(database, period.id, { orgId, submissionNumber })
+    : await loadStatements(database, period, orgId);
   if (statement) {
     return statement;
   }
-  if (period.status === 'submitted') {
-    const message = `This organisation was not a partner when period ${period.index} was submitted.`;
-    throw new HttpError(404, 'NOT_IN_SUBMISSION', message);
-  }
-  throw new NotFoundError('partner');
+  await assertBeneficiary(context, { projectId: period.projectId, orgId });
+  const message = `This organisation was not a beneficiary when period ${period.index} was submitted.`;
+  throw new HttpError(404, 'NOT_IN_SUBMISSION', message);
+}
+
+async function getOwnStatement(
+  context: RequestContext,
+  period: ReportingPeriod,
+  orgId: string,
+  submissionNumber?: number,
+): Promise<FinancialStatement> {
+  const statement = await requireStatement(context, period, orgId, submissionNumber);
+  const submissions = await selectSubmissions(context.database, period.id, orgId);
+  return toFinancialStatement(period, statement, submissions);
 }
 
 function appendStatementEvent(
@@ -44,27 +69,33 @@ function appendStatementEvent(
   });
 }
 
-function assertCanMarkReady({ status, personnelViolation }: Statement): void {
+function assertCanMarkReady({ status, claim }: Statement): void {
   if (!canMarkStatementReady(status)) {
     throw new RuleError('INVALID_STATUS', 'This statement is already marked ready.');
   }
-  if (personnelViolation) {
-    throw new RuleError(personnelViolation.code, personnelViolation.message);
+  const check = claim.checks.find(({ severity }) => severity === 'blocking');
+  if (check) {
+    const code = BLOCKING_ERROR_CODES[check.code] ?? 'CHECK_FAILED';
+    throw new RuleError(code, `${check.title}: ${check.summary}. Fix this first.`);
   }
 }
 
 export async function getStatement(
   context: RequestContext,
   { periodId, orgId }: StatementKey,
+  submissionNumber?: number,
 ): Promise<StatementResponse> {
   const { period, membership } = await requirePeriodRole(context, periodId, 'partnerAdmin');
   if (membership.orgId === orgId) {
-    return toFinancialStatement(period, await requireStatement(context, period, orgId));
+    return getOwnStatement(context, period, orgId, submissionNumber);
   }
   if (membership.role !== 'coordinator') {
     throw new ForbiddenError("You can only see your own organisation's statement.");
   }
-  return toStatementSummary(period, await requireStatement(context, period, orgId));
+  return toStatementSummary(
+    period,
+    await requireStatement(context, period, orgId, submissionNumber),
+  );
 }
 
 export async function markStatementReady(
@@ -78,7 +109,7 @@ export async function markStatementReady(
   }
   const period = await acquireOpenPeriod(context, access.period);
   const statement = await requireStatement(context, period, key.orgId);
-  const { totalEur } = statement.claim.figures;
+  const { totalEur } = statement.claim;
   assertCanMarkReady(statement);
   assertExpectedTotal(totalEur, expectedTotalEur);
 
@@ -88,7 +119,7 @@ export async function markStatementReady(
     action: 'markedReady',
     newValues: { status: 'ready', snapshotNumber, totalEur },
   });
-  return toFinancialStatement(period, await requireStatement(context, period, key.orgId));
+  return getOwnStatement(context, period, key.orgId);
 }
 
 export async function returnStatement(

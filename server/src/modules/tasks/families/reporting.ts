@@ -17,6 +17,7 @@ interface PeriodProgress {
   ownComment: string | null;
 }
 
+/** No rows for a project in which the user's organisation is an associated partner. */
 function selectPeriodProgress({ database, orgId }: TaskScope, projects: readonly Project[]) {
   return queryRows<PeriodProgress>(
     database,
@@ -28,8 +29,8 @@ function selectPeriodProgress({ database, orgId }: TaskScope, projects: readonly
      JOIN partners USING (project_id)
      LEFT JOIN financial_statements statements
        ON (statements.period_id, statements.org_id) = (periods.id, partners.org_id)
-     WHERE project_id = ANY($1) AND submitted_at IS NULL
-     GROUP BY periods.id`,
+     WHERE project_id = ANY($1) AND submitted_at IS NULL AND kind = 'beneficiary'
+     GROUP BY periods.id HAVING bool_or(partners.org_id = $2)`,
     [projects.map(({ id }) => id), orgId],
   );
 }

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { Notice } from '../../components/Notice';
+import { useAdjustments } from '../../hooks/adjustments';
+import type { StatementParams } from '../../hooks/statements';
+import { formatSignedEuros } from '../reports/statementLabels';
+
+type Props = {
+  params: StatementParams;
+};
+
+/** On an open statement: each earlier period whose records no longer match what was claimed. */
+export function ProposalNotices({ params }: Props) {
+  const navigation = useNavigation();
+  const proposals = useAdjustments(params.periodId).data?.proposals ?? [];
+  return proposals.map(({ adjustedPeriodIndex, figures, hasMissingRates }) => (
+    <Notice
+      key={adjustedPeriodIndex}
+      tone="warning"
+      icon="swap-vertical"
+      title={`Period ${adjustedPeriodIndex} differs from today’s records`}
+      message={
+        hasMissingRates
+          ? 'Some of its hours have no rate.'
+          : `Proposed adjustment: ${formatSignedEuros(figures.totalEur)}`
+      }
+      action={{ label: 'Review', onPress: () => navigation.navigate('Adjustments', params) }}
+    />
+  ));
+}

@@ -1,0 +1,7 @@
+import { AdjustmentsScreen } from './AdjustmentsScreen';
+import { EditAdjustmentScreen } from './EditAdjustmentScreen';
+
+export const adjustmentScreens = {
+  Adjustments: AdjustmentsScreen,
+  EditAdjustment: EditAdjustmentScreen,
+};

@@ -1,0 +1,5 @@
+import { RulesScreen } from './RulesScreen';
+
+export const ruleScreens = {
+  Rules: RulesScreen,
+};
