@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { SignatureSection } from '../../components/SignatureSection';
 import type { Schema } from '../../lib/apiContract';
 import { HistoryRow } from '../history/HistoryRow';
 import { createBaseline } from '../timesheets/monthBaseline';
@@ -8,7 +9,6 @@ import { MonthGrid } from '../timesheets/MonthGrid';
 import { MonthSummary } from '../timesheets/MonthSummary';
 import { WorkPackageTotals } from '../timesheets/WorkPackageTotals';
 import { DayHoursSheet } from './DayHoursSheet';
-import { Signatures } from './Signatures';
 
 type Props = {
   timesheet: Schema<'TimesheetMonth'>;
@@ -64,7 +64,7 @@ export function ReviewedMonth({ timesheet, workPackages }: Props) {
         onSelectDate={setSelectedDate}
       />
       <MonthSummary entries={entries} baseline={createBaseline(timesheet)} />
-      <Signatures timesheet={timesheet} />
+      <SignatureSection submitterName={timesheet.displayName} record={timesheet} />
       <HistoryRow record={{ recordType: 'timesheet', ...timesheet }} />
       {selectedDate && (
         <DayHoursSheet

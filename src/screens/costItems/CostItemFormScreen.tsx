@@ -10,6 +10,7 @@ import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useDeleteCostItem, useSaveCostItem } from '../../hooks/costItems';
 import type { Schema } from '../../lib/apiContract';
 import { showSuccess } from '../../store/snackbarStore';
+import { HistoryRow } from '../history/HistoryRow';
 import { CostItemFields } from './CostItemFields';
 import { costItemFormSchema, getNewCostItemValues, toCostItemFormValues } from './costItemForm';
 
@@ -114,6 +115,7 @@ export function CostItemFormScreen({ project, period, costItem, initialCategory 
         selectableDates={costItem ? openDates : period}
         onRetryUpload={form.submit}
       />
+      {costItem && <HistoryRow record={{ recordType: 'costItem', id: costItem.id }} />}
       {costItem && isConfirmingDeletion && (
         <DeleteCostItemSheet
           costItem={costItem}

@@ -15,6 +15,7 @@ import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
 import { AttachmentRow } from '../attachments/AttachmentRow';
+import { HistoryRow } from '../history/HistoryRow';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { LockedCostsNotice } from './LockedCostsNotice';
 
@@ -78,6 +79,7 @@ export function LockedCostItemScreen({ project, period, costItem }: Props) {
             <AttachmentRow file={costItem.attachment} />
           </Section>
         )}
+        {costItem && <HistoryRow record={{ recordType: 'costItem', id: costItem.id }} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { useCurrentUser } from '../../hooks/session';
 import { retryRecord } from '../../offline/recordActions';
 import { showFailure } from '../../store/snackbarStore';
+import { HistoryRow } from '../history/HistoryRow';
 import { DiscardReportButton } from './DiscardReportButton';
 import { ExpenseItemList } from './ExpenseItemList';
 import { OwnReportFooter } from './OwnReportFooter';
@@ -62,6 +63,9 @@ function ReportContent({ project, trip, report }: OwnReportProps) {
       )}
       {trip.ownReport && (
         <SignatureSection submitterName={trip.ownReport.filerName} record={trip.ownReport} />
+      )}
+      {trip.ownReport && (
+        <HistoryRow record={{ recordType: 'expenseReport', id: trip.ownReport.id }} />
       )}
     </ScreenScrollView>
   );

@@ -9,6 +9,7 @@ import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { STATUSES } from '../../components/statuses';
 import { useExpenseReport } from '../../hooks/expenseReports';
 import type { Schema } from '../../lib/apiContract';
+import { HistoryRow } from '../history/HistoryRow';
 import { ExpenseItemList } from './ExpenseItemList';
 import { ExpenseReviewFooter } from './ExpenseReviewFooter';
 import { REPORT_TITLE, ReportHeader } from './ReportHeader';
@@ -51,6 +52,7 @@ function ReviewView({ project, trip, report }: ViewProps) {
         )}
         <ExpenseItemList items={items} />
         <SignatureSection submitterName={filerName} record={report} />
+        <HistoryRow record={{ recordType: 'expenseReport', id: report.id }} />
       </ScreenScrollView>
     </Screen>
   );

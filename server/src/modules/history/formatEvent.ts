@@ -1,14 +1,18 @@
+import { adjustmentFormat } from './formats/adjustment';
 import { costItemFormat, expenseReportFormat } from './formats/costs';
 import type { EventFormat, Field, FormatContext } from './formats/eventFormat';
-import { personnelRateFormat } from './formats/pay';
+import { employmentFormat, outsideDaysFormat, personnelRateFormat } from './formats/pay';
 import { periodFormat, statementFormat } from './formats/reporting';
 import { timesheetFormat } from './formats/timesheet';
 import type { StoredEvent } from './queries';
 import type { HistoryChange, HistoryEntry } from './schemas';
 
 const EVENT_FORMATS: Record<string, EventFormat> = {
+  adjustment: adjustmentFormat,
   costItem: costItemFormat,
+  employment: employmentFormat,
   expenseReport: expenseReportFormat,
+  outsideDays: outsideDaysFormat,
   period: periodFormat,
   personnelRate: personnelRateFormat,
   statement: statementFormat,

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createAdministrator, type TestMember } from '../../../test/factories/accounts';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
 import { getHistory, sendHistoryRequest } from '../../../test/factories/history';
+import { HALF_TIME, setEmployments } from '../../../test/factories/personnel';
 import {
   createPartnerAdministrator,
   createStaffMember,
@@ -168,6 +169,18 @@ describe('pay', () => {
     ]);
   });
 
+  it('describes a new contract', async () => {
+    const { coordinator, member, query } = await setUpPay();
+    await setEmployments(coordinator, member, { items: [HALF_TIME] });
+    expect((await getHistory(member, query)).items[0]?.changes).toEqual([
+      {
+        label: 'Contract from 1 Jan 2020',
+        oldValue: null,
+        newValue: '50%, 8 h a day, no end date',
+      },
+    ]);
+  });
+
   it("refuses a supervisor and another organisation's administrator", async () => {
     const { project, member, query } = await setUpPay();
     const supervisor = await createStaffMember(project, member, { canApprove: true });
@@ -177,6 +190,18 @@ describe('pay', () => {
 });
 
 describe('a cost item', () => {
+  it('shows the fields that changed', async () => {
+    const { project, coordinator } = await setUpProject();
+    const item = await createCostItem(coordinator, project);
+    const body = { ...item, amount: '900', supplier: 'Voltix' };
+    await coordinator.client.put(`/cost-items/${item.id}`).send(body).expect(200);
+    const history = await getHistory(coordinator, { recordType: 'costItem', recordId: item.id });
+    expect(history.items[0]?.changes).toEqual([
+      { label: 'Amount', oldValue: '€1,000.00', newValue: '€900.00' },
+      { label: 'Supplier', oldValue: null, newValue: 'Voltix' },
+    ]);
+  });
+
   it('is shown to its own administrators only', async () => {
     const { project, coordinator } = await setUpProject();
     const partner = await createPartnerAdministrator(project);

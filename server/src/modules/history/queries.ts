@@ -26,8 +26,8 @@ export interface EventFilter {
   isIdReusable?: boolean;
 }
 
-export const PAY_ENTITY_TYPES = ['personnelRate'];
-export const STATEMENT_ENTITY_TYPES = ['statement'];
+export const PAY_ENTITY_TYPES = ['personnelRate', 'employment', 'outsideDays'];
+export const STATEMENT_ENTITY_TYPES = ['statement', 'adjustment'];
 
 // $1 is the viewer's organisation.
 const EVENT_COLUMNS = `events.id::text, occurred_at AS "occurredAt",

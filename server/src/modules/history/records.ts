@@ -86,6 +86,7 @@ export const RECORD_LOADERS: Record<HistoryQuery['recordType'], RecordLoader> = 
     return {
       name: `${orgShortName} · period ${index} statement`,
       projectId,
+      // An adjustment's explanation can name people and their pay.
       entityTypes: orgId === context.user.orgId ? STATEMENT_ENTITY_TYPES : ['statement'],
       entityIdPrefix: `${periodId}/${orgId}`,
     };

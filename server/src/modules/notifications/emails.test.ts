@@ -9,6 +9,7 @@ import {
   sendTimesheetAction,
   setUpTimesheet,
 } from '../../../test/factories/timesheets';
+import { createSubmittedReport, sendReportAction, setUpTrip } from '../../../test/factories/trips';
 import { listEnqueuedEmails } from '../../../test/testServer';
 
 describe('preferences', () => {
@@ -66,6 +67,20 @@ describe('a returned timesheet', () => {
     await sendTimesheetAction(approver, timesheet, 'return').expect(200);
     expect(await listEnqueuedEmails(member.email)).toEqual([]);
   });
+});
+
+it('links the filer to their returned expense report', async () => {
+  const { coordinator, project, trip, traveller } = await setUpTrip();
+  const report = await createSubmittedReport(trip, traveller);
+  await sendReportAction(coordinator, report, 'return').expect(200);
+  expect(await listEnqueuedEmails(traveller.email)).toMatchObject([
+    {
+      subject: 'GRIDX: your expense report for Brno, Czechia was returned',
+      text: expect.stringContaining(
+        `consorta://expense-report?projectId=${project.id}&tripId=${trip.id}`,
+      ),
+    },
+  ]);
 });
 
 it('links to a statement that became a draft again', async () => {

@@ -1,12 +1,12 @@
 import { EURO, formatCurrencyAmount, formatFxRate } from '@consorta/domain/currency';
-import { formatEuros } from '@consorta/domain/numberFormat';
+import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
+import { formatRatio } from '@consorta/domain/ratio';
 import { z } from 'zod';
 import { formatCalendarDate } from '../../../calendar';
 import {
   APPROVAL_ACTIONS,
   createEditActions,
   createStatusField,
-  createTextValuesSchema,
   formatEnumValue,
   getReturnComment,
   getWorkPackageName,
@@ -30,18 +30,22 @@ const reportValuesSchema = z.object({
   totalEur: z.string().optional(),
 });
 
-const costItemDetailsSchema = createTextValuesSchema([
-  'supplier',
-  'accountingReference',
-  'workPackageId',
-]);
+const costItemSchema = costSchema.extend({
+  supplier: z.string(),
+  accountingReference: z.string(),
+  workPackageId: z.string().nullable(),
+  depreciation: z
+    .object({ startDate: z.string(), usefulLifeMonths: z.number(), usageShare: z.string() })
+    .nullish(),
+});
 
 const CATEGORY_LABELS: Record<string, string> = {
   otherGoods: 'Goods and services',
   otherCategory: 'Other categories',
+  indirect: 'Indirect costs',
 };
 
-function formatCategory(category: string): string {
+export function formatCategory(category: string): string {
   return CATEGORY_LABELS[category] ?? formatEnumValue(category);
 }
 
@@ -87,11 +91,11 @@ export const expenseReportFormat: EventFormat = {
 export const costItemFormat: EventFormat = {
   actions: createEditActions('Cost'),
   listFields(values, context) {
-    const { data: cost } = costSchema.safeParse(values);
+    const { data: cost } = costItemSchema.safeParse(values);
     if (!cost) {
       return [];
     }
-    const { supplier, accountingReference, workPackageId } = costItemDetailsSchema.parse(values);
+    const { supplier, accountingReference, workPackageId, depreciation } = cost;
     return [
       { label: 'Description', value: cost.description },
       { label: 'Amount', value: formatAmount(cost) },
@@ -100,6 +104,12 @@ export const costItemFormat: EventFormat = {
       { label: 'Supplier', value: supplier },
       { label: 'Accounting reference', value: accountingReference },
       { label: 'Work package', value: workPackageId && getWorkPackageName(context, workPackageId) },
+      { label: 'In use from', value: depreciation && formatCalendarDate(depreciation.startDate) },
+      {
+        label: 'Useful life',
+        value: depreciation && formatCount(depreciation.usefulLifeMonths, 'month'),
+      },
+      { label: 'Share of use', value: depreciation && formatRatio(depreciation.usageShare) },
       { label: 'Invoice', value: cost.attachmentId && 'Attached', fileId: cost.attachmentId },
     ];
   },

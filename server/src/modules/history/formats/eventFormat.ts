@@ -28,15 +28,6 @@ export interface EventFormat {
   isSortedByKey?: boolean;
 }
 
-/** Reads the listed keys of stored values, each of which may be absent or null. */
-export function createTextValuesSchema<Key extends string>(keys: readonly Key[]) {
-  const valueSchema = z.union([z.string(), z.number().transform(String)]).nullish();
-  return z.preprocess(
-    (values: Record<string, unknown>) => Object.fromEntries(keys.map((key) => [key, values[key]])),
-    z.record(z.enum(keys), valueSchema),
-  );
-}
-
 /** "inReview" becomes "In review". */
 export function formatEnumValue(value: string): string {
   const words = value.replace(/[A-Z]/g, ' $&').toLowerCase();
@@ -47,7 +38,7 @@ export function getWorkPackageName({ names }: FormatContext, workPackageId: stri
   return names.get(workPackageId) ?? 'Deleted work package';
 }
 
-const approvalValuesSchema = createTextValuesSchema(['status', 'comment']);
+const approvalValuesSchema = z.object({ status: z.string(), comment: z.string() }).partial();
 
 export function createStatusField(values: unknown): Field {
   const { status } = approvalValuesSchema.parse(values);
@@ -55,7 +46,7 @@ export function createStatusField(values: unknown): Field {
 }
 
 export function getReturnComment(newValues: unknown, action: string): string | undefined {
-  return action === 'returned' ? (approvalValuesSchema.parse(newValues).comment ?? '') : undefined;
+  return action === 'returned' ? approvalValuesSchema.parse(newValues).comment : undefined;
 }
 
 export const APPROVAL_ACTIONS: EventFormat['actions'] = {

@@ -40,7 +40,8 @@ export const periodFormat: EventFormat = {
     return [
       createStatusField(values),
       { label: 'Total costs', value: totalEur && formatEuros(totalEur) },
-      { label: 'Version', value: submissionNumber?.toString() },
+      // A reopening stores the number without a total. That version is kept, so it is no change.
+      { label: 'Version', value: totalEur && submissionNumber?.toString() },
       { label: 'Left out', value: excludedNames.join(', ') },
     ];
   },

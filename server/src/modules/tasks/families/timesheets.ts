@@ -2,6 +2,7 @@ import { formatQuantity } from '@consorta/domain/numberFormat';
 import { isMonthInRange, type MonthRange } from '@consorta/domain/planRules';
 import type { ProjectMonth } from '../../../calendar';
 import { queryRows, type Queryable } from '../../../database/query';
+import { groupBy } from '../../../groupBy';
 import type { Project } from '../../projects/schemas';
 import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskFamily';
 
@@ -121,8 +122,7 @@ export async function listLateTeamMonths(
   const timesheets = await selectTimesheets(scope);
   const workPackages = await selectWorkPackageMonths(scope);
   const lateMonths = new Map<string, ProjectMonth[]>();
-  for (const userId of new Set(timesheets.map((row) => row.userId))) {
-    const ownTimesheets = timesheets.filter((row) => row.userId === userId);
+  for (const [userId, ownTimesheets] of groupBy(timesheets, (row) => row.userId)) {
     const months = listMonthTasks(project, ownTimesheets, workPackages, today).map(
       ({ month }) => month,
     );
