@@ -18,9 +18,11 @@ export function setPickerResult(result: Partial<PickedFile>[] | 'permissionDenie
 }
 
 async function sendTransfer(method: string, { url, headers, signal }: Transfer, body?: string) {
+  const { pathname, searchParams } = new URL(url);
   const request = {
     method,
-    url: url.replace(/^https:\/\/[^/]+/, ''),
+    url: pathname,
+    query: Object.fromEntries(searchParams),
     body,
     authorization: headers.Authorization,
   };
@@ -37,6 +39,7 @@ async function sendTransfer(method: string, { url, headers, signal }: Transfer, 
 export const fakeFileServices: FileServices = {
   filePicker: {
     pickFiles: async () => nextPick,
+    pickSpreadsheet: async () => (nextPick === 'permissionDenied' ? undefined : nextPick[0]),
     openSystemSettings: jest.fn(async () => {}),
   },
   fileStore: {

@@ -40,27 +40,35 @@ function readBody({ body, headers }: Response, onProgress: Transfer['onProgress'
   return new Response(body?.pipeThrough(byteCounter), { headers }).blob();
 }
 
+async function openFileDialog(acceptedTypes: string, maxCount: number) {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.multiple = maxCount > 1;
+  input.accept = acceptedTypes;
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  return Array.from(input.files ?? [], (file) => ({
+    uri: URL.createObjectURL(file),
+    fileName: file.name,
+    mimeType: file.type,
+    sizeBytes: file.size,
+  }));
+}
+
 const filePicker: FilePicker = {
   async pickFiles(source, maxCount) {
     if (localStorage.getItem(DENIED_PERMISSIONS_STORAGE_KEY)?.includes(source)) {
       return 'permissionDenied';
     }
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.multiple = maxCount > 1;
-    input.accept = source === 'documents' ? ATTACHMENT_MIME_TYPES.join() : 'image/*';
-    await new Promise((resolve) => {
-      input.addEventListener('change', resolve);
-      input.addEventListener('cancel', resolve);
-      input.click();
-    });
-    return Array.from(input.files ?? [], (file) => ({
-      uri: URL.createObjectURL(file),
-      fileName: file.name,
-      mimeType: file.type,
-      sizeBytes: file.size,
-    }));
+    return openFileDialog(
+      source === 'documents' ? ATTACHMENT_MIME_TYPES.join() : 'image/*',
+      maxCount,
+    );
   },
+  pickSpreadsheet: async () => (await openFileDialog('.csv,.tsv,.txt,.xlsx,.xls', 1))[0],
   openSystemSettings: async () => localStorage.removeItem(DENIED_PERMISSIONS_STORAGE_KEY),
 };
 

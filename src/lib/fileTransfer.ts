@@ -39,7 +39,7 @@ export async function runTransfer<Result>(
   }
 }
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

@@ -14,6 +14,7 @@ import { ruleScreens } from '../screens/rules/screens';
 import { settingsScreens } from '../screens/settings/screens';
 import { supportScreens } from '../screens/support/screens';
 import { approvalScreens } from '../screens/approvals/screens';
+import { importScreens } from '../screens/imports/screens';
 import { offlineScreens } from '../screens/offline/screens';
 import { timesheetScreens } from '../screens/timesheets/screens';
 import { timelineScreens } from '../screens/timeline/screens';
@@ -45,6 +46,7 @@ const RootStack = createNativeStackNavigator({
         ...timesheetScreens,
         ...approvalScreens,
         ...personnelScreens,
+        ...importScreens,
         ...tripScreens,
         ...attachmentScreens,
         ...documentScreens,

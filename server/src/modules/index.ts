@@ -11,6 +11,7 @@ import { deliverableRoutes } from './deliverables/routes';
 import { expenseReportRoutes } from './expenseReports/routes';
 import { healthRoutes } from './health/routes';
 import { historyRoutes } from './history/routes';
+import { importRoutes } from './imports/routes';
 import { inviteRoutes } from './invites/routes';
 import { memberRoutes } from './members/routes';
 import { sendWeeklyDigestsJob } from './notifications/digestJob';
@@ -39,6 +40,7 @@ export const routes: Route[] = [
   ...expenseReportRoutes,
   ...healthRoutes,
   ...historyRoutes,
+  ...importRoutes,
   ...inviteRoutes,
   ...memberRoutes,
   ...notificationRoutes,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { ChipGroup } from '../../components/ChipGroup';
+import { IconButton } from '../../components/IconButton';
 import { HeaderStepper } from '../../components/screen/HeaderStepper';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
@@ -51,7 +52,20 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
   }
 
   const header = (
-    <ScreenHeader title={TITLE} subtitle={`${project.acronym} · ${user.organisation?.shortName}`}>
+    <ScreenHeader
+      title={TITLE}
+      subtitle={`${project.acronym} · ${user.organisation?.shortName}`}
+      trailing={
+        project.role !== 'staff' && (
+          <IconButton
+            icon="cloud-upload"
+            label="Import team hours"
+            variant="header"
+            onPress={() => navigation.navigate('ImportHours', { projectId, scope: 'team' })}
+          />
+        )
+      }
+    >
       {tab === 'months' && (
         <HeaderStepper
           label={monthPage.label}

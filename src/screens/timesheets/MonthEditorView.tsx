@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppButton } from '../../components/AppButton';
 import { Screen } from '../../components/screen/Screen';
@@ -22,6 +23,7 @@ type Props = {
 };
 
 export function MonthEditorView({ data, onSelectMonth }: Props) {
+  const navigation = useNavigation();
   const editor = useMonthEditor(data);
   const { project, month, baseline, entries, visibleWorkPackages, isEditable } = editor;
   const [selectedDate, setSelectedDate] = useState<string>();
@@ -60,6 +62,14 @@ export function MonthEditorView({ data, onSelectMonth }: Props) {
         />
         <MonthSummary entries={entries} baseline={baseline} />
         {data.timesheet && <HistoryRow record={{ recordType: 'timesheet', ...data.timesheet }} />}
+        {isEditable && (
+          <AppButton
+            label="Import hours"
+            icon="cloud-upload"
+            variant="text"
+            onPress={() => navigation.navigate('ImportHours', { projectId: project.id })}
+          />
+        )}
         {isEditable && entries.length > 0 && (
           <AppButton
             label="Clear month"

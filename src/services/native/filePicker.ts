@@ -1,5 +1,6 @@
 import { ATTACHMENT_MIME_TYPES, findMimeTypeOfFileName } from '@consorta/domain/attachmentRules';
-import { getDocumentAsync } from 'expo-document-picker';
+import { DOCUMENT_MIME_TYPES } from '@consorta/domain/documentRules';
+import { getDocumentAsync, type DocumentPickerOptions } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -12,6 +13,17 @@ const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
+
+// Android's file providers report a CSV file under any of these types.
+const SPREADSHEET_MIME_TYPES = [
+  DOCUMENT_MIME_TYPES.xlsx,
+  DOCUMENT_MIME_TYPES.csv,
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/csv',
+  'application/vnd.ms-excel',
+];
 
 // The asset's `mimeType` and `fileSize` can describe the original instead of the returned file.
 function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
@@ -45,11 +57,8 @@ async function pickPhotos(maxCount: number) {
   );
 }
 
-async function pickDocuments(maxCount: number): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({
-    type: [...ATTACHMENT_MIME_TYPES, 'image/heif'],
-    multiple: maxCount > 1,
-  });
+async function openDocumentPicker(options: DocumentPickerOptions): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync(options);
   return (assets ?? []).map(({ uri, name, mimeType }) => ({
     uri,
     fileName: name,
@@ -58,9 +67,17 @@ async function pickDocuments(maxCount: number): Promise<PickedFile[]> {
   }));
 }
 
+function pickDocuments(maxCount: number): Promise<PickedFile[]> {
+  return openDocumentPicker({
+    type: [...ATTACHMENT_MIME_TYPES, 'image/heif'],
+    multiple: maxCount > 1,
+  });
+}
+
 const PICKERS = { camera: takePhoto, photoLibrary: pickPhotos, documents: pickDocuments };
 
 export const nativeFilePicker: FilePicker = {
   pickFiles: (source, maxCount) => PICKERS[source](maxCount),
+  pickSpreadsheet: async () => (await openDocumentPicker({ type: SPREADSHEET_MIME_TYPES }))[0],
   openSystemSettings: () => Linking.openSettings(),
 };

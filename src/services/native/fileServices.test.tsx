@@ -81,6 +81,12 @@ describe('the pickers', () => {
     expect(await nativeFilePicker.pickFiles('documents', 1)).toMatchObject([{ sizeBytes: 5 }]);
   });
 
+  it('return the one spreadsheet that was chosen', async () => {
+    const asset = { uri: writePickedFile('copy.csv'), name: 'hours.csv', lastModified: 0 };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+    expect(await nativeFilePicker.pickSpreadsheet()).toMatchObject({ fileName: 'hours.csv' });
+  });
+
   it('return no files when the user cancels', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
     expect(await nativeFilePicker.pickFiles('documents', 1)).toEqual([]);

@@ -22,7 +22,7 @@ export interface TimesheetWithLimits extends TimesheetRecord {
   years: YearLimit[];
 }
 
-function findRecord(rows: readonly TimesheetRow[], key: TimesheetKey): TimesheetRecord {
+export function findRecord(rows: readonly TimesheetRow[], key: TimesheetKey): TimesheetRecord {
   const row = rows.find(({ userId, monthKey }) => userId === key.userId && monthKey === key.month);
   if (!row) {
     throw new ForbiddenError('This person is not in your organisation.');

@@ -5,7 +5,7 @@ import { createYearLimit, type YearLimit } from '@consorta/domain/timesheetRules
 import { calculateAnnualDayCap, convertHoursToDays } from '@consorta/domain/workingTime';
 import { getYear } from '../../calendar';
 import type { Queryable } from '../../database/query';
-import { loadYearUsage } from '../personnel/hours';
+import { loadYearUsage, type YearUsage } from '../personnel/hours';
 import type { TimesheetRow } from './queries';
 
 /** Days at another employer count towards 215, so they first fill what the pro-rata cap leaves. */
@@ -15,22 +15,33 @@ function countOtherEmployerDays(timesheet: TimesheetRow, year: number): Fraction
   return days.subtract(Fraction.min(days, Fraction.from(DAYS_PER_YEAR).subtract(dayCap)));
 }
 
-/** The day cap, and the days used outside `timesheet`, for each calendar year that it touches. */
+/**
+ * The day cap, and the days used outside `timesheet`, for each calendar year that it touches.
+ * `usages` are its person's, and include its stored entries.
+ */
+export function createYearLimits(
+  timesheet: TimesheetRow & DateRange,
+  usages: readonly YearUsage[],
+): YearLimit[] {
+  const { workingTime } = timesheet.personnel;
+  const years = listYears(timesheet);
+  return usages
+    .filter(({ year }) => years.includes(year))
+    .map(({ year, usedDays }) => {
+      const entries = timesheet.entries.filter(({ date }) => getYear(date) === year);
+      const otherDays = usedDays
+        .subtract(convertHoursToDays(workingTime, entries))
+        .add(countOtherEmployerDays(timesheet, year));
+      return createYearLimit(workingTime, year, otherDays);
+    });
+}
+
 export async function loadYearLimits(
   database: Queryable,
   orgId: string,
   timesheet: TimesheetRow & DateRange,
 ): Promise<YearLimit[]> {
   const record = { ...timesheet.personnel, orgId, userId: timesheet.userId };
-  const usages = await loadYearUsage(
-    database,
-    listYears(timesheet).map((year) => ({ record, year })),
-  );
-  return usages.map(({ year, usedDays }) => {
-    const entries = timesheet.entries.filter(({ date }) => getYear(date) === year);
-    const otherDays = usedDays
-      .subtract(convertHoursToDays(record.workingTime, entries))
-      .add(countOtherEmployerDays(timesheet, year));
-    return createYearLimit(record.workingTime, year, otherDays);
-  });
+  const personYears = listYears(timesheet).map((year) => ({ record, year }));
+  return createYearLimits(timesheet, await loadYearUsage(database, personYears));
 }

@@ -1,0 +1,6 @@
+import { ImportHoursScreen, ImportPayrollScreen } from './ImportScreens';
+
+export const importScreens = {
+  ImportPayroll: ImportPayrollScreen,
+  ImportHours: ImportHoursScreen,
+};
