@@ -31,3 +31,12 @@ captureState('notifications-late-deliverables', async (page) => {
   await openApp(page, { account, link: `deliverables?projectId=${projectId}` });
   await getButton(page, 'Remind').waitFor();
 });
+
+captureState('notifications-late-statements', async (page) => {
+  const account = getDemoAccount('coordinator');
+  const { items } = await account.sendRequest('get', '/projects', {});
+  const period = items.find(({ acronym }) => acronym === 'GRIDX')?.periods[0];
+  const link = `period-report?projectId=${period?.projectId}&periodId=${period?.id}`;
+  await openApp(page, { account, link });
+  await getButton(page, 'Remind').waitFor();
+});

@@ -12,6 +12,8 @@ import { usePeriodReport } from '../../hooks/periodReports';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
+import { HistoryRow } from '../history/HistoryRow';
+import { ReminderNotice } from '../reminders/ReminderNotice';
 import { DueDeliverablesSection } from './DueDeliverablesSection';
 import { FigureRow } from './FigureRow';
 import { PeriodReportHeader } from './PeriodReportHeader';
@@ -46,6 +48,7 @@ function ReportIntroduction({ report }: ReportProps) {
         />
       )}
       <ReopeningNotice submission={submission ?? submissions.at(-1)} />
+      {!submission && <ReminderNotice projectId={period.projectId} subject="statements" />}
       <Section
         title="Partners"
         summary={`${readyCount} of ${statements.length} ${submission ? 'included' : 'ready'}`}
@@ -107,6 +110,7 @@ function ReportDetails({ report }: ReportProps) {
         <SubmissionsSection submissions={report.submissions} onOpen={openSubmission} />
       )}
       <PortalNotice />
+      <HistoryRow record={{ recordType: 'period', id: periodId }} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { getStatementParams, type StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { ProposalNotices } from '../adjustments/ProposalNotices';
+import { HistoryRow } from '../history/HistoryRow';
 import { ChecksCard } from './ChecksCard';
 import { MarkReadyFooter } from './MarkReadyFooter';
 import { PersonMonthsSection } from './PersonMonthsSection';
@@ -115,6 +116,7 @@ function StatementView({ project, statement }: LoadedStatement) {
         ) : (
           <CoordinatorDetails statement={statement} />
         )}
+        <HistoryRow record={{ recordType: 'statement', ...statement }} />
       </ScreenScrollView>
     </Screen>
   );

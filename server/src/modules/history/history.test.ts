@@ -9,6 +9,7 @@ import {
   setUpProject,
 } from '../../../test/factories/projects';
 import {
+  getPeriodPath,
   getStatementPath,
   markStatementReady,
   submitPeriod,
@@ -128,7 +129,7 @@ describe('an expense report', () => {
       {
         label: 'Subsistence · 5 Oct 2026',
         oldValue: '€100.00, no receipt',
-        newValue: 'SEK 100.00 at 1 SEK = 0.09 EUR, no receipt',
+        newValue: '€9.00 (SEK 100.00 × 0.09), no receipt',
       },
       { label: 'Transport · 5 Oct 2026', oldValue: '€100.00, no receipt', newValue: null },
     ]);
@@ -267,6 +268,46 @@ describe('statements and periods', () => {
       },
       { title: 'Statement marked ready' },
     ]);
+  });
+
+  it('gives the reason for a reopening', async () => {
+    const { project, coordinator, periodId, periodQuery } = await setUpReadyStatement();
+    await submitPeriod(project, coordinator);
+    const reason = 'The Commission sent it back.';
+    await coordinator.client.post(`/periods/${periodId}/reopen`).send({ reason }).expect(200);
+    expect((await getHistory(coordinator, periodQuery)).items[0]).toMatchObject({
+      title: 'Period reopened',
+      comment: 'The Commission sent it back.',
+      changes: [{ label: 'Status', oldValue: 'Submitted' }],
+    });
+  });
+
+  async function setUpAdjustment() {
+    const { project, coordinator, partner, periodId } = await setUpReadyStatement();
+    await submitPeriod(project, coordinator);
+    await partner.client
+      .post(`${getPeriodPath(project, 2)}/adjustments`)
+      .send({ adjustedPeriodId: periodId, amounts: { travel: '-100' }, explanation: 'A refund.' })
+      .expect(201);
+    const recordId = `${project.periods[1]?.id}/${partner.orgId}`;
+    const query: HistoryQuery = { recordType: 'statement', recordId };
+    return { coordinator, partner, query };
+  }
+
+  it('shows a partner its adjustment', async () => {
+    const { partner, query } = await setUpAdjustment();
+    expect((await getHistory(partner, query)).items[0]?.changes).toMatchObject([
+      { label: 'For period', newValue: '1' },
+      { label: 'Travel', newValue: '-€100.00' },
+      { label: 'Indirect costs', newValue: '-€25.00' },
+      { label: 'Total', newValue: '-€125.00' },
+      { label: 'Explanation', newValue: 'A refund.' },
+    ]);
+  });
+
+  it("hides a partner's adjustment from the coordinator", async () => {
+    const { coordinator, query } = await setUpAdjustment();
+    expect((await getHistory(coordinator, query)).items).toEqual([]);
   });
 
   it("refuses a partner the period and another partner's statement", async () => {

@@ -1,18 +1,28 @@
+import { createDeepLink } from '@consorta/domain/deepLinks';
 import { CLOSING_DELAY_DAYS } from '@consorta/domain/supportStatus';
-import type { Email } from '../../dependencies';
+import type { Notification } from '../notifications/delivery';
 import type { SupportMessage, SupportRequestSummary } from './schemas';
 
-const FOOTER = 'To answer, open Support in the Consorta app. Replies to this email are not read.';
-
-function createEmail(request: SupportRequestSummary, heading: string, paragraphs: string[]): Email {
+function createEmail(
+  request: SupportRequestSummary,
+  heading: string,
+  paragraphs: string[],
+): Notification {
+  const link = createDeepLink('SupportRequest', { requestId: request.id });
   return {
-    to: request.requester.email,
-    subject: `${heading}: ${request.subject.replace(/\s+/g, ' ')}`,
-    text: [...paragraphs, FOOTER].filter(Boolean).join('\n\n'),
+    userIds: [request.userId],
+    subject: `${heading}: ${request.subject}`,
+    paragraphs: [
+      ...paragraphs,
+      `Replies to this email are not read. To answer, open Support in the Consorta app:\n${link}`,
+    ],
   };
 }
 
-export function createReplyEmail(request: SupportRequestSummary, message: SupportMessage): Email {
+export function createReplyEmail(
+  request: SupportRequestSummary,
+  message: SupportMessage,
+): Notification {
   const heading = message.isInformationRequest ? 'Support needs your reply' : 'Support replied';
   const fileNames = message.attachments.map((file) => file.fileName).join(', ');
   return createEmail(request, heading, [
@@ -22,7 +32,7 @@ export function createReplyEmail(request: SupportRequestSummary, message: Suppor
   ]);
 }
 
-export function createResolutionEmail(request: SupportRequestSummary): Email {
+export function createResolutionEmail(request: SupportRequestSummary): Notification {
   return createEmail(request, 'Resolved', [
     `Support marked your request "${request.subject}" as resolved.`,
     `If you still need help, reply within ${CLOSING_DELAY_DAYS} days. After that it closes.`,

@@ -10,6 +10,7 @@ import type { RequestContext } from '../../http/context';
 import { ForbiddenError, NotFoundError, RuleError } from '../../http/errors';
 import { assertAttachable } from '../attachments/service';
 import { appendAuditEvent } from '../audit/auditLog';
+import { enqueueNotifications } from '../notifications/delivery';
 import { createReplyEmail, createResolutionEmail } from './emails';
 import * as queries from './queries';
 import type {
@@ -154,7 +155,7 @@ export async function createSupportMessage(
   await applyAction(context, request, getMessageAction(row));
   const message = await addMessage(context, row);
   if (fromAgent) {
-    await context.enqueueEmail(createReplyEmail(request, message));
+    await enqueueNotifications(context, 'support', [createReplyEmail(request, message)]);
   }
   return message;
 }
@@ -170,7 +171,7 @@ export async function finishSupportRequest(
   }
   await applyAction(context, request, action);
   if (action === 'resolve') {
-    await context.enqueueEmail(createResolutionEmail(request));
+    await enqueueNotifications(context, 'support', [createResolutionEmail(request)]);
   }
   return getSupportRequest(context, requestId);
 }

@@ -206,6 +206,13 @@ describe('email to the user', () => {
     expect(await listSubjects()).toEqual([subject]);
   });
 
+  it('links to the request', async () => {
+    const request = await createSupportRequest(user);
+    await postSupportMessage(agent, request);
+    const [email] = await listEnqueuedEmails(user.email);
+    expect(email?.text).toContain(`consorta://support-request?requestId=${request.id}`);
+  });
+
   it('follows a resolution', async () => {
     await createResolvedRequest();
     expect(await listSubjects()).toEqual(['Resolved: Exchange rate']);

@@ -1,4 +1,4 @@
-import { EURO, formatCurrencyAmount, formatFxRate } from '@consorta/domain/currency';
+import { calculateEurValue, EURO, formatCurrencyAmount } from '@consorta/domain/currency';
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { formatRatio } from '@consorta/domain/ratio';
 import { z } from 'zod';
@@ -50,9 +50,10 @@ export function formatCategory(category: string): string {
 }
 
 function formatAmount(cost: Cost): string {
+  const euros = formatEuros(calculateEurValue(cost));
   return cost.currency === EURO
-    ? formatEuros(cost.amount)
-    : `${formatCurrencyAmount(cost)} at ${formatFxRate(cost)}`;
+    ? euros
+    : `${euros} (${formatCurrencyAmount(cost)} × ${cost.fxRate})`;
 }
 
 /** Items have no IDs, so they are paired by label and, among equal labels, by order. */
