@@ -48,6 +48,11 @@ export async function createCosts(people: DemoPeople, { gridx, heatloop }: DemoP
     }),
     createCostItem(gridx, marta, 3, {
       category: 'equipment',
+      depreciation: {
+        startDate: getNumberedItem(gridx.months, 4).startDate,
+        usefulLifeMonths: 36,
+        usageShare: '0.8',
+      },
       description: 'Power quality analyser',
       supplier: 'Mätverk Nord AB',
       amount: '112400.00',

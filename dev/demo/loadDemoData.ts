@@ -2,6 +2,7 @@ import type { ApiAccount } from '../stack/apiAccount';
 import type { Backend } from '../stack/backend';
 import { createCosts } from './costs';
 import { createDeliverables } from './deliverables';
+import { createEmployments, createPartnerDetails } from './grantDetails';
 import type { DemoLoginName } from './logins';
 import { createPeople } from './organisations';
 import { createProjects } from './projects';
@@ -15,6 +16,8 @@ export async function loadDemoData(backend: Backend): Promise<Record<DemoLoginNa
   const people = await createPeople(backend);
   const projects = await createProjects(people);
   await createDeliverables(projects.gridx);
+  await createPartnerDetails(people, projects);
+  await createEmployments(people);
   await createCosts(people, projects);
   await createTimesheets(people, projects);
   await createTrips(backend, people, projects);

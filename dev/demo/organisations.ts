@@ -72,7 +72,7 @@ export async function createPeople(backend: Backend) {
   ]);
   const [jonas, amara, elin, rita] = await Promise.all([
     createStaffMember([DEMO_LOGINS.staff.email, 'Jonas Weber', '71250.00'], marta),
-    createStaffMember([DEMO_LOGINS.supervisor.email, 'Amara Okafor', '86900.00'], marta),
+    createStaffMember([DEMO_LOGINS.supervisor.email, 'Amara Okafor', '43450.00'], marta),
     createStaffMember([DEMO_LOGINS.staffAtDayCap.email, 'Elin Sjöberg', '68000.00'], marta),
     createStaffMember(['rita@maravel.example', 'Rita Amaral', '39600.00'], tiago),
   ]);

@@ -1,13 +1,41 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import type { Schema } from '../lib/apiContract';
 import { sendRequest, sendWrite } from '../lib/httpClient';
-import { PERSISTED_QUERY_OPTIONS } from '../lib/queryClient';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
-export function usePartners(projectId: string) {
-  return useQuery({
+const PARTNER_PATH = '/projects/{projectId}/partners/{orgId}';
+
+function getPartnersQuery(projectId: string) {
+  return queryOptions({
     queryKey: ['partners', projectId],
     queryFn: async () =>
       (await sendRequest('get', '/projects/{projectId}/partners', { path: { projectId } })).items,
     ...PERSISTED_QUERY_OPTIONS,
+  });
+}
+
+export function usePartners(projectId: string) {
+  return useQuery(getPartnersQuery(projectId));
+}
+
+export function useUpdatePartner(projectId: string, orgId: string) {
+  return useMutation({
+    mutationFn: (body: Schema<'PartnerChanges'>) =>
+      sendWrite('patch', PARTNER_PATH, { path: { projectId, orgId }, body }),
+    onSuccess: (saved) =>
+      queryClient.setQueryData(getPartnersQuery(projectId).queryKey, (partners) =>
+        partners?.map((partner) => (partner.orgId === orgId ? saved : partner)),
+      ),
+  });
+}
+
+/** For the partner's own administrators. Never persisted: it derives from pay. */
+export function useMethodComparison(projectId: string, orgId: string) {
+  const path = { projectId, orgId };
+  return useQuery({
+    queryKey: ['methodComparison', projectId, orgId],
+    queryFn: async () =>
+      (await sendRequest('get', `${PARTNER_PATH}/method-comparison`, { path })).items,
   });
 }
 

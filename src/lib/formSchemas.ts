@@ -1,4 +1,5 @@
 import { parseNumberInput } from '@consorta/domain/numberInput';
+import { convertToRatio, PERCENTAGE_DECIMAL_PLACES } from '@consorta/domain/ratio';
 import { validateText, type TextRule } from '@consorta/domain/textRules';
 import { z } from 'zod';
 
@@ -34,6 +35,10 @@ export function createDecimalSchema(maxDecimalPlaces: number) {
     return decimal;
   });
 }
+
+/** Turns a typed percentage ("70") into a ratio ("0.7"). */
+export const percentageSchema =
+  createDecimalSchema(PERCENTAGE_DECIMAL_PLACES).transform(convertToRatio);
 
 export const integerSchema = z
   .string()

@@ -122,6 +122,9 @@ export const peopleHandlers = [
     partnerDetails.set(partner.orgId, { ...partner, ...body });
     return { ...partner, ...body };
   }),
+  defineHandler('get', '/projects/{projectId}/partners/{orgId}/method-comparison', () => ({
+    items: [],
+  })),
   defineHandler('get', '/projects/{projectId}/team', ({ user, params }) => ({
     items: listTeam(user, params.projectId),
   })),

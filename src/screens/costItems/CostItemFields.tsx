@@ -12,6 +12,7 @@ import type { DateRange } from '../../lib/calendar';
 import { FormAttachmentField } from '../attachments/FormAttachmentField';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { findPeriodOfDate, type CostItemFormOutput, type CostItemFormValues } from './costItemForm';
+import { DepreciationFields } from './DepreciationFields';
 
 const CATEGORY_OPTIONS = COST_CATEGORIES.map((value) => ({
   value,
@@ -33,7 +34,11 @@ export function CostItemFields({
   selectableDates,
   onRetryUpload,
 }: Props) {
-  const [category, date] = useWatch({ control, name: ['category', 'date'] });
+  const [category, date, equipmentClaim] = useWatch({
+    control,
+    name: ['category', 'date', 'equipmentClaim'],
+  });
+  const isDepreciated = category === 'equipment' && equipmentClaim === 'depreciation';
   const workPackages = useWorkPackages(project.id).data ?? [];
   const periodItems = useCostItems(project.id, periodId).data?.items ?? [];
   const periodOfDate = findPeriodOfDate(project, date);
@@ -57,7 +62,9 @@ export function CostItemFields({
         control={control}
         name="date"
         label="Date"
-        hint={periodOfDate && `Counts in period ${periodOfDate.index}.`}
+        hint={
+          periodOfDate && `Counts ${isDepreciated ? 'from' : 'in'} period ${periodOfDate.index}.`
+        }
         minimumDate={selectableDates.startDate}
         maximumDate={selectableDates.endDate}
       />
@@ -67,6 +74,7 @@ export function CostItemFields({
           periodItems.find((item) => item.currency === currency)?.fxRate
         }
       />
+      {category === 'equipment' && <DepreciationFields control={control} project={project} />}
       <FormAttachmentField
         control={control}
         name="attachment"

@@ -25,22 +25,23 @@ import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { LockedCostsNotice } from './LockedCostsNotice';
 
 type RowProps = {
-  costItem: Schema<'CostItem'>;
+  costItem: Schema<'ListedCostItem'>;
   onPress(): void;
 };
 
 function CostItemRow({ costItem, onPress }: RowProps) {
   const { label, icon } = COST_CATEGORY_APPEARANCES[costItem.category];
   const isNarrow = useIsNarrowWindow();
-  const value = formatEuros(costItem.amountEur);
+  const value = formatEuros(costItem.countedEur);
   const foreignAmount = costItem.currency === EURO ? undefined : formatCurrencyAmount(costItem);
+  const caption = costItem.depreciation ? `of ${formatEuros(costItem.amountEur)}` : foreignAmount;
   return (
     <ListRow
       title={costItem.description}
       subtitle={`${label} · ${formatCalendarDate(costItem.date)}`}
       leading={!isNarrow && <IconTile icon={icon} />}
-      trailing={<CaptionedFigure value={value} caption={foreignAmount} />}
-      statusLabel={foreignAmount ? `${value}, ${foreignAmount}` : value}
+      trailing={<CaptionedFigure value={value} caption={caption} />}
+      statusLabel={caption ? `${value}, ${caption}` : value}
       onPress={onPress}
     />
   );

@@ -1,4 +1,9 @@
-import { EURO, formatCurrencyAmount, formatFxRate } from '@consorta/domain/currency';
+import {
+  calculateEurValue,
+  EURO,
+  formatCurrencyAmount,
+  formatFxRate,
+} from '@consorta/domain/currency';
 import { formatEuros } from '@consorta/domain/numberFormat';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -17,6 +22,7 @@ import { SPACING } from '../../theme/metrics';
 import { AttachmentRow } from '../attachments/AttachmentRow';
 import { HistoryRow } from '../history/HistoryRow';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
+import { DepreciationSchedule } from './DepreciationSchedule';
 import { LockedCostsNotice } from './LockedCostsNotice';
 
 type CostItem = Schema<'CostItem'>;
@@ -73,6 +79,17 @@ export function LockedCostItemScreen({ project, period, costItem }: Props) {
               </View>
             ))}
           </ListCard>
+        )}
+        {costItem?.depreciation && (
+          <Section
+            title="Depreciation"
+            summary={`From ${formatCalendarDate(costItem.depreciation.startDate)}`}
+          >
+            <DepreciationSchedule
+              project={project}
+              equipment={{ ...costItem.depreciation, priceEur: calculateEurValue(costItem) }}
+            />
+          </Section>
         )}
         {costItem?.attachment && (
           <Section title="Invoice">

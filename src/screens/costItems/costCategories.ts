@@ -22,7 +22,7 @@ export const COST_CATEGORY_APPEARANCES: Record<CostCategory, CategoryAppearance>
   equipment: {
     label: 'Equipment',
     icon: 'hardware-chip',
-    description: 'Line C.2. The depreciation or rent for the time used on the project.',
+    description: 'Line C.2. Bought or rented, for the time used on the project.',
   },
   otherGoods: {
     label: 'Goods and services',

@@ -14,6 +14,7 @@ import type { Schema } from '../../lib/apiContract';
 import { attachedFileSchema } from '../../lib/attachedFile';
 import { getToday, type DateRange } from '../../lib/calendar';
 import { createTextSchema } from '../../lib/formSchemas';
+import { depreciationFormSchema, toDepreciationFormValues } from './depreciationForm';
 
 export const costItemFormSchema = z
   .object({
@@ -25,7 +26,8 @@ export const costItemFormSchema = z
     workPackageId: z.string().transform((id) => id || null),
     attachment: attachedFileSchema.nullable(),
   })
-  .and(currencyAmountFormSchema);
+  .and(currencyAmountFormSchema)
+  .and(depreciationFormSchema);
 
 export type CostItemFormValues = z.input<typeof costItemFormSchema>;
 export type CostItemFormOutput = z.output<typeof costItemFormSchema>;
@@ -46,6 +48,7 @@ export function getNewCostItemValues(period: DateRange, category = ''): CostItem
     workPackageId: '',
     attachment: null,
     ...toCurrencyAmountFormValues(),
+    ...toDepreciationFormValues(null),
   };
 }
 
@@ -59,5 +62,6 @@ export function toCostItemFormValues(costItem: Schema<'CostItem'>): CostItemForm
     workPackageId: costItem.workPackageId ?? '',
     attachment: costItem.attachment,
     ...toCurrencyAmountFormValues(costItem),
+    ...toDepreciationFormValues(costItem.depreciation),
   };
 }

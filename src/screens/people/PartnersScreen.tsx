@@ -20,6 +20,7 @@ import type { Schema } from '../../lib/apiContract';
 import { SPACING } from '../../theme/metrics';
 
 const COORDINATOR_BADGE: StatusAppearance = { label: 'Coordinator', icon: 'star', tone: 'info' };
+const ASSOCIATED_BADGE: StatusAppearance = { label: 'Associated', icon: 'link', tone: 'neutral' };
 const OWN_TEAM_BADGE: StatusAppearance = { label: 'Your team', icon: 'people', tone: 'success' };
 
 type RowProps = {
@@ -34,6 +35,7 @@ function PartnerRow({ projectId, partner }: RowProps) {
   const badges: StatusAppearance[] = [
     { label: countryName, icon: 'location', tone: 'neutral' },
     ...(partner.isCoordinator ? [COORDINATOR_BADGE] : []),
+    ...(partner.kind === 'associated' ? [ASSOCIATED_BADGE] : []),
     ...(isOwnOrganisation ? [OWN_TEAM_BADGE] : []),
   ];
 
@@ -50,9 +52,7 @@ function PartnerRow({ projectId, partner }: RowProps) {
         </View>
       }
       statusLabel={badges.map(({ label }) => label).join(', ')}
-      onPress={
-        isOwnOrganisation ? () => navigation.navigate('ProjectTeam', { projectId }) : undefined
-      }
+      onPress={() => navigation.navigate('PartnerDetails', { projectId, orgId: partner.orgId })}
     />
   );
 }

@@ -1,36 +1,32 @@
-import { AMOUNT_DECIMAL_PLACES, EURO } from '@consorta/domain/currency';
 import { formatEuros } from '@consorta/domain/numberFormat';
-import {
-  calculateDailyRate,
-  DAYS_PER_YEAR,
-  validateAnnualCost,
-} from '@consorta/domain/personnelCost';
+import { calculateDailyRate } from '@consorta/domain/personnelCost';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { AppButton } from '../../components/AppButton';
+import { ListCard } from '../../components/Card';
 import { ComputedValue } from '../../components/forms/ComputedValue';
-import { FormDecimalField } from '../../components/forms/FormDecimalField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { useAppForm } from '../../components/forms/useAppForm';
+import { ListRow } from '../../components/ListRow';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useDeletePersonnelRate, useSetPersonnelRate } from '../../hooks/personnelRates';
 import type { Schema } from '../../lib/apiContract';
-import { applyRule, createDecimalSchema } from '../../lib/formSchemas';
 import { showSuccess } from '../../store/snackbarStore';
 import { getMemberName } from './MemberRateRow';
+import { PersonnelCostField } from './PersonnelCostField';
+import { costSchema } from './personnelForms';
 
-const annualCostSchema = z.object({
-  annualCostEur: createDecimalSchema(AMOUNT_DECIMAL_PLACES).check(applyRule(validateAnnualCost)),
-});
+const annualCostSchema = z.object({ annualCostEur: costSchema });
 
 type Props = {
   member: Schema<'MemberRate'>;
   year: number;
+  onOpenDetails(): void;
   onClose(): void;
 };
 
-export function AnnualCostSheet({ member, year, onClose }: Props) {
+export function AnnualCostSheet({ member, year, onOpenDetails, onClose }: Props) {
   const name = getMemberName(member);
   const rateUpdate = useSetPersonnelRate(member.userId, year);
   const rateDeletion = useDeletePersonnelRate(member.userId, year);
@@ -67,21 +63,25 @@ export function AnnualCostSheet({ member, year, onClose }: Props) {
 
   return (
     <FormSheet form={form} title={`${name}, ${year}`} submitLabel="Save rate" onClose={onClose}>
-      <FormDecimalField
+      <PersonnelCostField
         control={form.control}
         name="annualCostEur"
         label="Annual personnel costs"
-        hint="Gross salary plus the employer’s social security contributions."
-        placeholder="0.00"
-        suffix={EURO}
-        maxDecimalPlaces={AMOUNT_DECIMAL_PLACES}
-        describeValue={(annualCostEur) => `Read as ${formatEuros(annualCostEur)}`}
       />
       <ComputedValue
         label="Daily rate"
-        caption={`Annual costs ÷ ${DAYS_PER_YEAR}`}
-        value={input && formatEuros(calculateDailyRate(input.annualCostEur))}
+        caption={`Annual costs ÷ ${member.dayCap}`}
+        value={input && formatEuros(calculateDailyRate(input.annualCostEur, member.dayCap))}
       />
+      {!form.isDirty && (
+        <ListCard>
+          <ListRow
+            title="Contracts and costs"
+            subtitle="Part time, parental leave, or costs by month"
+            onPress={onOpenDetails}
+          />
+        </ListCard>
+      )}
       {member.rate && (
         <AppButton
           label="Remove rate"

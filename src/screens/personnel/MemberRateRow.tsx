@@ -1,4 +1,5 @@
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
+import { DAYS_PER_YEAR } from '@consorta/domain/personnelCost';
 import { AppText } from '../../components/AppText';
 import { CaptionedFigure } from '../../components/CaptionedFigure';
 import { ListRow } from '../../components/ListRow';
@@ -7,8 +8,15 @@ import { StatusBadge } from '../../components/StatusBadge';
 import type { StatusAppearance } from '../../components/statuses';
 import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import type { Schema } from '../../lib/apiContract';
+import { formatUnits } from './personnelLabels';
 
 type MemberRate = Schema<'MemberRate'>;
+
+const COST_GAP_STATUS: StatusAppearance = {
+  label: 'Costs missing',
+  icon: 'warning',
+  tone: 'warning',
+};
 
 export function getMemberName({ displayName, email }: MemberRate): string {
   return displayName || email;
@@ -31,12 +39,16 @@ export function MemberRateRow({ member, onPress }: Props) {
 
   if (rate) {
     const dailyRate = rate.dailyRateEur === null ? '–' : formatEuros(rate.dailyRateEur);
+    const isStandardYear = rate.isSingleFigure && rate.divisorDays === String(DAYS_PER_YEAR);
+    const coverage = isStandardYear ? 'a year' : `for ${formatUnits(rate.divisorDays, 'day')}`;
+    const gapStatus = hasHoursWithoutRate ? COST_GAP_STATUS : undefined;
     return (
       <ListRow
         {...rowProps}
-        subtitle={`${formatEuros(rate.annualCostEur)} a year`}
+        subtitle={`${formatEuros(rate.annualCostEur)} ${coverage}`}
+        detail={gapStatus && <StatusBadge status={gapStatus} isInline />}
         trailing={<CaptionedFigure value={dailyRate} caption="a day" />}
-        statusLabel={`${dailyRate} a day`}
+        statusLabel={[`${dailyRate} a day`, gapStatus?.label].filter(Boolean).join(', ')}
       />
     );
   }

@@ -1,8 +1,9 @@
 import { formatCount } from '@consorta/domain/numberFormat';
 import { DAYS_PER_YEAR } from '@consorta/domain/personnelCost';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { HeaderStepper } from '../../components/screen/HeaderStepper';
 import { Screen } from '../../components/screen/Screen';
@@ -45,8 +46,8 @@ function MemberRateList({ members, year, onSelect }: ListProps) {
       }
       footer={
         <AppText variant="secondary" tone="muted" align="center">
-          The daily rate is the annual cost ÷ {DAYS_PER_YEAR}. Only the person and your
-          organisation’s administrators can see it.
+          For a full year at full time, the daily rate is the annual cost ÷ {DAYS_PER_YEAR}. Only
+          the person and your organisation’s administrators can see it.
         </AppText>
       }
       emptyState={
@@ -67,9 +68,35 @@ export function PersonnelRatesScreen({ route }: Props) {
   const [year, setYear] = useState(() => Number(route.params?.year) || getYear(getToday()));
   const [selectedMember, setSelectedMember] = useState<MemberRate>();
   const ratesQuery = useMemberRates(year);
+  const navigation = useNavigation();
+
+  function openDetails({ userId }: MemberRate) {
+    setSelectedMember(undefined);
+    navigation.navigate('PersonnelDetails', { userId, year: String(year) });
+  }
+
+  /** The one-field form would overwrite several cost entries, and needs days to divide by. */
+  function selectMember(member: MemberRate) {
+    if (member.rate?.isSingleFigure === false || member.dayCap === '0') {
+      openDetails(member);
+    } else {
+      setSelectedMember(member);
+    }
+  }
 
   const header = (
-    <ScreenHeader title="Personnel rates" subtitle={organisation?.shortName}>
+    <ScreenHeader
+      title="Personnel rates"
+      subtitle={organisation?.shortName}
+      trailing={
+        <IconButton
+          icon="cloud-upload"
+          label="Import payroll"
+          variant="header"
+          onPress={() => navigation.navigate('ImportPayroll')}
+        />
+      }
+    >
       <HeaderStepper
         label={String(year)}
         unit="year"
@@ -82,7 +109,7 @@ export function PersonnelRatesScreen({ route }: Props) {
   return (
     <Screen header={header}>
       {ratesQuery.data ? (
-        <MemberRateList members={ratesQuery.data} year={year} onSelect={setSelectedMember} />
+        <MemberRateList members={ratesQuery.data} year={year} onSelect={selectMember} />
       ) : (
         <QueryFallback queries={[ratesQuery]} />
       )}
@@ -90,6 +117,7 @@ export function PersonnelRatesScreen({ route }: Props) {
         <AnnualCostSheet
           member={selectedMember}
           year={year}
+          onOpenDetails={() => openDetails(selectedMember)}
           onClose={() => setSelectedMember(undefined)}
         />
       )}

@@ -56,7 +56,7 @@ describe('Personnel rates', () => {
   it('warns about hours without a rate', async () => {
     const person = { userId: 'user-2', displayName: 'Jonas Weber', email: '', isActive: true };
     fakeServer.setResponse('get', '/organisations/{orgId}/personnel-rates', {
-      items: [{ ...person, hours: '16', hasHoursWithoutRate: true, rate: null }],
+      items: [{ ...person, hours: '16', hasHoursWithoutRate: true, dayCap: '215', rate: null }],
     });
     await openRates();
     expect(await screen.findByText('1 person has hours in 2026 but no rate')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { EURO, formatCurrencyAmount } from '@consorta/domain/currency';
 import { Fraction } from '@consorta/domain/fraction';
-import { formatEuros, formatQuantity, groupThousands } from '@consorta/domain/numberFormat';
+import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
+import { formatRatio } from '@consorta/domain/ratio';
 import type { StatementCategory } from '@consorta/domain/statementFigures';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
@@ -8,8 +9,10 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { EmptyState } from '../../components/states/EmptyState';
+import { getStatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate, formatDateRange } from '../../lib/calendar';
+import { formatUnits } from '../personnel/personnelLabels';
 import { ExplanationCard } from './ExplanationCard';
 import { FigureRow } from './FigureRow';
 import { getLineAmount, STATEMENT_LINES } from './statementLines';
@@ -22,32 +25,40 @@ type Props = {
 };
 
 function describePersonnelRow(row: Schema<'StatementPersonnelRow'>): string {
-  const days = `${groupThousands(row.dayEquivalents)} ${row.dayEquivalents === '1' ? 'day' : 'days'}`;
-  const rate = row.dailyRateEur === null ? '' : ` × ${formatEuros(row.dailyRateEur)}`;
-  return `${row.year} · ${formatQuantity(row.hours)} h\n${days}${rate}`;
+  const { calculation, dailyRateEur } = row;
+  const dates = calculation?.method === 'reportingPeriod' ? 'Whole period' : row.year;
+  const days = formatUnits(calculation?.claimedDays ?? row.dayEquivalents, 'day');
+  const rate = dailyRateEur === null ? '' : ` × ${formatEuros(dailyRateEur)}`;
+  return `${dates} · ${formatQuantity(row.hours)} h\n${days}${rate}`;
 }
 
 function describeCostItem(item: Schema<'StatementCostItemRow'>): string {
-  const conversion = item.currency !== EURO && `${formatCurrencyAmount(item)} × ${item.fxRate}`;
+  const { depreciation } = item;
   const origin = [formatCalendarDate(item.date), item.supplier].filter(Boolean).join(' · ');
-  return conversion ? `${origin}\n${conversion}` : origin;
+  const price =
+    item.currency === EURO ? undefined : `${formatCurrencyAmount(item)} × ${item.fxRate}`;
+  const formula = depreciation
+    ? `${price ?? formatEuros(depreciation.priceEur)} × ${depreciation.monthsUsed} of ${depreciation.usefulLifeMonths} months × ${formatRatio(depreciation.usageShare)}`
+    : price;
+  return formula ? `${origin}\n${formula}` : origin;
 }
 
 function useBreakdownRows({ statement, category }: Props): BreakdownRow[] {
   const navigation = useNavigation();
-  const { projectId, periodId, breakdown, isLocked } = statement;
+  const { projectId, periodId, breakdown } = statement;
 
   if (category === 'personnel') {
     return breakdown.personnel.map((row) => ({
-      id: `${row.userId}/${row.year}`,
+      id: `${row.userId}/${row.year}/${row.uncoveredReason}`,
       title: row.displayName,
       titleTone: row.amountEur === null ? 'danger' : undefined,
       subtitle: describePersonnelRow(row),
       value: row.amountEur === null ? 'No rate' : formatEuros(row.amountEur),
-      // Today's rate may differ from the one in a submitted statement.
-      onPress: isLocked
-        ? undefined
-        : () => navigation.navigate('PersonnelRates', { year: String(row.year) }),
+      onPress: () =>
+        navigation.navigate('PersonnelCalculation', {
+          ...getStatementParams(statement),
+          userId: row.userId,
+        }),
     }));
   }
 

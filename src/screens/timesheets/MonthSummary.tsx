@@ -6,15 +6,13 @@ import {
   calculateUsedDays,
   sumHours,
   type TimesheetEntry,
-  type YearLimit,
 } from '@consorta/domain/timesheetRules';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { UsageMeter } from '../../components/UsageMeter';
 import { SPACING } from '../../theme/metrics';
-import { usePalette } from '../../theme/theme';
+import { DayCapMeter } from './DayCapMeter';
 import type { MonthBaseline } from './monthBaseline';
 
 type FigureProps = {
@@ -32,29 +30,6 @@ function Figure({ label, value, align }: FigureProps) {
       <AppText variant="amount" align={align}>
         {value}
       </AppText>
-    </View>
-  );
-}
-
-function YearMeter({ entries, limit }: { entries: readonly TimesheetEntry[]; limit: YearLimit }) {
-  const dangerColor = usePalette().status.danger.text;
-  const usedDays = calculateUsedDays(entries, limit);
-  const isAboveCap = usedDays.isGreaterThan(limit.dayCap);
-  const isAtCap = !usedDays.isLessThan(limit.dayCap);
-  return (
-    <View accessible style={styles.meter}>
-      <View style={styles.meterLabels}>
-        <AppText variant="secondary" tone="secondary">
-          {limit.year}, all projects
-        </AppText>
-        <AppText variant="label" tone={isAboveCap ? 'danger' : 'default'}>
-          {formatQuantity(usedDays)} of {formatQuantity(limit.dayCap)} days
-        </AppText>
-      </View>
-      <UsageMeter
-        ratio={isAtCap ? 1 : usedDays.divide(limit.dayCap).toNumber()}
-        color={isAboveCap ? dangerColor : undefined}
-      />
     </View>
   );
 }
@@ -81,7 +56,12 @@ export function MonthSummary({ entries, baseline: { rates, years } }: Props) {
       </View>
       <Divider bold />
       {years.map((limit) => (
-        <YearMeter key={limit.year} entries={entries} limit={limit} />
+        <DayCapMeter
+          key={limit.year}
+          year={limit.year}
+          usedDays={calculateUsedDays(entries, limit)}
+          dayCap={limit.dayCap}
+        />
       ))}
     </Card>
   );
@@ -90,6 +70,4 @@ export function MonthSummary({ entries, baseline: { rates, years } }: Props) {
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl, rowGap: SPACING.sm },
   lastFigure: { flexGrow: 1 },
-  meter: { gap: SPACING.sm },
-  meterLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import { createAdministrator } from '../../e2e/factories/accounts';
+import { createCostItem } from '../../e2e/factories/costs';
+import { createPartnerAdministrator } from '../../e2e/factories/people';
+import { setEmployments, setUpHundredDays } from '../../e2e/factories/personnel';
+import { createProject } from '../../e2e/factories/projects';
+import { getPeriodId } from '../../e2e/factories/reports';
+import { getText, openApp, pressButton } from '../../e2e/support/app';
+import { captureState } from './capture';
+
+async function setUpHalfTime() {
+  const setup = await setUpHundredDays({ periodEndMonths: [9, 36] });
+  await setEmployments(setup.account, setup.member, {
+    items: [
+      { startDate: '2022-09-01', endDate: '2025-06-30', workingTimeFactor: '1' },
+      { startDate: '2025-07-01', workingTimeFactor: '0.5', hoursPerDay: '7.5' },
+    ],
+    parentalLeaves: [{ startDate: '2025-08-01', endDate: '2025-09-30' }],
+  });
+  return setup;
+}
+
+async function openDetails(
+  page: Page,
+  personnelCostMethod: 'annual' | 'reportingPeriod' = 'annual',
+) {
+  const { account, project, member } = await setUpHalfTime();
+  await account.sendRequest('patch', '/projects/{projectId}/partners/{orgId}', {
+    path: { projectId: project.id, orgId: account.orgId },
+    body: { personnelCostMethod },
+  });
+  await openApp(page, { account, link: `personnel-details?userId=${member.id}&year=2025` });
+  await getText(page, 'Daily rate').waitFor();
+}
+
+captureState('personnel-details', (page) => openDetails(page));
+
+captureState('personnel-split', (page) => openDetails(page, 'reportingPeriod'));
+
+captureState('personnel-contract', async (page) => {
+  await openDetails(page);
+  await pressButton(page, /^Full time/);
+  await getText(page, 'Edit contract').waitFor();
+});
+
+captureState('personnel-cost-entry', async (page) => {
+  await openDetails(page);
+  await pressButton(page, /^Jan 2025/);
+  await getText(page, 'Edit cost entry').waitFor();
+});
+
+captureState('personnel-calculation', async (page) => {
+  const { account, project, member } = await setUpHalfTime();
+  const query = `projectId=${project.id}&periodId=${getPeriodId(project)}&orgId=${account.orgId}`;
+  await openApp(page, { account, link: `personnel-calculation?${query}&userId=${member.id}` });
+  await getText(page, /Cost claimed/).waitFor();
+});
+
+captureState('personnel-methods', async (page) => {
+  const { account, project } = await setUpHalfTime();
+  await openApp(page, {
+    account,
+    link: `partner-details?projectId=${project.id}&orgId=${account.orgId}`,
+  });
+  await getText(page, 'Period 1').waitFor();
+});
+
+captureState('personnel-grant-terms', async (page) => {
+  const account = await createAdministrator();
+  const project = await createProject(account);
+  const { orgId } = await createPartnerAdministrator(account, project);
+  await openApp(page, { account, link: `partner-details?projectId=${project.id}&orgId=${orgId}` });
+  await pressButton(page, /^Funding rate/);
+  await getText(page, 'Save details').waitFor();
+});
+
+captureState('personnel-depreciation', async (page) => {
+  const account = await createAdministrator();
+  const project = await createProject(account);
+  const { id } = await createCostItem(account, project, {
+    category: 'equipment',
+    amount: '300000.00',
+    depreciation: { startDate: '2025-07-01', usefulLifeMonths: 36, usageShare: '0.5' },
+  });
+  const query = `projectId=${project.id}&periodId=${getPeriodId(project)}&costItemId=${id}`;
+  await openApp(page, { account, link: `edit-cost-item?${query}` });
+  await getText(page, 'Claimed in all').scrollIntoViewIfNeeded();
+});
