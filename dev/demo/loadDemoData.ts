@@ -1,5 +1,6 @@
 import type { ApiAccount } from '../stack/apiAccount';
 import type { Backend } from '../stack/backend';
+import { createBudgets } from './budgets';
 import { createCosts } from './costs';
 import { createDeliverables } from './deliverables';
 import { createEmployments, createPartnerDetails } from './grantDetails';
@@ -18,6 +19,7 @@ export async function loadDemoData(backend: Backend): Promise<Record<DemoLoginNa
   await createDeliverables(projects.gridx);
   await createPartnerDetails(people, projects);
   await createEmployments(people);
+  await createBudgets(people, projects);
   await createCosts(people, projects);
   await createTimesheets(people, projects);
   await createTrips(backend, people, projects);

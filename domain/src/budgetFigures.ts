@@ -5,6 +5,7 @@ import {
   mapCategories,
   STATEMENT_CATEGORIES,
   type StatementCategory,
+  type StatementFigures,
 } from './statementFigures';
 
 export const BUDGET_DECIMAL_PLACES = 2;
@@ -14,9 +15,6 @@ const MAX_PLANNED_PERSON_MONTHS = '9999.99';
 
 /** A partner's planned euros in each direct cost category. */
 export type PlannedCosts = Record<StatementCategory, string>;
-
-/** The statement's lines and their total. */
-export type BudgetFigures = Record<`${StatementCategory | 'indirect' | 'total'}Eur`, string>;
 
 export function validatePlannedCost(amountEur: string): string | undefined {
   return Fraction.from(amountEur).isGreaterThan(MAX_PLANNED_COST_EUR)
@@ -35,22 +33,6 @@ export function hasPlannedCosts(costs: PlannedCosts): boolean {
 }
 
 /** Planned indirect costs follow the same flat rate as the statement's. */
-export function calculatePlannedFigures(costs: PlannedCosts): BudgetFigures {
+export function calculatePlannedFigures(costs: PlannedCosts): StatementFigures {
   return calculateStatementFigures(mapCategories((category) => [costs[category]]));
-}
-
-/** Indirect costs are added up too: recalculating them would lose each statement's rounding. */
-export function sumBudgetFigures(figures: readonly BudgetFigures[]): BudgetFigures {
-  const sumField = (field: keyof BudgetFigures) =>
-    Fraction.sum(figures.map((item) => item[field])).toFixed(2);
-  return {
-    personnelEur: sumField('personnelEur'),
-    subcontractingEur: sumField('subcontractingEur'),
-    travelEur: sumField('travelEur'),
-    equipmentEur: sumField('equipmentEur'),
-    otherGoodsEur: sumField('otherGoodsEur'),
-    otherCategoryEur: sumField('otherCategoryEur'),
-    indirectEur: sumField('indirectEur'),
-    totalEur: sumField('totalEur'),
-  };
 }

@@ -21,6 +21,15 @@ export function calculateElapsedShare(project: DateRange, date: string): Fractio
   return countElapsedMonths(project, date).divide(countMonths(project));
 }
 
+/** The plan spreads the budget evenly over the project. */
+export function calculatePlannedToDate(
+  plannedEur: FractionInput,
+  project: DateRange,
+  date: string,
+): Fraction {
+  return calculateElapsedShare(project, date).multiply(plannedEur);
+}
+
 /** The total at the project's end if spending continues at its average so far. */
 export function calculateProjectedTotal(
   actualEur: FractionInput,

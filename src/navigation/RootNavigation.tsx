@@ -4,6 +4,7 @@ import { attachmentScreens } from '../screens/attachments/screens';
 import { onboardingScreens, signInScreens } from '../screens/auth/screens';
 import { documentScreens } from '../screens/documents/screens';
 import { historyScreens } from '../screens/history/screens';
+import { budgetScreens } from '../screens/budget/screens';
 import { peopleScreens } from '../screens/people/screens';
 import { personnelScreens } from '../screens/personnel/screens';
 import { planScreens } from '../screens/plan/screens';
@@ -42,6 +43,7 @@ const RootStack = createNativeStackNavigator({
         ...projectScreens,
         ...planScreens,
         ...timelineScreens,
+        ...budgetScreens,
         ...peopleScreens,
         ...timesheetScreens,
         ...approvalScreens,

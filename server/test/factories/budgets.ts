@@ -1,6 +1,6 @@
 import type { PlannedCosts } from '@consorta/domain/budgetFigures';
 import { mapCategories } from '@consorta/domain/statementFigures';
-import type { BudgetPlan, BudgetPlanInput } from '../../src/modules/budgets/schemas';
+import type { Budget, BudgetPlan, BudgetPlanInput } from '../../src/modules/budgets/schemas';
 import type { Project } from '../../src/modules/projects/schemas';
 import type { TestMember } from './accounts';
 
@@ -32,4 +32,15 @@ export async function saveBudgetPlan(
 ): Promise<BudgetPlan> {
   const response = await sendBudgetPlan(...parameters).expect(200);
   return response.body as BudgetPlan;
+}
+
+/** The budget of `orgId`, or the consortium's when it is omitted. */
+export async function getBudget(
+  { client }: TestMember,
+  project: Project,
+  orgId?: string,
+): Promise<Budget> {
+  const path = `/projects/${project.id}/budget`;
+  const response = await client.get(orgId ? `${path}/${orgId}` : path).expect(200);
+  return response.body as Budget;
 }

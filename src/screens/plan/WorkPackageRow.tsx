@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 import { ColorDot } from '../../components/ColorDot';
 import { ListRow } from '../../components/ListRow';
 import type { Schema } from '../../lib/apiContract';
-
-/** A no-break space and a word joiner keep "months 1–36" on one line. */
-function preventLineBreaks(text: string): string {
-  return text.replace(' ', '\u00a0').replace('–', '–\u2060');
-}
+import { preventLineBreaks } from '../../lib/lineBreaks';
 
 type Props = {
   workPackage: Schema<'WorkPackage'>;

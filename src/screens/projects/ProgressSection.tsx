@@ -4,6 +4,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { Schema } from '../../lib/apiContract';
+import { BudgetRow, useCanOpenBudget } from '../budget/BudgetRow';
 
 type Props = {
   project: Schema<'Project'>;
@@ -11,6 +12,7 @@ type Props = {
 
 export function ProgressSection({ project }: Props) {
   const navigation = useNavigation();
+  const canOpenBudget = useCanOpenBudget(project);
   return (
     <Section title="Progress">
       <ListCard>
@@ -20,6 +22,7 @@ export function ProgressSection({ project }: Props) {
           leading={<IconTile icon="calendar" />}
           onPress={() => navigation.navigate('Timeline', { projectId: project.id })}
         />
+        {canOpenBudget && <BudgetRow projectId={project.id} />}
       </ListCard>
     </Section>
   );

@@ -12,6 +12,7 @@ import { useOrganisationId } from '../../hooks/organisations';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
+import { BudgetLinkCard } from '../budget/BudgetRow';
 import { PeriodRow } from '../projects/PeriodRow';
 
 type PeriodCardProps = {
@@ -70,6 +71,7 @@ export function ReportsScreen({ route }: Props) {
         renderItem={(period) => (
           <PeriodCard period={period} isCoordinator={role === 'coordinator'} />
         )}
+        header={<BudgetLinkCard project={project} />}
         emptyState={
           <EmptyState
             icon="lock-closed"

@@ -4,6 +4,7 @@ import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Touchable } from '../../components/Touchable';
+import { preventLineBreaks } from '../../lib/lineBreaks';
 import { SPACING } from '../../theme/metrics';
 import { getDeliverableStatus, isLate } from '../plan/deliverableLabels';
 import { LaneTrack } from './LaneTrack';
@@ -38,7 +39,7 @@ export function LaneRow({ lane, scale, onPress }: Props) {
         <AppIcon name="chevron-forward" size={16} tone="muted" />
       </View>
       <AppText variant="caption" tone="muted" numberOfLines={2}>
-        {details.join(' · ')}
+        {details.map(preventLineBreaks).join(' · ')}
       </AppText>
       <LaneTrack lane={lane} scale={scale} />
     </Touchable>

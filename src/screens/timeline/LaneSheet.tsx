@@ -6,7 +6,7 @@ import { AppSheet } from '../../components/sheets/AppSheet';
 import type { Schema } from '../../lib/apiContract';
 import { DeliverableRow } from '../plan/DeliverableRow';
 import { WorkPackageRow } from '../plan/WorkPackageRow';
-import type { TimelineLane } from './timelineLanes';
+import { formatRangeDates, type TimelineLane } from './timelineLanes';
 
 type Props = {
   project: Schema<'Project'>;
@@ -15,8 +15,9 @@ type Props = {
 };
 
 /** A lane as text: its work package, and what is due in the visible months. */
-export function LaneSheet({ project: { id: projectId, role }, lane, onClose }: Props) {
+export function LaneSheet({ project, lane, onClose }: Props) {
   const navigation = useNavigation();
+  const { id: projectId, role } = project;
   const { workPackage, deliverables } = lane;
 
   function openDeliverable(deliverableId: string) {
@@ -32,7 +33,16 @@ export function LaneSheet({ project: { id: projectId, role }, lane, onClose }: P
   return (
     <AppSheet title={workPackage ? 'Work package' : lane.title} onClose={onClose}>
       <ListCard>
-        {workPackage && <WorkPackageRow workPackage={workPackage} />}
+        {workPackage && (
+          <WorkPackageRow
+            workPackage={workPackage}
+            detail={
+              <AppText variant="caption" tone="muted">
+                {formatRangeDates(project, workPackage)}
+              </AppText>
+            }
+          />
+        )}
         {deliverables.map((deliverable) => (
           <DeliverableRow
             key={deliverable.id}

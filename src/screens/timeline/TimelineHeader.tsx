@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import type { Schema } from '../../lib/apiContract';
 import { countStartedMonths, describeProgress } from '../../lib/projectProgress';
 import { getProjectYear, getYearMonths } from './monthScale';
+import { formatRangeDates } from './timelineLanes';
 
 type Props = {
   project: Schema<'Project'>;
@@ -15,10 +16,12 @@ type Props = {
 
 export function TimelineHeader({ project, year, onYearChange }: Props) {
   const yearCount = getProjectYear(project.durationMonths);
+  const yearMonths = year === undefined ? undefined : getYearMonths(year, project.durationMonths);
+  const timeText = yearMonths ? formatRangeDates(project, yearMonths) : describeProgress(project);
   const zoomAction =
     year === undefined
       ? ({
-          icon: 'search',
+          icon: 'expand',
           label: 'Zoom in to one year',
           onPress: () => onYearChange(getProjectYear(countStartedMonths(project))),
         } as const)
@@ -31,12 +34,12 @@ export function TimelineHeader({ project, year, onYearChange }: Props) {
   return (
     <ScreenHeader
       title="Timeline"
-      subtitle={`${project.acronym} · ${describeProgress(project)}`}
+      subtitle={`${project.acronym} · ${timeText}`}
       trailing={yearCount > 1 && <IconButton {...zoomAction} variant="header" />}
     >
-      {year !== undefined && (
+      {year !== undefined && yearMonths && (
         <HeaderStepper
-          label={`Year ${year}, ${formatMonthNumbers(getYearMonths(year, project.durationMonths))}`}
+          label={`Year ${year}, ${formatMonthNumbers(yearMonths)}`}
           unit="year"
           onPrevious={year > 1 ? () => onYearChange(year - 1) : undefined}
           onNext={year < yearCount ? () => onYearChange(year + 1) : undefined}

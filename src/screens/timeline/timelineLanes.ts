@@ -3,7 +3,7 @@ import { containsDate } from '@consorta/domain/dateRange';
 import { formatCount } from '@consorta/domain/numberFormat';
 import { DELIVERABLE_KINDS, type MonthRange } from '@consorta/domain/planRules';
 import type { Schema } from '../../lib/apiContract';
-import { getToday } from '../../lib/calendar';
+import { formatMonthRange, getToday } from '../../lib/calendar';
 import { getMonthPosition, overlapsRange } from './monthScale';
 
 type Deliverable = Schema<'Deliverable'>;
@@ -60,6 +60,13 @@ export function listTimelineLanes(
   return projectLane.deliverables.length > 0
     ? [projectLane, ...workPackageLanes]
     : workPackageLanes;
+}
+
+/** The calendar months of `range`: "Dec 2026 – Nov 2027". */
+export function formatRangeDates(project: Schema<'Project'>, range: MonthRange): string {
+  const { startDate } = project.months[range.startMonth - 1] ?? project;
+  const { endDate } = project.months[range.endMonth - 1] ?? project;
+  return formatMonthRange({ startDate, endDate });
 }
 
 /** ["2 deliverables", "1 milestone"], without a kind that has none. */

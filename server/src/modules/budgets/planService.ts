@@ -1,7 +1,7 @@
 import { acquireLocks } from '../../database/locks';
 import type { Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
-import { assertCurrentVersion, ForbiddenError, NotFoundError, RuleError } from '../../http/errors';
+import { assertCurrentVersion, ForbiddenError, HttpError, RuleError } from '../../http/errors';
 import { requireProjectRole } from '../access/service';
 import { appendAuditEvent } from '../audit/auditLog';
 import { selectWorkPackages } from '../workPackages/queries';
@@ -19,7 +19,8 @@ async function assertBudgetAccess(context: RequestContext, key: BudgetKey): Prom
 async function requireBudgetPlan(database: Queryable, key: BudgetKey): Promise<BudgetPlan> {
   const [plan] = await selectBudgetPlans(database, key.projectId, key.orgId);
   if (!plan) {
-    throw new NotFoundError('partner');
+    const message = 'This organisation is not a beneficiary of the project, so it has no budget.';
+    throw new HttpError(404, 'NOT_A_BENEFICIARY', message);
   }
   return plan;
 }

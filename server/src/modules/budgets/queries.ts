@@ -3,7 +3,7 @@ import { STATEMENT_CATEGORIES } from '@consorta/domain/statementFigures';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import type { BudgetKey, BudgetPlan, BudgetPlanInput } from './schemas';
 
-/** Every partner's plan, or only that of `orgId`. A plan that was never saved is all zeros. */
+/** Every beneficiary's plan, or only that of `orgId`. A plan that was never saved is all zeros. */
 export function selectBudgetPlans(database: Queryable, projectId: string, orgId?: string) {
   return queryRows<BudgetPlan>(
     database,
@@ -27,7 +27,7 @@ export function selectBudgetPlans(database: Queryable, projectId: string, orgId?
      FROM partners
      LEFT JOIN budget_plans plans USING (project_id, org_id)
      JOIN organisations ON organisations.id = org_id
-     WHERE project_id = $1 AND ($2::uuid IS NULL OR org_id = $2)
+     WHERE project_id = $1 AND kind = 'beneficiary' AND ($2::uuid IS NULL OR org_id = $2)
      ORDER BY partners.number`,
     [projectId, orgId],
   );

@@ -1,0 +1,7 @@
+import { BudgetScreen } from './BudgetScreen';
+import { EditBudgetScreen } from './EditBudgetScreen';
+
+export const budgetScreens = {
+  Budget: BudgetScreen,
+  EditBudget: EditBudgetScreen,
+};
