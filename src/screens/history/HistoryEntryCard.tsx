@@ -91,9 +91,9 @@ export function HistoryEntryCard({ entry, isExpanded, onExpand }: Props) {
         </View>
       </View>
       {comment !== null && <Notice tone={tone ?? 'info'} icon="chatbubble" title={comment} />}
+      {changes.length > 0 && <Divider bold />}
       {changes.length > 0 && (
         <View role="list" style={styles.changes}>
-          <Divider bold />
           {visibleChanges.map((change, index) => (
             <ChangeRow key={index} change={change} />
           ))}

@@ -11,7 +11,7 @@ import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { usePeriodReport } from '../../hooks/periodReports';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
-import { formatCalendarDate } from '../../lib/calendar';
+import { formatCalendarDate, getToday } from '../../lib/calendar';
 import { HistoryRow } from '../history/HistoryRow';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { DueDeliverablesSection } from './DueDeliverablesSection';
@@ -48,7 +48,9 @@ function ReportIntroduction({ report }: ReportProps) {
         />
       )}
       <ReopeningNotice submission={submission ?? submissions.at(-1)} />
-      {!submission && <ReminderNotice projectId={period.projectId} subject="statements" />}
+      {!submission && period.endDate < getToday() && (
+        <ReminderNotice projectId={period.projectId} subject="statements" />
+      )}
       <Section
         title="Partners"
         summary={`${readyCount} of ${statements.length} ${submission ? 'included' : 'ready'}`}

@@ -81,10 +81,9 @@ export function selectPartnerPeriodEvents(
        SELECT entity_type, entity_id, actor_id, new_values FROM audit_events
        WHERE (project_id, org_id) = ($2::uuid, $1::uuid)
      ), months AS (
-       SELECT DISTINCT entity_id, actor_id AS user_id, display_name
-       FROM own_events JOIN users ON users.id = actor_id
+       SELECT DISTINCT entity_id, users.id AS user_id, display_name
+       FROM own_events JOIN users ON users.id::text = split_part(entity_id, '/', 2)
        WHERE entity_type = 'timesheet' AND split_part(entity_id, '/', 3) = ANY($4)
-         AND split_part(entity_id, '/', 2) = actor_id::text
      ), records (entity_types, prefix, name) AS (
        SELECT ARRAY['timesheet'], entity_id,
          format('Timesheet of %s, %s', display_name, split_part(entity_id, '/', 3))

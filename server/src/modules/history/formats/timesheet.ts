@@ -12,6 +12,7 @@ import {
 
 const valuesSchema = z.object({
   entries: z.array(z.object({ date: z.string(), wpId: z.string(), hours: z.string() })).default([]),
+  isImported: z.boolean().optional(),
 });
 
 export const timesheetFormat: EventFormat = {
@@ -20,7 +21,10 @@ export const timesheetFormat: EventFormat = {
     created: { kind: 'created', title: 'Hours entered' },
     updated: { kind: 'changed', title: 'Hours changed' },
   },
-  getComment: getReturnComment,
+  getComment: (newValues, action) =>
+    valuesSchema.parse(newValues).isImported
+      ? 'Imported from a file.'
+      : getReturnComment(newValues, action),
   isSortedByKey: true,
   listFields(values, context) {
     const { entries } = valuesSchema.parse(values);
