@@ -103,7 +103,7 @@ export function EmploymentForm(props: RangeFormProps) {
           control={control}
           name="hoursPerDay"
           label="Full working day"
-          hint="At full time, also for part-timers."
+          hint="Of a full-time employee."
           inputMode="decimal"
           suffix="hours"
         />

@@ -87,7 +87,7 @@ export function PersonnelSections({ record }: Props) {
         rows={employments.map((employment) => ({
           startDate: employment.startDate,
           title: formatWorkingTime(employment.workingTimeFactor),
-          subtitle: `${formatEmploymentDates(employment)} · ${formatUnits(employment.hoursPerDay, 'hour')} make a day`,
+          subtitle: `${formatEmploymentDates(employment)} · ${formatUnits(employment.hoursPerDay, 'hour')} per full day`,
         }))}
         emptyRow={{
           title: `Full time, ${HOURS_PER_DAY} hours a day`,
