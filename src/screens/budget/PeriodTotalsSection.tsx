@@ -43,7 +43,7 @@ export function PeriodTotalsSection({ projectId, budget }: Props) {
       </ListCard>
       <AppText variant="caption" tone="muted">
         These are the totals of the financial statements, with their adjustments. Hours and expenses
-        count once they are approved.
+        count once they are approved. Costs with a later date, such as depreciation, already count.
       </AppText>
     </Section>
   );

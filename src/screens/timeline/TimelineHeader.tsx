@@ -3,6 +3,7 @@ import { IconButton } from '../../components/IconButton';
 import { HeaderStepper } from '../../components/screen/HeaderStepper';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import type { Schema } from '../../lib/apiContract';
+import { preventLineBreaks } from '../../lib/lineBreaks';
 import { countStartedMonths, describeProgress } from '../../lib/projectProgress';
 import { getProjectYear, getYearMonths } from './monthScale';
 import { formatRangeDates } from './timelineLanes';
@@ -34,7 +35,7 @@ export function TimelineHeader({ project, year, onYearChange }: Props) {
   return (
     <ScreenHeader
       title="Timeline"
-      subtitle={`${project.acronym} · ${timeText}`}
+      subtitle={`${project.acronym} · ${preventLineBreaks(timeText)}`}
       trailing={yearCount > 1 && <IconButton {...zoomAction} variant="header" />}
     >
       {year !== undefined && yearMonths && (
