@@ -15,7 +15,11 @@ function createAppProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
+  // Each test file loads the whole app, and a worker keeps some of that memory.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     { displayName: 'domain', roots: ['<rootDir>/domain'] },
     createAppProject('ios'),

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ON_GRADIENT_COLOR, type Palette, type StatusTone } from '../theme/colors';
@@ -6,7 +7,8 @@ import { TEXT_STYLES, type TextVariant } from '../theme/typography';
 
 export type ContentTone = 'default' | 'secondary' | 'muted' | 'accent' | 'onGradient' | StatusTone;
 
-const MAX_FONT_SCALE = 2;
+/** How far text follows the phone's text size setting. */
+export const MaxFontScaleContext = createContext(2);
 
 export function getToneColor(palette: Palette, tone: ContentTone): string {
   switch (tone) {
@@ -45,7 +47,7 @@ export function AppText({
   const color = getToneColor(usePalette(), tone);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[TEXT_STYLES[variant], { color, textAlign: align }, isFigure && styles.figure, style]}
       {...textProps}
     >

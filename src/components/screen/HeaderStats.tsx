@@ -27,11 +27,13 @@ export function HeaderStats({ stats }: Props) {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xs,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.input,
     backgroundColor: OVERLAYS.headerOverlay,
   },
-  stat: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  stat: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   dividedStat: { borderLeftWidth: 1, borderColor: OVERLAYS.headerTrack },
 });

@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GLOW_SHADOW, GRADIENTS } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
+import { AppText, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
 
+/** The header does not scroll, so larger text would leave too little room for the content. */
+const MAX_FONT_SCALE = 1.2;
 const GRADIENT_START = { x: 0, y: 0.2 };
 const GRADIENT_END = { x: 1, y: 0.8 };
 
@@ -32,33 +34,35 @@ export function ScreenHeader({ title, subtitle, variant = 'compact', trailing, c
       end={GRADIENT_END}
       style={[styles.header, isTab && styles.tabHeader]}
     >
-      <View style={styles.titleRow}>
-        {!isTab && (
-          <IconButton
-            icon="chevron-back"
-            label="Back"
-            variant="header"
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <View style={styles.titles}>
-          <AppText
-            variant={isTab ? 'display' : 'title'}
-            tone="onGradient"
-            role="heading"
-            numberOfLines={2}
-          >
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant={isTab ? 'label' : 'caption'} tone="onGradient" numberOfLines={2}>
-              {subtitle}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <View style={styles.titleRow}>
+          {!isTab && (
+            <IconButton
+              icon="chevron-back"
+              label="Back"
+              variant="header"
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <View style={styles.titles}>
+            <AppText
+              variant={isTab ? 'display' : 'title'}
+              tone="onGradient"
+              role="heading"
+              numberOfLines={2}
+            >
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText variant={isTab ? 'label' : 'caption'} tone="onGradient" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {trailing}
         </View>
-        {trailing}
-      </View>
-      {children}
+        {children}
+      </MaxFontScaleContext>
     </LinearGradient>
   );
 }

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,8 +20,9 @@ const EXIT_ANIMATION = FadeOut.duration(150);
 export const IsInSheetContext = createContext(false);
 
 type Props = {
-  /** Omit it when the content has its own heading and its own way to close. */
-  title?: string;
+  title: string;
+  /** For content that has its own heading and its own way to close. */
+  isTitleHidden?: boolean;
   /** Keeps the height fixed, for content that changes while the user types. */
   isFullHeight?: boolean;
   onClose(): void;
@@ -31,12 +33,27 @@ function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+// The library's own background and handle announce themselves as sliders, which they are not.
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background, { backgroundColor: usePalette().surface }]} />;
+}
+
+function Handle() {
+  return <View style={[styles.handle, { backgroundColor: usePalette().borderInput }]} />;
+}
+
 /**
  * Opens when it mounts: `{isOpen && <AppSheet … />}`. Props reach the content one render late,
  * through a portal, so a text input's state must live in a component inside the sheet.
  */
-export function AppSheet({ title, isFullHeight = false, onClose, children }: Props) {
-  const palette = usePalette();
+export function AppSheet({
+  title,
+  isTitleHidden = false,
+  isFullHeight = false,
+  onClose,
+  children,
+}: Props) {
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - SPACING.xxxl;
 
@@ -55,6 +72,8 @@ export function AppSheet({ title, isFullHeight = false, onClose, children }: Pro
         <BottomSheet
           // Otherwise iOS reads the whole sheet as one element.
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           enablePanDownToClose
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? [maxHeight] : undefined}
@@ -63,12 +82,12 @@ export function AppSheet({ title, isFullHeight = false, onClose, children }: Pro
           keyboardBlurBehavior="restore"
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundStyle={[styles.background, { backgroundColor: palette.surface }]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: palette.borderInput }]}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-              {title !== undefined && (
+              {!isTitleHidden && (
                 <View style={styles.titleRow}>
                   <AppText variant="title" role="heading" style={styles.title}>
                     {title}
@@ -86,8 +105,18 @@ export function AppSheet({ title, isFullHeight = false, onClose, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: RADII.header },
-  handle: { width: 40 },
+  background: {
+    borderTopLeftRadius: RADII.header,
+    borderTopRightRadius: RADII.header,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: RADII.pill,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },

@@ -21,7 +21,7 @@ export function MonthCell({ label, summary, queueBadge, onOpen }: Props) {
   const palette = usePalette();
   if (!summary) {
     return (
-      <View accessible aria-label={`${label}, no timesheet`} style={styles.cell}>
+      <View accessible role="group" aria-label={`${label}, no timesheet`} style={styles.cell}>
         <View style={[styles.tile, styles.emptyTile, { borderColor: palette.divider }]} />
       </View>
     );

@@ -120,7 +120,7 @@ function DayCellContent({
       {content}
     </Touchable>
   ) : (
-    <View accessible aria-label={label} style={style}>
+    <View accessible role="group" aria-label={label} style={style}>
       {content}
     </View>
   );

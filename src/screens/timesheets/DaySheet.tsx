@@ -69,7 +69,7 @@ export function DaySheet({ editor, date, onSelectDate, onClose }: Props) {
   }
 
   return (
-    <AppSheet onClose={onClose}>
+    <AppSheet title="Hours of the day" isTitleHidden onClose={onClose}>
       <DayHeading editor={editor} date={date} onSelectDate={onSelectDate} />
       {violationMessage ? <Notice tone="danger" title={violationMessage} /> : null}
       {isEditable ? (
