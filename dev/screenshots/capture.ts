@@ -2,14 +2,21 @@ import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 import { getTestEnvironment } from '../../e2e/support/environment';
 import { ROOT_DIRECTORY } from '../stack/backend';
+import { listAccessibilityViolations, scaleText } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SETTLE_DELAY_MS = 350;
+const LARGE_FONT_SCALE = 1.3;
 
 const DEVICES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
 ];
+
+async function saveScreenshot(page: Page, directoryName: string, name: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directoryName, `${name}.png`) });
+}
 
 async function saveScreenshots(page: Page, name: string): Promise<void> {
   const devtools = await page.context().newCDPSession(page);
@@ -18,22 +25,24 @@ async function saveScreenshots(page: Page, name: string): Promise<void> {
     await page.setViewportSize({ width, height });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${width}`, `${name}.png`),
-      });
+      await saveScreenshot(page, `${colorScheme}-${width}`, name);
     }
   }
+  await scaleText(page, LARGE_FONT_SCALE);
+  await saveScreenshot(page, 'large-text', name);
 }
 
-/** Saves the state that `prepareState` reaches: dark and light, at 390 and 320 points. */
+/**
+ * Saves the state that `prepareState` reaches: dark and light, at 390 and 320 points, and with large
+ * text. Fails on an uncaught error or a serious accessibility violation.
+ */
 export function captureState(name: string, prepareState: (page: Page) => Promise<unknown>): void {
   test(name, async ({ page }) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await prepareState(page);
     await saveScreenshots(page, name);
-    expect(pageErrors).toEqual([]);
+    expect([...pageErrors, ...(await listAccessibilityViolations(page))]).toEqual([]);
   });
 }
 
