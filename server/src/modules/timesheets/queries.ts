@@ -48,6 +48,9 @@ export interface TimesheetRow extends Signatures {
  * A project month starts within the calendar month of its key, so the query selects the two
  * calendar months and years that it can touch, and the caller narrows them. Hours recorded at
  * another organisation are included only for the person themselves.
+ *
+ * A deleted draft keeps the version that its audit event records. If versions restarted at 0, an old
+ * draft on another phone could match a new one and overwrite it.
  */
 export function selectTimesheets(
   database: Queryable,
@@ -58,7 +61,12 @@ export function selectTimesheets(
     database,
     `SELECT timesheets.id, projects.id AS "projectId", members.user_id AS "userId",
        keys.month AS "monthKey",
-       coalesce(timesheets.version, 0) AS version, coalesce(timesheets.status, 'draft') AS status,
+       coalesce(timesheets.version, (
+         SELECT max((new_values ->> 'version')::integer) FROM audit_events
+         WHERE entity_type = 'timesheet' AND action = 'deleted'
+           AND entity_id = concat_ws('/', $1::uuid, keys.user_id, keys.month)
+       ), 0) AS version,
+       coalesce(timesheets.status, 'draft') AS status,
        coalesce(timesheets.comment, '') AS comment, timesheets.submitted_at AS "submittedAt",
        timesheets.reviewed_at AS "reviewedAt", timesheets.reviewed_by AS "reviewedBy",
        members.display_name AS "displayName", reviewers.display_name AS "reviewerName",
@@ -163,7 +171,13 @@ export function selectPeople(database: Queryable, viewer: ProjectMembership) {
 export function upsertTimesheet(
   database: Queryable,
   owner: ProjectMembership,
-  timesheet: { id: string; startDate: string; endDate: string; entries: TimesheetEntry[] },
+  timesheet: {
+    id: string;
+    startDate: string;
+    endDate: string;
+    version: number;
+    entries: TimesheetEntry[];
+  },
 ) {
   return executeStatement(
     database,
@@ -189,10 +203,10 @@ export function upsertTimesheet(
        ON CONFLICT (timesheet_id, work_package_id, year) DO UPDATE SET hours = excluded.hours
          WHERE timesheet_totals.hours <> excluded.hours
      )
-     INSERT INTO timesheets (id, project_id, org_id, user_id, start_date, end_date)
-     VALUES ($1, $2, $3, $4, $5, $6)
+     INSERT INTO timesheets (id, project_id, org_id, user_id, start_date, end_date, version)
+     VALUES ($1, $2, $3, $4, $5, $6, $8)
      ON CONFLICT (id) DO UPDATE SET start_date = excluded.start_date, end_date = excluded.end_date,
-       version = timesheets.version + 1`,
+       version = excluded.version`,
     [
       timesheet.id,
       owner.projectId,
@@ -201,6 +215,7 @@ export function upsertTimesheet(
       timesheet.startDate,
       timesheet.endDate,
       JSON.stringify(timesheet.entries),
+      timesheet.version,
     ],
   );
 }

@@ -131,15 +131,19 @@ export async function deleteTimesheet(
 ): Promise<TimesheetMonth> {
   const owner = await requireOwner(context, params);
   const record = await lockRecord(context, owner, { ...params, version }, 'delete');
-  if (record.id !== null) {
-    await queries.deleteTimesheet(context.database, record.id);
-    await appendAuditEvent(
-      context,
-      createAuditEvent(owner, record, {
-        action: 'deleted',
-        oldValues: { entries: record.entries },
-      }),
-    );
+  if (record.id === null) {
+    return createTimesheetResponse(context, owner, record);
   }
-  return createTimesheetResponse(context, owner, { ...record, id: null, version: 0, entries: [] });
+
+  const deleted = { ...record, id: null, version: record.version + 1, entries: [] };
+  await queries.deleteTimesheet(context.database, record.id);
+  await appendAuditEvent(
+    context,
+    createAuditEvent(owner, record, {
+      action: 'deleted',
+      oldValues: { entries: record.entries },
+      newValues: { version: deleted.version },
+    }),
+  );
+  return createTimesheetResponse(context, owner, deleted);
 }

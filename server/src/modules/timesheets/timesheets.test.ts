@@ -109,7 +109,19 @@ describe('reading and saving', () => {
     await setup.member.client.delete(setup.path).query({ version: 1 }).expect(200);
 
     const response = await setup.member.client.get(setup.path);
-    expect(response.body).toMatchObject({ version: 0, entries: [] });
+    expect(response.body).toMatchObject({ id: null, entries: [] });
+  });
+
+  it('rejects a version from before the draft was deleted and saved again', async () => {
+    const setup = await setUpTimesheet();
+    const { client } = setup.member;
+    const { version: staleVersion, entries } = await createDraftTimesheet(setup);
+    const deletion = await client.delete(setup.path).query({ version: staleVersion });
+    await client.put(setup.path).send({ entries, version: deletion.body.version }).expect(200);
+
+    const response = await client.put(setup.path).send({ entries: [], version: staleVersion });
+
+    expect(response.status).toBe(409);
   });
 
   it('rejects deleting a submitted month', async () => {
