@@ -7,6 +7,8 @@ import { ScreenScrollView } from '../screen/ScreenScrollView';
 import { DiscardGuard } from './DiscardGuard';
 import type { FormStatus } from './useAppForm';
 
+export const FIELD_ERRORS_HINT = { icon: 'alert-circle', text: 'Check the marked fields' } as const;
+
 type Props = {
   form: FormStatus;
   title: string;
@@ -31,7 +33,10 @@ export function FormScreen({
     <Screen
       header={<ScreenHeader title={title} subtitle={subtitle} trailing={headerTrailing} />}
       footer={
-        <ScreenFooter errorMessage={form.errorMessage}>
+        <ScreenFooter
+          errorMessage={form.errorMessage}
+          hint={form.hasFieldErrors ? FIELD_ERRORS_HINT : undefined}
+        >
           <AppButton
             label={submitLabel}
             needsConnection={needsConnection}

@@ -25,6 +25,8 @@ export interface FormStatus {
   submit(): void;
   isSubmitting: boolean;
   isDirty: boolean;
+  /** True while a submit has left errors, which may be on fields that are out of view. */
+  hasFieldErrors: boolean;
   /** True from a successful submit on, so that `onSuccess` can leave the screen. */
   isSaved(): boolean;
   /** An error that belongs to no field. */
@@ -80,6 +82,7 @@ export function useAppForm<Values extends FieldValues, Output extends FieldValue
     submit: submission.run,
     isSubmitting: submission.isRunning,
     isDirty: form.formState.isDirty,
+    hasFieldErrors: form.formState.isSubmitted && Object.keys(form.formState.errors).length > 0,
     isSaved: () => isSavedRef.current,
     errorMessage: submission.errorMessage,
   };

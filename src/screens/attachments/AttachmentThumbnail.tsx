@@ -35,7 +35,13 @@ export function AttachmentThumbnail({ file, label = `Open ${file.fileName}`, sty
       <AppIcon name={isPdf(file) ? 'document-text' : 'image'} size={22} />
       {uri !== undefined && !isPdf(file) && (
         // The library's disk cache would keep the picture after sign-out.
-        <Image source={uri} recyclingKey={file.id} cachePolicy="memory" style={styles.layer} />
+        <Image
+          source={uri}
+          accessibilityLabel={file.fileName}
+          recyclingKey={file.id}
+          cachePolicy="memory"
+          style={styles.layer}
+        />
       )}
       {upload?.status === 'uploading' && (
         <View

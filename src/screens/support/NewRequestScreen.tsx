@@ -12,6 +12,7 @@ import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/forms/FieldFrame';
+import { FIELD_ERRORS_HINT } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
@@ -85,7 +86,7 @@ export function NewRequestScreen({ route }: Props) {
   const footer = (
     <ScreenFooter
       errorMessage={submission.errorMessage ?? queuedRequest?.refusal?.message}
-      hint={hasErrors ? { icon: 'alert-circle', text: 'Check the marked fields' } : undefined}
+      hint={hasErrors ? FIELD_ERRORS_HINT : undefined}
     >
       <AppButton
         label="Send request"
