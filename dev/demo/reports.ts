@@ -1,3 +1,4 @@
+import { getYear } from '../../src/lib/calendar';
 import type { DemoPeople, DemoPerson } from './organisations';
 import { getNumberedItem, type DemoProject, type DemoProjects } from './projects';
 
@@ -24,9 +25,17 @@ async function submitFirstPeriod(project: DemoProject): Promise<void> {
   });
 }
 
+/** Back pay for a year of the submitted period, which makes the app propose an adjustment. */
+function raiseAnnualCost(project: DemoProject, administrator: DemoPerson, person: DemoPerson) {
+  return administrator.sendRequest('put', '/organisations/{orgId}/personnel-rates/{userId}/{year}', {
+    path: { orgId: person.orgId, userId: person.id, year: getYear(project.startDate) },
+    body: { annualCostEur: '72420.00' },
+  });
+}
+
 /** Runs last: a later change to any cost would put a ready statement back to draft. */
 export async function createReports(people: DemoPeople, { gridx, heatloop }: DemoProjects) {
-  const { marta, tiago, piet, tereza, eleni } = people;
+  const { marta, elin, tiago, piet, tereza, eleni } = people;
   for (const administrator of [piet, tereza, eleni]) {
     await markStatementReady(gridx, administrator);
   }
@@ -39,4 +48,5 @@ export async function createReports(people: DemoPeople, { gridx, heatloop }: Dem
   await markStatementReady(heatloop, piet);
   await markStatementReady(heatloop, marta);
   await submitFirstPeriod(heatloop);
+  await raiseAnnualCost(heatloop, marta, elin);
 }

@@ -120,6 +120,27 @@ captureState('reports-statement-unapproved', async (page) => {
 
 captureState('reports-statement-blocked', async (page) => {
   await openStatement(page, await setUpStatement({ hasRate: false }));
+  await getText(page, 'Not yet approved').scrollIntoViewIfNeeded();
+});
+
+captureState('reports-checks', async (page) => {
+  await openStatement(page, await setUpStatement({ hasRate: false }));
+  await pressButton(page, /^Checks, /);
+});
+
+captureState('reports-check', async (page) => {
+  await openStatement(page, await setUpStatement());
+  await pressButton(page, /no receipt, Warning/);
+});
+
+captureState('reports-contribution', async (page) => {
+  await openStatement(page, await setUpStatement());
+  await pressButton(page, /^EU contribution, /);
+});
+
+captureState('reports-rules', async (page) => {
+  await openApp(page, { account: await createAdministrator(), link: 'rules' });
+  await getText(page, 'Daily rate').waitFor();
 });
 
 captureState('reports-statement-confirm', async (page) => {

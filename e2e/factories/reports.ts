@@ -38,8 +38,8 @@ export async function submitPeriod({ sendRequest }: ApiAccount, project: Project
   });
 }
 
-export function getStatementLink(project: Project, { orgId }: MemberAccount): string {
-  return `statement?projectId=${project.id}&periodId=${getPeriodId(project)}&orgId=${orgId}`;
+export function getStatementLink(project: Project, { orgId }: MemberAccount, periodIndex = 1): string {
+  return `statement?projectId=${project.id}&periodId=${getPeriodId(project, periodIndex)}&orgId=${orgId}`;
 }
 
 export function getPeriodReportLink(project: Project): string {

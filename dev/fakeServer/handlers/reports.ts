@@ -102,7 +102,7 @@ function listStatements(period: Period): Statement[] {
   return statements.listItems().filter(({ periodId }) => periodId === period.id);
 }
 
-function savePeriod(period: Period): Period {
+export function savePeriod(period: Period): Period {
   const project = projects.requireItem(period.projectId);
   const periods = project.periods.map((item) => (item.id === period.id ? period : item));
   projects.set(project.id, { ...project, periods });

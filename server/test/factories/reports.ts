@@ -63,3 +63,15 @@ export async function submitPeriod(
     .expect(200);
   return response.body as ReportingPeriod;
 }
+
+/** Sends the request without asserting its status. */
+export function sendReopening(project: Project, actor: TestMember, periodIndex = 1) {
+  return actor.client
+    .post(`${getPeriodPath(project, periodIndex)}/reopen`)
+    .send({ reason: 'The Commission rejected a cost.' });
+}
+
+export async function reopenPeriod(...parameters: Parameters<typeof sendReopening>) {
+  const response = await sendReopening(...parameters).expect(200);
+  return response.body as ReportingPeriod;
+}

@@ -60,7 +60,7 @@ export function updatePartner(
   );
 }
 
-/** Hours, expense reports and cost items count in any status. */
+/** Hours, expense reports, cost items and adjustments count in any status. */
 export async function hasCosts(database: Queryable, { projectId, orgId }: PartnerKey) {
   const row = await queryRow<{ hasCosts: boolean }>(
     database,
@@ -69,6 +69,7 @@ export async function hasCosts(database: Queryable, { projectId, orgId }: Partne
        WHERE project_id = $1 AND org_id = $2
        UNION ALL SELECT FROM expense_report_details WHERE project_id = $1 AND org_id = $2
        UNION ALL SELECT FROM cost_items WHERE project_id = $1 AND org_id = $2
+       UNION ALL SELECT FROM cost_adjustments WHERE project_id = $1 AND org_id = $2
      ) AS "hasCosts"`,
     [projectId, orgId],
   );
