@@ -27,10 +27,14 @@ async function submitFirstPeriod(project: DemoProject): Promise<void> {
 
 /** Back pay for a year of the submitted period, which makes the app propose an adjustment. */
 function raiseAnnualCost(project: DemoProject, administrator: DemoPerson, person: DemoPerson) {
-  return administrator.sendRequest('put', '/organisations/{orgId}/personnel-rates/{userId}/{year}', {
-    path: { orgId: person.orgId, userId: person.id, year: getYear(project.startDate) },
-    body: { annualCostEur: '72420.00' },
-  });
+  return administrator.sendRequest(
+    'put',
+    '/organisations/{orgId}/personnel-rates/{userId}/{year}',
+    {
+      path: { orgId: person.orgId, userId: person.id, year: getYear(project.startDate) },
+      body: { annualCostEur: '72420.00' },
+    },
+  );
 }
 
 /** Runs last: a later change to any cost would put a ready statement back to draft. */

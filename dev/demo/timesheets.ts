@@ -116,6 +116,12 @@ export async function createTimesheets(people: DemoPeople, { gridx, heatloop }: 
     createHistory(gridx, { person: eleni, approver: eleni, dayCount: 13 }),
     createHistory(heatloop, { person: piet, approver: piet, dayCount: 5 }),
     createYearAtDayCap(heatloop, elin, marta),
-    createMonth(heatloop, { person: elin, approver: marta, monthNumber: 1, dayCount: 19, status: 'approved' }),
+    createMonth(heatloop, {
+      person: elin,
+      approver: marta,
+      monthNumber: 1,
+      dayCount: 19,
+      status: 'approved',
+    }),
   ]);
 }

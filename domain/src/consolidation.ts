@@ -18,7 +18,7 @@ interface PartnerStatement {
   workPackages: readonly Effort[];
 }
 
-function sumPersonMonths(items: readonly { personMonths: string }[]): string {
+export function sumPersonMonths(items: readonly { personMonths: string }[]): string {
   return Fraction.sum(items.map((item) => item.personMonths)).toFixed(2);
 }
 

@@ -18,7 +18,13 @@ export async function setUpChangedRate() {
   const dates = { startDate: '2025-03-03', endDate: '2025-03-07' };
   const entries = createWeekdayEntries(workPackage, dates);
   await setAnnualCost(coordinator, member);
-  await createApprovedTimesheet({ project, month: '2025-03', member, approver: coordinator, entries });
+  await createApprovedTimesheet({
+    project,
+    month: '2025-03',
+    member,
+    approver: coordinator,
+    entries,
+  });
   await markStatementReady(coordinator, project);
   await submitPeriod(coordinator, project);
   await setAnnualCost(coordinator, member, { annualCostEur: '66650.00' });

@@ -38,7 +38,11 @@ export async function submitPeriod({ sendRequest }: ApiAccount, project: Project
   });
 }
 
-export function getStatementLink(project: Project, { orgId }: MemberAccount, periodIndex = 1): string {
+export function getStatementLink(
+  project: Project,
+  { orgId }: MemberAccount,
+  periodIndex = 1,
+): string {
   return `statement?projectId=${project.id}&periodId=${getPeriodId(project, periodIndex)}&orgId=${orgId}`;
 }
 

@@ -32,7 +32,10 @@ function setUpPeriods(statementOptions = {}) {
   savePeriod({ ...firstPeriod, status: 'submitted', submittedAt: '2026-10-01T09:00:00.000Z' });
   const { orgId } = createStatement(period, statementOptions);
   const openScreen = (name, periodId = period.id) =>
-    renderApp({ user, link: `${name}?projectId=${project.id}&periodId=${periodId}&orgId=${orgId}` });
+    renderApp({
+      user,
+      link: `${name}?projectId=${project.id}&periodId=${periodId}&orgId=${orgId}`,
+    });
   return { firstPeriod, period, openScreen };
 }
 

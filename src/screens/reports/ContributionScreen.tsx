@@ -1,19 +1,19 @@
 import { formatEuros } from '@consorta/domain/numberFormat';
+import { formatRatio } from '@consorta/domain/ratio';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { ListCard } from '../../components/Card';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { Section } from '../../components/Section';
 import type { StatementParams } from '../../hooks/statements';
+import { METHOD_LABELS } from '../personnel/personnelLabels';
 import { ExplanationCard } from './ExplanationCard';
 import { FigureRow } from './FigureRow';
 import { StatementHeader } from './StatementHeader';
-import { formatFundingRate, formatSignedEuros } from './statementLabels';
+import { formatSignedEuros } from './statementLabels';
 import { StatementLoader, type LoadedStatement } from './StatementLoader';
 
 const TITLE = 'EU contribution';
-
-const METHOD_LABELS = { annual: 'By calendar year', reportingPeriod: 'By reporting period' };
 
 function Contribution({ project, statement }: LoadedStatement) {
   const contribution = formatEuros(statement.euContributionEur);
@@ -43,7 +43,7 @@ function Contribution({ project, statement }: LoadedStatement) {
           <FigureRow variant="subtotal" title="Total" value={formatEuros(statement.totalEur)} />
           <FigureRow
             variant="contribution"
-            title={`${formatFundingRate(statement.fundingRate)} of the total`}
+            title={`${formatRatio(statement.fundingRate)} of the total`}
             value={contribution}
           />
         </ListCard>
@@ -51,7 +51,10 @@ function Contribution({ project, statement }: LoadedStatement) {
           <ListCard>
             <FigureRow title="Partner number" value={String(statement.partnerNumber)} />
             <FigureRow title="PIC" value={statement.pic ?? 'Not entered'} />
-            <FigureRow title="Daily rates" value={METHOD_LABELS[statement.personnelCostMethod]} />
+            <FigureRow
+              title="Daily rates"
+              value={METHOD_LABELS[statement.personnelCostMethod].title}
+            />
           </ListCard>
         </Section>
       </ScreenScrollView>

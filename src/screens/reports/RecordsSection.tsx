@@ -14,7 +14,7 @@ type Props = {
 
 export function RecordsSection({ statement, hasEarlierPeriod }: Props) {
   const navigation = useNavigation();
-  const { projectId, periodId, breakdown } = statement;
+  const { projectId, periodId, orgId, breakdown } = statement;
   return (
     <Section title="Records">
       <ListCard>
@@ -34,6 +34,12 @@ export function RecordsSection({ statement, hasEarlierPeriod }: Props) {
             onPress={() => navigation.navigate('Adjustments', getStatementParams(statement))}
           />
         )}
+        <ListRow
+          title="Budget"
+          subtitle="Planned and claimed so far"
+          leading={<IconTile icon="pie-chart" />}
+          onPress={() => navigation.navigate('Budget', { projectId, orgId })}
+        />
         <ListRow
           title="Rules"
           subtitle="What the grant agreement requires"

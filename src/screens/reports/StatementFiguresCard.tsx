@@ -1,4 +1,5 @@
 import { formatEuros } from '@consorta/domain/numberFormat';
+import { formatRatio } from '@consorta/domain/ratio';
 import {
   listNonZeroLines,
   STATEMENT_CATEGORIES,
@@ -12,7 +13,7 @@ import type { Schema } from '../../lib/apiContract';
 import { CostShareBar } from './CostShareBar';
 import { FigureRow } from './FigureRow';
 import { LineRow } from './LineRow';
-import { formatFundingRate, formatSignedEuros } from './statementLabels';
+import { formatSignedEuros } from './statementLabels';
 
 type Props = {
   statement: Schema<'StatementResponse'>;
@@ -67,7 +68,7 @@ export function StatementFiguresCard({ statement }: Props) {
         <FigureRow variant="total" title="Total" value={formatEuros(statement.totalEur)} isInset />
         <FigureRow
           variant="contribution"
-          title={`EU contribution, ${formatFundingRate(statement.fundingRate)}`}
+          title={`EU contribution, ${formatRatio(statement.fundingRate)}`}
           value={formatEuros(statement.euContributionEur)}
           onPress={() => navigation.navigate('StatementContribution', params)}
         />

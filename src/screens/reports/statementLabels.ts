@@ -1,5 +1,5 @@
 import { Fraction } from '@consorta/domain/fraction';
-import { formatCount, formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
+import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { STATUSES, type StatusAppearance } from '../../components/statuses';
 import type { Schema } from '../../lib/apiContract';
 
@@ -26,11 +26,6 @@ export function getStatementStatus(statement: Statement): StatusAppearance {
     return SUPERSEDED_STATUS;
   }
   return isLocked ? STATUSES.locked : STATUSES[status];
-}
-
-/** "70%". */
-export function formatFundingRate(fundingRate: string): string {
-  return `${formatQuantity(Fraction.from(fundingRate).multiply(100))}%`;
 }
 
 /** "+€12.00" or "-€12.00". */

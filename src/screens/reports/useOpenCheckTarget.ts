@@ -5,12 +5,15 @@ import type { Schema } from '../../lib/apiContract';
 type CheckTarget = NonNullable<Schema<'ComplianceCheck'>['findings'][number]['target']>;
 
 /** Returns a function that opens the place where a finding is fixed. */
-export function useOpenCheckTarget({ projectId, periodId }: StatementParams) {
+export function useOpenCheckTarget({ projectId, periodId, orgId }: StatementParams) {
   const navigation = useNavigation();
   return (target: CheckTarget): void => {
     switch (target.type) {
       case 'personCosts':
-        return navigation.navigate('PersonnelRates', { year: String(target.year) });
+        return navigation.navigate('PersonnelDetails', {
+          userId: target.userId,
+          year: String(target.year),
+        });
       case 'timesheet': {
         const { userId, month } = target;
         return navigation.navigate('TimesheetReview', { projectId, userId, month });
@@ -26,7 +29,7 @@ export function useOpenCheckTarget({ projectId, periodId }: StatementParams) {
         return navigation.navigate('EditCostItem', { projectId, periodId, costItemId });
       }
       case 'budget':
-        return navigation.navigate('Reports', { projectId });
+        return navigation.navigate('Budget', { projectId, orgId });
     }
   };
 }

@@ -1,5 +1,5 @@
 import { calculatePlannedFigures } from '@consorta/domain/budgetFigures';
-import { Fraction } from '@consorta/domain/fraction';
+import { sumPersonMonths } from '@consorta/domain/consolidation';
 import { sumStatementFigures } from '@consorta/domain/statementFigures';
 import type { Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
@@ -32,10 +32,6 @@ function sumActualFigures(statements: readonly Statement<ClaimSummary>[]) {
   return sumStatementFigures(
     statements.flatMap(({ claim }) => [claim.figures, claim.adjustmentFigures]),
   );
-}
-
-function sumPersonMonths(rows: readonly { personMonths: string }[]): string {
-  return Fraction.sum(rows.map(({ personMonths }) => personMonths)).toFixed(2);
 }
 
 function buildBudget(
