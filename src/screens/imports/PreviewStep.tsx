@@ -13,7 +13,7 @@ import type { Schema } from '../../lib/apiContract';
 import type { Spreadsheet } from '../../lib/spreadsheetUpload';
 import { FileCard } from './FileCard';
 import { ImportSummary } from './ImportSummary';
-import { countChanges, formatPersonCount } from './importTexts';
+import { countChanges } from './importTexts';
 import { PreviewList } from './PreviewList';
 import { PreviewNotices } from './PreviewNotices';
 import { TAB_APPEARANCES } from './previewTabs';
@@ -38,6 +38,13 @@ function getPreviewStatus({ problems, summary }: Preview): StatusAppearance {
     : { ...TAB_APPEARANCES.unchanged, label: 'No changes' };
 }
 
+function getTotalLabel({ problems, summary }: Preview): string {
+  if (problems.rowCount > 0) {
+    return 'Total of readable rows';
+  }
+  return summary.personCount > 1 ? `Total, ${summary.personCount} people` : 'Total';
+}
+
 export function PreviewStep(props: Props) {
   const { target, texts, subtitle, fileChoice, file, preview, onConfirm } = props;
   // A copy, so that a refresh cannot change what the open sheet asks the user to confirm.
@@ -50,7 +57,7 @@ export function PreviewStep(props: Props) {
       <HeaderSummary
         leadingLabel="Preview"
         leading={<HeaderBadge status={status} />}
-        amountLabel={summary.personCount > 1 ? `Total, ${formatPersonCount(summary)}` : 'Total'}
+        amountLabel={getTotalLabel(preview)}
         amount={texts.formatValue(summary.total)}
       />
     </ScreenHeader>

@@ -1,5 +1,6 @@
 import { formatCount } from '@consorta/domain/numberFormat';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
@@ -29,16 +30,19 @@ export function ResultStep({ texts, subtitle, result, onRestart }: Props) {
   return (
     <Screen header={<ScreenHeader title={texts.title} subtitle={subtitle} />} footer={footer}>
       <ScreenScrollView>
-        <EmptyState
-          icon="checkmark-circle"
-          tone="success"
-          title={
-            changeCount > 0
-              ? `${formatCount(changeCount, texts.unit)} imported`
-              : 'Already imported'
-          }
-          message={texts.nextStep}
-        />
+        {/* Unwrapped, it would fill the screen and push the summary to the bottom. */}
+        <View>
+          <EmptyState
+            icon="checkmark-circle"
+            tone="success"
+            title={
+              changeCount > 0
+                ? `${formatCount(changeCount, texts.unit)} imported`
+                : 'Already imported'
+            }
+            message={texts.nextStep}
+          />
+        </View>
         <ImportSummary result={result} unit={texts.unit} />
       </ScreenScrollView>
     </Screen>

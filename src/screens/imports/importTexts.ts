@@ -1,5 +1,5 @@
 import { getYearRange } from '@consorta/domain/dateRange';
-import { formatCount, formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
+import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import type { IconName } from '../../components/AppIcon';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate, getYear, type DateRange } from '../../lib/calendar';
@@ -55,12 +55,12 @@ export const OWN_HOURS_TEXTS: ImportTexts = {
   columns: [
     { icon: 'calendar', title: 'Date', examples: '2026-03-31, 31/03/2026 or 31 Mar 2026' },
     { icon: 'layers', title: 'Work package', examples: 'WP2 or its title, also as a task or tag' },
-    { icon: 'time', title: 'Hours', examples: '7.5, 7,5 or 7:30. A day’s rows are added up' },
+    { icon: 'time', title: 'Hours', examples: '7.5 or 7,5 or 7:30. A day’s rows are added up' },
   ],
   templateContent: 'Lists the work packages',
   unit: 'day',
   consequence: 'The hours are saved as drafts. You still submit each month yourself.',
-  nextStep: 'Check each month in your timesheet, then submit it.',
+  nextStep: 'Check each month, then submit it.',
   formatValue: (value) => `${formatQuantity(value)} h`,
   formatDates: ({ startDate }) => formatCalendarDate(startDate, 'EEE d MMM yyyy'),
 };
@@ -76,8 +76,4 @@ export const TEAM_HOURS_TEXTS: ImportTexts = {
 
 export function countChanges({ addedCount, replacedCount }: Schema<'ImportResult'>): number {
   return addedCount + replacedCount;
-}
-
-export function formatPersonCount({ personCount }: Schema<'ImportResult'>): string {
-  return formatCount(personCount, 'person', 'people');
 }

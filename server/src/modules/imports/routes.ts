@@ -19,7 +19,7 @@ import {
 import { confirmImport, previewImport } from './service';
 import { writeTemplate } from './templates';
 
-// Reading a large file occupies the process for about a second.
+// A file at the row limit takes seconds of processor time.
 const IMPORT_RATE_LIMIT: RateLimit = {
   name: 'imports',
   maxRequestCount: 300,

@@ -7,6 +7,7 @@ import {
   type TimesheetEntry,
 } from '@consorta/domain/timesheetRules';
 import { convertHoursToDays } from '@consorta/domain/workingTime';
+import { setImmediate } from 'node:timers/promises';
 import { formatCalendarDate, getYear } from '../../../calendar';
 import type { Queryable } from '../../../database/query';
 import { listGroups } from '../../../groupBy';
@@ -120,6 +121,8 @@ export async function checkMonthPlans(
   });
   const usages = await loadYearUsage(database, personYears);
   for (const personPlans of plansByPerson) {
+    // Lets other requests run while a large file is checked.
+    await setImmediate();
     const { userId } = personPlans[0].record;
     checkPerson(
       table,

@@ -112,7 +112,7 @@ export async function createHoursImporter(
         throw new NotFoundError('project');
       }
       const rows = readHoursRows(table, {
-        plan: { ...project, workPackages: await selectWorkPackages(database, projectId) },
+        project: { ...project, workPackages: await selectWorkPackages(database, projectId) },
         months: listProjectMonths(project.startDate, project.durationMonths),
         dateOrder,
         readPerson: createHoursPersonReader(table, people, isTeam),

@@ -13,7 +13,7 @@ import {
   isOtherProject,
   readWorkPackage,
   WORK_PACKAGE_FIELDS,
-  type ProjectPlan,
+  type TargetProject,
 } from './workPackages';
 
 export const OWN_HOURS_LAYOUT: TableLayout = {
@@ -46,7 +46,7 @@ export interface HoursRow {
 }
 
 interface Options {
-  plan: ProjectPlan;
+  project: TargetProject;
   months: readonly ProjectMonth[];
   dateOrder: DateOrder;
   readPerson: (row: SheetRow) => Person | undefined;
@@ -81,10 +81,10 @@ function readHours(table: Table, row: SheetRow): Fraction | undefined {
   return hours;
 }
 
-function findSkipReason(table: Table, row: SheetRow, plan: ProjectPlan): string | undefined {
+function findSkipReason(table: Table, row: SheetRow, project: TargetProject): string | undefined {
   const projectCell = table.getCell(row, 'project');
-  if (isOtherProject(projectCell, plan)) {
-    return `The project is ${quoteCell(projectCell)}, not ${plan.acronym}.`;
+  if (isOtherProject(projectCell, project)) {
+    return `The project is ${quoteCell(projectCell)}, not ${project.acronym}.`;
   }
   const durationCell = table.getCell(row, 'duration');
   // Rounded as they would be stored: a timer that ran for a few seconds gives no hours.
@@ -96,14 +96,14 @@ function findSkipReason(table: Table, row: SheetRow, plan: ProjectPlan): string 
 /** The rows without problems. The others are reported to `table`. */
 export function readHoursRows(table: Table, options: Options): HoursRow[] {
   return table.rows.flatMap((row) => {
-    const skipReason = findSkipReason(table, row, options.plan);
+    const skipReason = findSkipReason(table, row, options.project);
     if (skipReason) {
       table.skipRow(row, skipReason);
       return [];
     }
     const person = options.readPerson(row);
     const day = readDate(table, row, options);
-    const workPackage = readWorkPackage(table, row, options.plan);
+    const workPackage = readWorkPackage(table, row, options.project);
     const hours = readHours(table, row);
     return person && day && workPackage && hours
       ? [{ rowNumber: row.rowNumber, person, ...day, wpId: workPackage.id, hours }]

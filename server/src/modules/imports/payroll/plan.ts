@@ -33,12 +33,17 @@ function isStored(entry: PersonnelCostEntry, overlapping: readonly PersonnelCost
   );
 }
 
-function describeEntries(entries: readonly PersonnelCostEntry[]): string | null {
+/** Names the dates only where they differ from those of `newEntry`. */
+function describeReplaced(newEntry: DateRange, entries: readonly PersonnelCostEntry[]) {
   const [first] = entries;
   const last = entries.at(-1);
-  return first && last
-    ? `${formatEuros(sumCosts(entries))} for ${formatCalendarDate(first.startDate, 'd MMM')} – ${formatCalendarDate(last.endDate)}`
-    : null;
+  if (!first || !last) {
+    return null;
+  }
+  const cost = formatEuros(sumCosts(entries));
+  return first.startDate === newEntry.startDate && last.endDate === newEntry.endDate
+    ? cost
+    : `${cost} for ${formatCalendarDate(first.startDate, 'd MMM')} – ${formatCalendarDate(last.endDate)}`;
 }
 
 /** Rows are never added up, because a row that was pasted twice would double someone's pay. */
@@ -93,7 +98,7 @@ export function planYear(
       endDate: entry.endDate,
       value: entry.costEur,
       description: null,
-      replacedDescription: isUnchanged ? null : describeEntries(overlapping),
+      replacedDescription: isUnchanged ? null : describeReplaced(entry, overlapping),
     };
   });
   const losesCoverage = replacedEntries.some((entry) => !isCovered(entry, newEntries));

@@ -12,7 +12,7 @@ import {
 } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SAMPLE_LENGTH = 32_768;
+const SAMPLE_LENGTH = 32_768;
 
 const ENCODING_ADVICE = 'save the file as XLSX or “CSV UTF-8”';
 
@@ -24,7 +24,9 @@ export function getEncodingAdvice(text: string): string {
 }
 
 function decodeText(content: Buffer): string {
-  const encoding = detect(content) ?? '';
+  // chardet takes seconds for megabytes, so it gets the part where the text stops being ASCII.
+  const offset = Math.max(content.findIndex((byte) => byte > 0x7f) - SAMPLE_LENGTH, 0);
+  const encoding = detect(content.subarray(offset, offset + 2 * SAMPLE_LENGTH)) ?? '';
   if (!iconv.encodingExists(encoding)) {
     throw new RuleError(
       'UNREADABLE_FILE',
@@ -62,7 +64,7 @@ function parseRows(text: string, options: Options): SheetRow[] {
  */
 export function readCsv(content: Buffer, countHeaders: (rows: SheetRow[]) => number): Sheet {
   const text = decodeText(content);
-  const sample = text.slice(0, HEADER_SAMPLE_LENGTH);
+  const sample = text.slice(0, SAMPLE_LENGTH);
   const headerCounts = DELIMITERS.map((delimiter) =>
     countHeaders(parseRows(sample, { delimiter, quote: false, to: MAX_ROWS_ABOVE_HEADER + 1 })),
   );

@@ -107,6 +107,7 @@ export function parseMonth(cell: Cell, order: DateOrder, year?: string): string 
     return `${date.slice(0, 7)}-01`;
   }
   const words = normaliseDateText(cell)
+    .replace(/^(\d\d?) 0$/, '$1')
     .replace(/^(\d{4}) ?m?(\d\d)$/, '$1 $2')
     .split(' ');
   const [first = '', second = year] = words;

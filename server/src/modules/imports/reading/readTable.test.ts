@@ -1,4 +1,5 @@
 import iconv from 'iconv-lite';
+import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { ZipFile } from 'yazl';
@@ -51,6 +52,12 @@ describe('a CSV file', () => {
       ['Jörg Müller', '64500'],
       ['Zoë Lefèvre', '43000'],
     ]);
+  });
+
+  it('decodes accents that first appear far down the file', async () => {
+    const file = `Name,Year,Cost\n${'Ada King,2026,1\n'.repeat(8000)}Łucja Żółć,2026,2`;
+
+    expect((await readCosts(file)).at(-1)).toEqual(['Łucja Żółć', '2']);
   });
 
   it('numbers rows as a spreadsheet program does', async () => {
@@ -108,6 +115,17 @@ describe('a workbook', () => {
     const file = await createWorkbook([['Read me']], [['Payroll'], [], HEADER, ['Ada', 2026, 1.5]]);
 
     expect(await readCosts(file)).toEqual([['Ada', 1.5]]);
+  });
+
+  it('does not read a formula’s error as an empty cell', async () => {
+    const file = readFileSync(
+      new URL('../../../../test/fixtures/formulaError.xlsx', import.meta.url),
+    );
+
+    expect(await readCosts(file)).toEqual([
+      ['Ada', '#ERROR'],
+      ['Bo', 5375],
+    ]);
   });
 
   it('is refused when two sheets have the columns', async () => {

@@ -83,7 +83,7 @@ describe('parseMonth', () => {
     expect(parseMonth(cell, 'dayFirst')).toBe('2026-03-01');
   });
 
-  it.each([3, '03', 'March', 'marzec'])('completes %s with the year column', (cell) => {
+  it.each([3, '03', '3.0', 'March', 'marzec'])('completes %s with the year column', (cell) => {
     expect(parseMonth(cell, 'dayFirst', '2026')).toBe('2026-03-01');
   });
 
