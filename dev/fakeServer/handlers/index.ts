@@ -1,6 +1,7 @@
 import type { Handler } from '../handler';
 import { accountHandlers } from './accounts';
 import { attachmentHandlers } from './attachments';
+import { documentHandlers } from './documents';
 import { notificationHandlers } from './notifications';
 import { peopleHandlers } from './people';
 import { personnelHandlers } from './personnel';
@@ -15,6 +16,7 @@ import { tripHandlers } from './trips';
 export const handlers: Handler[] = [
   ...accountHandlers,
   ...attachmentHandlers,
+  ...documentHandlers,
   ...notificationHandlers,
   ...peopleHandlers,
   ...personnelHandlers,

@@ -21,3 +21,14 @@ export async function runInTransaction<Result>(
     throw error;
   }
 }
+
+/** For reads of several queries that must all see the same state of the database. */
+export function runInReadOnlyTransaction<Result>(
+  pool: Pool,
+  operation: (database: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, async (database) => {
+    await database.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return operation(database);
+  });
+}

@@ -8,6 +8,7 @@ import { authRoutes } from './auth/routes';
 import { budgetRoutes } from './budgets/routes';
 import { costItemRoutes } from './costItems/routes';
 import { deliverableRoutes } from './deliverables/routes';
+import { documentRoutes } from './documents/routes';
 import { expenseReportRoutes } from './expenseReports/routes';
 import { healthRoutes } from './health/routes';
 import { historyRoutes } from './history/routes';
@@ -37,6 +38,7 @@ export const routes: Route[] = [
   ...budgetRoutes,
   ...costItemRoutes,
   ...deliverableRoutes,
+  ...documentRoutes,
   ...expenseReportRoutes,
   ...healthRoutes,
   ...historyRoutes,

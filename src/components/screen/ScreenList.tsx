@@ -16,7 +16,8 @@ type Props<Item> = {
   layout?: 'rows' | 'cards';
   header?: ReactNode;
   footer?: ReactNode;
-  emptyState: ReactElement;
+  /** Omit it only when `header` is the screen's main content. */
+  emptyState?: ReactElement;
   onEndReached?(): void;
 };
 

@@ -3,6 +3,7 @@ import { Notice } from '../../components/Notice';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SignatureSection } from '../../components/SignatureSection';
 import type { Schema } from '../../lib/apiContract';
+import { DeclarationCard } from '../documents/DeclarationCard';
 import { HistoryRow } from '../history/HistoryRow';
 import { createBaseline } from '../timesheets/monthBaseline';
 import { MonthGrid } from '../timesheets/MonthGrid';
@@ -65,6 +66,7 @@ export function ReviewedMonth({ timesheet, workPackages }: Props) {
       />
       <MonthSummary entries={entries} baseline={createBaseline(timesheet)} />
       <SignatureSection submitterName={timesheet.displayName} record={timesheet} />
+      <DeclarationCard timesheet={timesheet} />
       <HistoryRow record={{ recordType: 'timesheet', ...timesheet }} />
       {selectedDate && (
         <DayHoursSheet

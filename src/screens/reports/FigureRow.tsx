@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon } from '../../components/AppIcon';
+import { AppIcon, type IconName } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
@@ -24,12 +24,14 @@ type Props = {
   leading?: ReactNode;
   /** Leaves the chevron's column empty, so that the figure lines up with the pressable rows. */
   isInset?: boolean;
+  /** What pressing does, when it does not open a screen. */
+  action?: { icon: IconName; label: string };
   onPress?(): void;
 };
 
 /** A row of a table of figures. A figure that does not fit beside its title moves under it. */
 export function FigureRow(props: Props) {
-  const { title, value, variant = 'line', detail, leading, isInset, onPress } = props;
+  const { title, value, variant = 'line', detail, leading, isInset, action, onPress } = props;
   const { surfaceInput } = usePalette();
   const { titleVariant, valueVariant, tone, isFilled } = VARIANTS[variant];
   const style = [styles.row, isFilled && { backgroundColor: surfaceInput }];
@@ -59,14 +61,20 @@ export function FigureRow(props: Props) {
       </View>
       {(onPress || isInset) && (
         <View style={styles.chevron}>
-          {onPress && <AppIcon name="chevron-forward" size={CHEVRON_SIZE} tone="muted" />}
+          {onPress && (
+            <AppIcon name={action?.icon ?? 'chevron-forward'} size={CHEVRON_SIZE} tone="muted" />
+          )}
         </View>
       )}
     </>
   );
 
   return onPress ? (
-    <Touchable label={label} onPress={() => onPress()} style={style}>
+    <Touchable
+      label={action ? `${action.label} ${label}` : label}
+      onPress={() => onPress()}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (

@@ -12,6 +12,7 @@ import { usePeriodReport } from '../../hooks/periodReports';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate, getToday } from '../../lib/calendar';
+import { DocumentsLink } from '../documents/DocumentsLink';
 import { HistoryRow } from '../history/HistoryRow';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { DueDeliverablesSection } from './DueDeliverablesSection';
@@ -106,6 +107,7 @@ function ReportDetails({ report }: ReportProps) {
           message={unapprovedItems}
         />
       ) : null}
+      {!report.submission?.reopening && <DocumentsLink projectId={projectId} periodId={periodId} />}
       <DueDeliverablesSection report={report} />
       <PersonMonthsSection {...report} />
       {!report.submission?.reopening && (

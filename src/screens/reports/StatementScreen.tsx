@@ -6,6 +6,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { getStatementParams, type StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { ProposalNotices } from '../adjustments/ProposalNotices';
+import { DocumentsLink } from '../documents/DocumentsLink';
 import { HistoryRow } from '../history/HistoryRow';
 import { ChecksCard } from './ChecksCard';
 import { MarkReadyFooter } from './MarkReadyFooter';
@@ -111,6 +112,7 @@ function StatementView({ project, statement }: LoadedStatement) {
         )}
         <StatementFiguresCard statement={statement} />
         {!statement.isExcluded && <ChecksCard statement={statement} />}
+        {!statement.isSuperseded && <DocumentsLink {...getStatementParams(statement)} />}
         {statement.audience === 'partner' ? (
           <PartnerDetails statement={statement} hasEarlierPeriod={hasEarlierPeriod} />
         ) : (

@@ -6,6 +6,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { STATUSES } from '../../components/statuses';
 import { getQueueBadge } from '../../hooks/offlineRecords';
+import { DeclarationCard } from '../documents/DeclarationCard';
 import { HistoryRow } from '../history/HistoryRow';
 import { DaySheet } from './DaySheet';
 import { MonthFooter } from './MonthFooter';
@@ -61,6 +62,7 @@ export function MonthEditorView({ data, onSelectMonth }: Props) {
           onSelectDate={setSelectedDate}
         />
         <MonthSummary entries={entries} baseline={baseline} />
+        {data.timesheet && <DeclarationCard timesheet={data.timesheet} />}
         {data.timesheet && <HistoryRow record={{ recordType: 'timesheet', ...data.timesheet }} />}
         {isEditable && (
           <AppButton

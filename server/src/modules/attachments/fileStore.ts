@@ -81,6 +81,11 @@ export async function openStoredFile(directory: string, storageKey: string): Pro
   return file.createReadStream();
 }
 
+/** Undefined when the file cannot be read. */
+export async function findStoredFileSize(directory: string, storageKey: string) {
+  return (await stat(join(directory, storageKey)).catch(() => undefined))?.size;
+}
+
 export function deleteStoredFile(directory: string, storageKey: string): Promise<void> {
   return rm(join(directory, storageKey), { force: true });
 }

@@ -35,6 +35,12 @@ export function findReport(database: Queryable, reportId: string) {
   ]);
 }
 
+export function selectReportsById(database: Queryable, reportIds: readonly string[]) {
+  return queryRows<ExpenseReport>(database, `${SELECT_REPORTS} WHERE reports.id = ANY($1)`, [
+    reportIds,
+  ]);
+}
+
 /** The member's reports in the project, or only the one for `tripId` when it is given. */
 export function selectOwnReports(
   database: Queryable,

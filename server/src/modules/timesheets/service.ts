@@ -25,7 +25,7 @@ import type {
 
 type PersonParams = Pick<TimesheetParams, 'projectId' | 'userId'>;
 
-function requireReader(context: RequestContext, { projectId, userId }: PersonParams) {
+export function requireReader(context: RequestContext, { projectId, userId }: PersonParams) {
   return userId === context.user.id
     ? requireProjectRole(context, projectId, 'staff')
     : requireApprover(context, projectId);

@@ -1,0 +1,13 @@
+import { REPORT_FORMATS } from '@consorta/domain/documentRules';
+import { z } from 'zod';
+import { idSchema, projectParamsSchema, yearParameterSchema } from '../../http/schemas';
+
+export const declarationParamsSchema = projectParamsSchema.extend({
+  userId: idSchema,
+  year: yearParameterSchema,
+});
+export type DeclarationParams = z.infer<typeof declarationParamsSchema>;
+
+export const formatQuerySchema = z.object({
+  format: z.enum(REPORT_FORMATS, 'Choose the format pdf or xlsx.'),
+});
