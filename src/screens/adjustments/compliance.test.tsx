@@ -58,7 +58,7 @@ describe('Checks', () => {
   it('show the rule of a failed check', async () => {
     await setUpPeriods({ checks: [RECEIPT_CHECK], checkCounts }).openScreen('statement');
     await pressButton(/^1 cost has no receipt, Warning/);
-    expect(await screen.findByText('Article 6.1 and 20.1')).toBeOnTheScreen();
+    expect(await screen.findByText('Articles 6.1 and 20.1')).toBeOnTheScreen();
   });
 
   it('link a passed check to its rule', async () => {

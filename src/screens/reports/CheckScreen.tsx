@@ -7,11 +7,10 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { EmptyState } from '../../components/states/EmptyState';
-import { HeaderBadge } from '../../components/StatusBadge';
 import type { StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { RuleCard } from '../rules/RuleCard';
-import { CHECK_LABELS, SEVERITY_APPEARANCES } from './checkLabels';
+import { CHECK_LABELS, SEVERITY_APPEARANCES, SEVERITY_NAMES } from './checkLabels';
 import { describeStatement } from './statementLabels';
 import { StatementLoader, type LoadedStatement } from './StatementLoader';
 import { useOpenCheckTarget } from './useOpenCheckTarget';
@@ -61,9 +60,8 @@ function CheckFindings({ project, statement, code }: LoadedStatement & { code: s
     <Screen
       header={
         <ScreenHeader
-          title={TITLE}
+          title={check ? SEVERITY_NAMES[check.severity] : TITLE}
           subtitle={describeStatement(project, statement)}
-          trailing={check && <HeaderBadge status={SEVERITY_APPEARANCES[check.severity]} />}
         />
       }
     >

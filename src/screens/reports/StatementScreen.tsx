@@ -9,6 +9,7 @@ import { ProposalNotices } from '../adjustments/ProposalNotices';
 import { DocumentsLink } from '../documents/DocumentsLink';
 import { HistoryRow } from '../history/HistoryRow';
 import { ChecksCard } from './ChecksCard';
+import { ChecksNotice } from './ChecksNotice';
 import { MarkReadyFooter } from './MarkReadyFooter';
 import { PersonMonthsSection } from './PersonMonthsSection';
 import { RecordsSection } from './RecordsSection';
@@ -36,6 +37,7 @@ function PartnerNotices({ statement, hasEarlierPeriod }: PartnerProps) {
   return (
     <>
       <ReopeningNotice submission={submission} />
+      <ChecksNotice statement={statement} />
       {hasEarlierPeriod && !isLocked && <ProposalNotices params={getStatementParams(statement)} />}
     </>
   );

@@ -14,6 +14,12 @@ export const SEVERITY_APPEARANCES: Record<CheckSeverity, StatusAppearance> = {
   note: { label: 'Note', icon: 'information-circle', tone: 'info' },
 };
 
+export const SEVERITY_NAMES: Record<CheckSeverity, string> = {
+  blocking: 'Blocking check',
+  warning: 'Warning',
+  note: 'Note',
+};
+
 interface CheckLabels {
   /** The check's title when it passes. The server words a failure. */
   passedTitle: string;
@@ -91,7 +97,7 @@ export const CHECK_LABELS: Record<CheckCode, CheckLabels> = {
 };
 
 export function formatCheckCount(severity: CheckSeverity, count: number): string {
-  return formatCount(count, severity === 'blocking' ? 'blocking check' : severity);
+  return formatCount(count, SEVERITY_NAMES[severity].toLowerCase());
 }
 
 /** "1 blocking check, 2 warnings", or an empty string when every check passes. */

@@ -10,7 +10,7 @@ type Props = {
 };
 
 export function RuleCard({ ruleKey }: Props) {
-  const { title, icon, article, text } = RULES[ruleKey];
+  const { title, icon, articles, text } = RULES[ruleKey];
   return (
     <Card>
       <View style={styles.heading}>
@@ -20,7 +20,7 @@ export function RuleCard({ ruleKey }: Props) {
             {title}
           </AppText>
           <AppText variant="caption" tone="muted">
-            Article {article}
+            {articles}
           </AppText>
         </View>
       </View>

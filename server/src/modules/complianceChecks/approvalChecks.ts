@@ -60,12 +60,14 @@ export function checkUnapprovedItems(
       unapproved.expenseReports.valueEur,
     ]);
     const { hoursWithoutRate } = unapproved.timesheets;
-    const unvaluedHours = Fraction.from(hoursWithoutRate).isZero()
-      ? ''
-      : `, and ${formatQuantity(hoursWithoutRate)} h without a rate`;
+    const hasUnvaluedHours = !Fraction.from(hoursWithoutRate).isZero();
+    const amounts = [
+      (!hasUnvaluedHours || !value.isZero()) && formatEuros(value),
+      hasUnvaluedHours && `${formatQuantity(hoursWithoutRate)} h without a rate`,
+    ];
     return {
       title: `${formatSubject(timesheets.length, reports.length)} not approved`,
-      summary: `${formatEuros(value)} not in the total${unvaluedHours}`,
+      summary: `${amounts.filter(Boolean).join(' and ')} not in the total`,
       findings: [
         ...timesheets.map((timesheet) => toTimesheetFinding(timesheet)),
         ...reports.map(toReportFinding),
