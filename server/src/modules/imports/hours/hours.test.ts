@@ -143,6 +143,17 @@ describe('importing hours', () => {
     await sendTimesheet(setup, version).expect(409);
   });
 
+  it('continues the version of a month that was deleted', async () => {
+    const setup = await setUpOwnHours('2026-03-02,WP1,7.5');
+    await createDraftTimesheet(setup);
+    const timesheetPath = getTimesheetPath(setup.project.id, setup.member.id, '2026-03');
+    await setup.member.client.delete(timesheetPath).query({ version: 1 }).expect(200);
+
+    await importFile(setup);
+
+    expect(await getMonth(setup)).toMatchObject({ version: 3 });
+  });
+
   it('records who imported in the audit log', async () => {
     const setup = await setUpTeamHours('Jonas Weber,2026-03-02,WP1,4');
 

@@ -52,7 +52,12 @@ async function writeMonths(context: RequestContext, actor: ProjectMembership, pl
   await replaceTimesheets(
     context.database,
     actor,
-    plans.map(({ record, entries }) => ({ ...record, id: record.id ?? randomUUID(), entries })),
+    plans.map(({ record, entries }) => ({
+      ...record,
+      id: record.id ?? randomUUID(),
+      version: record.version + 1,
+      entries,
+    })),
   );
   await appendAuditEvents(
     context,

@@ -7,6 +7,8 @@ interface TimesheetWrite {
   userId: string;
   startDate: string;
   endDate: string;
+  /** The new one. A month that was deleted continues from its last version. */
+  version: number;
   entries: readonly TimesheetEntry[];
 }
 
@@ -16,25 +18,26 @@ export async function replaceTimesheets(
   { projectId, orgId }: ProjectMembership,
   timesheets: readonly TimesheetWrite[],
 ): Promise<void> {
-  const months = timesheets.map(({ id, userId, startDate, endDate }) => ({
+  const months = timesheets.map(({ id, userId, startDate, endDate, version }) => ({
     id,
     userId,
     startDate,
     endDate,
+    version,
   }));
   await executeStatement(
     database,
     `WITH months AS (
        SELECT * FROM json_to_recordset($3)
-         AS (id uuid, "userId" uuid, "startDate" date, "endDate" date)
+         AS (id uuid, "userId" uuid, "startDate" date, "endDate" date, version integer)
      ), deleted_entries AS (
        DELETE FROM timesheet_entries WHERE timesheet_id IN (SELECT id FROM months)
      ), deleted_totals AS (
        DELETE FROM timesheet_totals WHERE timesheet_id IN (SELECT id FROM months)
      )
-     INSERT INTO timesheets (id, project_id, org_id, user_id, start_date, end_date)
-     SELECT id, $1, $2, "userId", "startDate", "endDate" FROM months
-     ON CONFLICT (id) DO UPDATE SET version = timesheets.version + 1`,
+     INSERT INTO timesheets (id, project_id, org_id, user_id, start_date, end_date, version)
+     SELECT id, $1, $2, "userId", "startDate", "endDate", version FROM months
+     ON CONFLICT (id) DO UPDATE SET version = excluded.version`,
     [projectId, orgId, JSON.stringify(months)],
   );
   const entries = timesheets.flatMap(({ id, entries }) =>
