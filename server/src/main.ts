@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { promisify } from 'node:util';
 import { createApp } from './app';
 import { readEnvironment, serverEnvironmentSchema } from './configuration';
 import { createPool } from './database/pool';
 import type { Dependencies } from './dependencies';
+import { drainServer } from './http/drainServer';
 import { createRateLimiter } from './http/rateLimiter';
 import { createEmailQueue, startJobQueue, startWorkers } from './jobs/jobQueue';
 import { createLogger } from './logger';
@@ -17,6 +17,8 @@ const environment = readEnvironment(serverEnvironmentSchema);
 const logger = createLogger(environment.LOG_LEVEL);
 const pool = createPool(environment.DATABASE_URL, logger);
 const boss = await startJobQueue(pool, logger);
+// pg-boss does not await the query that completes a job, so a lost connection would end the process.
+process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
 
 const dependencies: Dependencies = {
   pool,
@@ -39,6 +41,7 @@ await once(server, 'listening');
 logger.info({ address: server.address() }, 'Listening');
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-await promisify(server.close.bind(server))();
+logger.info('Shutting down');
+await drainServer(server);
 await boss.stop();
 await pool.end();

@@ -14,6 +14,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     lock_timeout: LOCK_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that disappeared without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners, a dropped connection would end the process.
   const logConnectionError = (error: Error) => logger.warn(`Connection lost: ${error.message}`);

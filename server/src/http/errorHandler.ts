@@ -5,7 +5,10 @@ import { HttpError } from './errors';
 export const MAX_BODY_KILOBYTES = 256;
 
 // SQLSTATE: connection failures, server shutdown, lock timeout, deadlock, too many connections.
-const TRANSIENT_CODE_PATTERN = /^(08...|57P0.|55P03|40P01|53300|ECONNREFUSED|ECONNRESET)$/;
+const TRANSIENT_SQLSTATE_PATTERN = /^(08...|57P0.|55P03|40P01|53300)$/;
+const NETWORK_CODE_PATTERN = /^E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
+// The attachment directory is full, read-only, failing, or not a directory.
+const STORAGE_CODE_PATTERN = /^E(ACCES|PERM|ROFS|NOSPC|DQUOT|IO|STALE|NOTDIR|EXIST)$/;
 // pg gives these errors no code.
 const TRANSIENT_MESSAGE_PATTERN = /Connection terminated|timeout exceeded|not queryable/;
 
@@ -25,7 +28,14 @@ function toHttpError(error: unknown): HttpError {
   if (status < 500) {
     return new HttpError(422, 'MALFORMED_REQUEST', 'The request could not be read.');
   }
-  if (TRANSIENT_CODE_PATTERN.test(code) || TRANSIENT_MESSAGE_PATTERN.test(message)) {
+  if (STORAGE_CODE_PATTERN.test(code)) {
+    return new HttpError(503, 'STORAGE_UNAVAILABLE', 'Files are unavailable. Try again later.');
+  }
+  if (
+    TRANSIENT_SQLSTATE_PATTERN.test(code) ||
+    NETWORK_CODE_PATTERN.test(code) ||
+    TRANSIENT_MESSAGE_PATTERN.test(message)
+  ) {
     return new HttpError(503, 'UNAVAILABLE', 'The server is busy. Try again in a moment.');
   }
   return new HttpError(500, 'INTERNAL_ERROR', 'Something went wrong on our side. Try again.');

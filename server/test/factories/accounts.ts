@@ -7,6 +7,7 @@ import { anonymousClient, getLatestSignInCode, pool, server } from '../testServe
 export interface TestUser {
   id: string;
   email: string;
+  accessToken: string;
   client: request.Agent;
 }
 
@@ -24,7 +25,7 @@ export async function signInUser(email = createEmailAddress()): Promise<TestUser
   const response = await anonymousClient.post('/auth/verify').send({ email, code }).expect(200);
   const { accessToken, user } = response.body as Session;
   const client = request.agent(server).auth(accessToken, { type: 'bearer' });
-  return { id: user.id, email, client };
+  return { id: user.id, email, accessToken, client };
 }
 
 async function signInNamedUser(displayName: string): Promise<TestUser> {

@@ -46,6 +46,15 @@ async function writeContent(path: string, content: AsyncIterable<Buffer>): Promi
   }
 }
 
+/** A rename survives a power failure only once its directory is on disk. */
+async function syncDirectory(directory: string): Promise<void> {
+  // Windows cannot sync a directory.
+  if (process.platform !== 'win32') {
+    const handle = await open(directory);
+    await handle.sync().finally(() => handle.close());
+  }
+}
+
 async function detectMimeType(path: string): Promise<AttachmentMimeType> {
   const mimeType = toAttachmentMimeType((await fileTypeFromFile(path))?.mime);
   if (!mimeType) {
@@ -69,6 +78,7 @@ export async function storeFile(
       throw new RuleError('UPLOAD_INCOMPLETE', 'The file did not arrive whole. Try again.');
     }
     await rename(incomingPath, join(directory, storageKey));
+    await syncDirectory(directory);
     return { storageKey, mimeType };
   } finally {
     await rm(incomingPath, { force: true });

@@ -1,0 +1,19 @@
+import type { CostItem } from '../../src/modules/costItems/schemas';
+import type { Project } from '../../src/modules/projects/schemas';
+import type { TestMember } from '../factories/accounts';
+import { buildCostItemInput } from '../factories/costs';
+
+/** Starts the request at once. Resolves with the error if the connection breaks. */
+export function sendCostItem({ client }: TestMember, project: Project, idempotencyKey: string) {
+  return client
+    .post(`/projects/${project.id}/cost-items`)
+    .set('Idempotency-Key', idempotencyKey)
+    .send(buildCostItemInput({ description: idempotencyKey }))
+    .catch((error: unknown) => error);
+}
+
+/** The idempotency keys of the stored cost items, sorted. */
+export async function listStoredKeys({ client }: TestMember, project: Project): Promise<string[]> {
+  const response = await client.get(`/projects/${project.id}/cost-items`).expect(200);
+  return (response.body as { items: CostItem[] }).items.map((item) => item.description).sort();
+}
