@@ -5,7 +5,10 @@ import { configureApp } from './src/configureApp';
 import { nativeServices } from './src/services/native';
 
 const apiUrl = z
-  .url({ protocol: /^https?$/, error: "EXPO_PUBLIC_API_URL must be the server's http(s) URL" })
+  .url({
+    protocol: __DEV__ ? /^https?$/ : /^https$/,
+    error: "EXPO_PUBLIC_API_URL must be the server's URL, with https in a release build",
+  })
   .parse(process.env.EXPO_PUBLIC_API_URL);
 
 configureApp({ apiUrl, services: nativeServices });

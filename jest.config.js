@@ -22,6 +22,7 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { displayName: 'domain', roots: ['<rootDir>/domain'] },
+    { displayName: 'plugins', roots: ['<rootDir>/plugins'] },
     createAppProject('ios'),
     createAppProject('android'),
   ],
