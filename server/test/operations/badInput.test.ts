@@ -1,0 +1,98 @@
+import { inspect } from 'node:util';
+import { describe, expect, it } from 'vitest';
+import { isId, listBadValues, listRandomValues } from './badValues';
+import { createConsortium } from './consortium';
+import { createSampleRequest, SAMPLED_OPERATIONS, setUpOperations } from './operations';
+import { listFields, replaceField } from './requestFields';
+
+const SEED = 20_260_301;
+
+// A refused request still counts as an attempt, and a refused upload marks its attachment as failed.
+const TABLES_WRITTEN_ON_REFUSAL = {
+  verifySignInCode: ['sign_in_codes'],
+  uploadAttachment: ['attachments'],
+};
+
+const BAD_JSON_BODIES = [null, [], 'text', {}, { text: 'x'.repeat(300_000) }];
+const BAD_FILES = [
+  Buffer.alloc(0),
+  Buffer.alloc(100),
+  Buffer.from('PK\x03\x04 is not a whole archive'),
+  Buffer.from('Email,"Date\n\0,\xff', 'latin1'),
+  Buffer.alloc(11 * 1024 * 1024, 'a'),
+];
+
+const { consortium, sendRequest } = await setUpOperations();
+const foreignConsortium = await createConsortium();
+
+function listFieldChanges(validRequest, seed) {
+  return listFields(validRequest).flatMap(({ path, value }, index) => {
+    const values = listBadValues(value);
+    if (path[0] === 'body') {
+      const randomValues = listRandomValues(seed + index);
+      return [undefined, ...values, ...randomValues].map((value) => ({ path, value }));
+    }
+    // A URL cannot hold a lone surrogate.
+    return values.filter((value) => String(value).isWellFormed()).map((value) => ({ path, value }));
+  });
+}
+
+function listBodyChanges({ body }) {
+  const badBodies = Buffer.isBuffer(body) ? BAD_FILES : BAD_JSON_BODIES;
+  return body === undefined ? [] : badBodies.map((value) => ({ path: ['body'], value }));
+}
+
+/** Each ID of an existing record, replaced by that of the same record in another consortium. */
+function listForeignIdChanges(foreignRequest) {
+  return listFields(foreignRequest).filter(
+    ({ path, value }) => isId(value) && path.at(-1) !== 'id',
+  );
+}
+
+/** Sends the valid request once per change, and describes the responses that are not acceptable. */
+async function listFailures(operation, validRequest, changes, isExpectedStatus) {
+  const [actor] = operation.sample.allowedActors;
+  const writableTables = TABLES_WRITTEN_ON_REFUSAL[operation.operationId] ?? [];
+  const failures = [];
+  for (const { path, value } of changes) {
+    const badRequest = replaceField(validRequest, path, value);
+    const { response, changedTables } = await sendRequest(operation, actor, badRequest);
+    const partialWrites = changedTables.filter((name) => !writableTables.includes(name));
+    if (!isExpectedStatus(response.status) || partialWrites.length > 0) {
+      const input = `${path.join('.')}=${inspect(value).slice(0, 60)}`;
+      failures.push(`${input}: status=${response.status} partialWrites=[${partialWrites}]`);
+    }
+  }
+  return failures;
+}
+
+describe('bad input causes no server error and no partial write', () => {
+  it.each(SAMPLED_OPERATIONS)('$operationId', async (operation) => {
+    const validRequest = await createSampleRequest(operation, consortium);
+    const seed = SEED + SAMPLED_OPERATIONS.indexOf(operation) * 100;
+    const changes = [...listFieldChanges(validRequest, seed), ...listBodyChanges(validRequest)];
+    const isHandled = (status) => status < 500;
+    expect(await listFailures(operation, validRequest, changes, isHandled)).toEqual([]);
+  });
+});
+
+describe("the ID of another consortium's record is refused", () => {
+  // A support agent works for every consortium.
+  const operations = SAMPLED_OPERATIONS.filter(({ sample }) => sample.allowedActors[0] !== 'agent');
+
+  it.each(operations)('$operationId', async (operation) => {
+    const validRequest = await createSampleRequest(operation, consortium);
+    const changes = listForeignIdChanges(await createSampleRequest(operation, foreignConsortium));
+    const isRefusal = (status) => status >= 400 && status < 500;
+    expect(await listFailures(operation, validRequest, changes, isRefusal)).toEqual([]);
+  });
+});
+
+it('detects what a refused request wrote', async () => {
+  const operation = SAMPLED_OPERATIONS.find(({ path }) => path === '/auth/verify');
+  const { body } = await createSampleRequest(operation, consortium);
+  const wrongCode = body.code === '00000000' ? '11111111' : '00000000';
+  const request = { body: { ...body, code: wrongCode } };
+  const { changedTables } = await sendRequest(operation, 'anonymous', request);
+  expect(changedTables).toEqual(['sign_in_codes']);
+});
