@@ -14,9 +14,16 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const DAYS_PER_MONTH = 30;
 export const MONTHS_PER_YEAR = 12;
 
+function padDatePart(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
 /** A date without a time is parsed as UTC, so the result is the same in every time zone. */
 export function shiftDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  const shifted = new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
+  // toISOString is several times slower, and a period report shifts thousands of dates.
+  const year = padDatePart(shifted.getUTCFullYear(), 4);
+  return `${year}-${padDatePart(shifted.getUTCMonth() + 1, 2)}-${padDatePart(shifted.getUTCDate(), 2)}`;
 }
 
 export function getYearRange(year: number): DateRange {
@@ -45,11 +52,19 @@ export function intersectRanges(first: DateRange, second: DateRange): DateRange 
 
 /** Cuts `range` at the boundaries of `boundaryRange`: the parts before, inside and after it. */
 export function splitRange(range: DateRange, boundaryRange: DateRange): DateRange[] {
-  return [
-    { startDate: range.startDate, endDate: shiftDate(boundaryRange.startDate, -1) },
-    boundaryRange,
-    { startDate: shiftDate(boundaryRange.endDate, 1), endDate: range.endDate },
-  ].flatMap((part) => intersectRanges(range, part) ?? []);
+  const { startDate, endDate } = range;
+  const inside = intersectRanges(range, boundaryRange);
+  if (!inside) {
+    return [{ startDate, endDate }];
+  }
+  const parts = [inside];
+  if (startDate < inside.startDate) {
+    parts.unshift({ startDate, endDate: shiftDate(inside.startDate, -1) });
+  }
+  if (inside.endDate < endDate) {
+    parts.push({ startDate: shiftDate(inside.endDate, 1), endDate });
+  }
+  return parts;
 }
 
 /** The parts of `range` that lie in none of `excludedRanges`, in date order. */
@@ -57,13 +72,22 @@ export function subtractRanges(
   range: DateRange,
   excludedRanges: readonly DateRange[],
 ): DateRange[] {
-  return excludedRanges.reduce<DateRange[]>(
-    (parts, excludedRange) =>
-      parts
-        .flatMap((part) => splitRange(part, excludedRange))
-        .filter((part) => !intersectRanges(part, excludedRange)),
-    [range],
-  );
+  const parts: DateRange[] = [];
+  let remainder = range;
+  for (const excludedRange of sortRanges(excludedRanges)) {
+    const excluded = intersectRanges(remainder, excludedRange);
+    if (!excluded) {
+      continue;
+    }
+    if (remainder.startDate < excluded.startDate) {
+      parts.push({ startDate: remainder.startDate, endDate: shiftDate(excluded.startDate, -1) });
+    }
+    if (excluded.endDate === range.endDate) {
+      return parts;
+    }
+    remainder = { startDate: shiftDate(excluded.endDate, 1), endDate: range.endDate };
+  }
+  return [...parts, remainder];
 }
 
 /** The parts of `range` that `coveringRanges` cover, with adjacent ones joined. */

@@ -7,11 +7,16 @@ function getAbsoluteValue(value: bigint): bigint {
 }
 
 function getGreatestCommonDivisor(first: bigint, second: bigint): bigint {
-  return second === 0n ? first : getGreatestCommonDivisor(second, first % second);
+  while (second !== 0n) {
+    [first, second] = [second, first % second];
+  }
+  return first;
 }
 
+const powersOfTen: bigint[] = [];
+
 function getPowerOfTen(exponent: number): bigint {
-  return BigInt(`1${'0'.repeat(exponent)}`);
+  return (powersOfTen[exponent] ??= BigInt(`1${'0'.repeat(exponent)}`));
 }
 
 /** An exact rational number. Money, hours and rates never pass through a float. */
@@ -31,12 +36,12 @@ export class Fraction {
       getAbsoluteValue(numerator),
       getAbsoluteValue(denominator),
     );
-    const sign = denominator < 0n ? -1n : 1n;
-    return new Fraction((sign * numerator) / divisor, (sign * denominator) / divisor);
+    const signedDivisor = denominator < 0n ? -divisor : divisor;
+    return new Fraction(numerator / signedDivisor, denominator / signedDivisor);
   }
 
-  /** Accepts a decimal string such as "-12.50", or an integer. */
-  static from(value: FractionInput): Fraction {
+  /** As `from`, for an operand: reducing is the slow step, and the result is reduced anyway. */
+  private static fromUnreduced(value: FractionInput): Fraction {
     if (value instanceof Fraction) {
       return value;
     }
@@ -48,14 +53,31 @@ export class Fraction {
       throw new RangeError(`Expected a decimal string: value="${value}"`);
     }
     const [, integerDigits = '', decimalDigits = ''] = match;
-    return Fraction.reduce(
-      BigInt(integerDigits + decimalDigits),
-      getPowerOfTen(decimalDigits.length),
-    );
+    return new Fraction(BigInt(integerDigits + decimalDigits), getPowerOfTen(decimalDigits.length));
   }
 
+  /** Accepts a decimal string such as "-12.50", or an integer. */
+  static from(value: FractionInput): Fraction {
+    const fraction = Fraction.fromUnreduced(value);
+    return typeof value === 'string'
+      ? Fraction.reduce(fraction.numerator, fraction.denominator)
+      : fraction;
+  }
+
+  /** Adds over the least common denominator, and reduces once. */
   static sum(values: readonly FractionInput[]): Fraction {
-    return values.reduce<Fraction>((total, value) => total.add(value), Fraction.ZERO);
+    let numerator = 0n;
+    let denominator = 1n;
+    for (const value of values) {
+      const term = Fraction.fromUnreduced(value);
+      if (denominator % term.denominator !== 0n) {
+        const factor = term.denominator / getGreatestCommonDivisor(denominator, term.denominator);
+        numerator *= factor;
+        denominator *= factor;
+      }
+      numerator += term.numerator * (denominator / term.denominator);
+    }
+    return Fraction.reduce(numerator, denominator);
   }
 
   static min(first: Fraction, second: FractionInput): Fraction {
@@ -63,7 +85,7 @@ export class Fraction {
   }
 
   add(value: FractionInput): Fraction {
-    const other = Fraction.from(value);
+    const other = Fraction.fromUnreduced(value);
     return Fraction.reduce(
       this.numerator * other.denominator + other.numerator * this.denominator,
       this.denominator * other.denominator,
@@ -71,16 +93,17 @@ export class Fraction {
   }
 
   subtract(value: FractionInput): Fraction {
-    return this.add(Fraction.from(value).multiply(-1));
+    const other = Fraction.fromUnreduced(value);
+    return this.add(new Fraction(-other.numerator, other.denominator));
   }
 
   multiply(value: FractionInput): Fraction {
-    const other = Fraction.from(value);
+    const other = Fraction.fromUnreduced(value);
     return Fraction.reduce(this.numerator * other.numerator, this.denominator * other.denominator);
   }
 
   divide(value: FractionInput): Fraction {
-    const other = Fraction.from(value);
+    const other = Fraction.fromUnreduced(value);
     return Fraction.reduce(this.numerator * other.denominator, this.denominator * other.numerator);
   }
 
@@ -88,16 +111,22 @@ export class Fraction {
     return this.numerator === 0n;
   }
 
+  /** Has the sign of `this` minus `value`, because denominators are positive. */
+  private compareTo(value: FractionInput): bigint {
+    const other = Fraction.fromUnreduced(value);
+    return this.numerator * other.denominator - other.numerator * this.denominator;
+  }
+
   isEqualTo(value: FractionInput): boolean {
-    return this.subtract(value).isZero();
+    return this.compareTo(value) === 0n;
   }
 
   isGreaterThan(value: FractionInput): boolean {
-    return this.subtract(value).numerator > 0n;
+    return this.compareTo(value) > 0n;
   }
 
   isLessThan(value: FractionInput): boolean {
-    return this.subtract(value).numerator < 0n;
+    return this.compareTo(value) < 0n;
   }
 
   /** Rounds half-up; ties move away from zero. */

@@ -17,6 +17,9 @@ export function listEntriesOfYear(entries: readonly PersonnelCostEntry[], year: 
  */
 function prorateCostEntry(entry: PersonnelCostEntry, period: DateRange, workingTime: WorkingTime) {
   const parts = splitRange(entry, period);
+  if (parts.length === 1) {
+    return parts.map((part) => ({ ...part, cost: Fraction.from(entry.costEur) }));
+  }
   const hasWorkingTime = !countFullTimeMonths(workingTime, entry).isZero();
   const getWeight = (part: DateRange) =>
     hasWorkingTime ? countFullTimeMonths(workingTime, part) : countMonths(part);

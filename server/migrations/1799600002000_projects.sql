@@ -80,11 +80,16 @@ CREATE TABLE reporting_periods (
 
 -- The period that contains cost_date, or the first or last period for a date outside the project.
 CREATE FUNCTION find_period_id(target_project_id uuid, cost_date date) RETURNS uuid
-LANGUAGE sql STABLE AS $$
-  SELECT id FROM reporting_periods
-  WHERE project_id = target_project_id AND (start_date <= cost_date OR index = 1)
-  ORDER BY index DESC
-  LIMIT 1;
+LANGUAGE plpgsql STABLE AS $$
+-- PL/pgSQL keeps the query's plan. An SQL function is planned again in each calling statement.
+BEGIN
+  RETURN (
+    SELECT id FROM reporting_periods
+    WHERE project_id = target_project_id AND (start_date <= cost_date OR index = 1)
+    ORDER BY index DESC
+    LIMIT 1
+  );
+END;
 $$;
 
 CREATE FUNCTION assert_period_open(period_id uuid) RETURNS void LANGUAGE plpgsql AS $$

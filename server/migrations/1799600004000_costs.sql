@@ -71,11 +71,6 @@ SELECT
     )
   ) AS working_time,
   (
-    SELECT coalesce(json_agg(json_build_object('startDate', start_date, 'endDate', end_date,
-      'costEur', cost_eur::text) ORDER BY start_date), '[]')
-    FROM personnel_cost_entries WHERE (org_id, user_id) = (members.org_id, members.user_id)
-  ) AS cost_entries,
-  (
     SELECT coalesce(json_object_agg(year, trim_scale(days)::text), '{}')
     FROM outside_grant_days WHERE (org_id, user_id) = (members.org_id, members.user_id)
   ) AS outside_days_by_year

@@ -54,16 +54,20 @@ export function formatCalendarDate(date: string, pattern = 'd MMM yyyy'): string
   return format(parseISO(date), pattern);
 }
 
-export function getProjectMonth(projectStartDate: string, monthNumber: number): ProjectMonth {
-  const projectStart = parseISO(projectStartDate);
+function createProjectMonth(projectStart: Date, monthNumber: number): ProjectMonth {
   const startDate = toCalendarDate(addMonths(projectStart, monthNumber - 1));
   const endDate = toCalendarDate(addDays(addMonths(projectStart, monthNumber), -1));
   return { number: monthNumber, key: getMonthKey(startDate), startDate, endDate };
 }
 
+export function getProjectMonth(projectStartDate: string, monthNumber: number): ProjectMonth {
+  return createProjectMonth(parseISO(projectStartDate), monthNumber);
+}
+
 export function listProjectMonths(startDate: string, durationMonths: number): ProjectMonth[] {
+  const projectStart = parseISO(startDate);
   return Array.from({ length: durationMonths }, (_, index) =>
-    getProjectMonth(startDate, index + 1),
+    createProjectMonth(projectStart, index + 1),
   );
 }
 

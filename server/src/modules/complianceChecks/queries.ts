@@ -86,15 +86,23 @@ export function selectTimesheetGaps(
     database,
     `SELECT org_id AS "orgId", user_id AS "userId", display_name AS "displayName",
        greatest(gap_start, $3) AS "startDate", least(gap_end, $4) AS "endDate"
-     FROM (
-       SELECT org_id, user_id, start_date - 1 AS gap_end,
-         lag(end_date) OVER (PARTITION BY org_id, user_id ORDER BY start_date) + 1 AS gap_start
-       FROM timesheets
-       WHERE project_id = $1 AND org_id = ANY($2)
-         AND EXISTS (SELECT FROM timesheet_totals WHERE timesheet_id = id)
-     ) gaps
+     FROM organisation_members members
      JOIN users ON users.id = user_id
-     WHERE gap_start <= gap_end AND gap_start <= $4 AND gap_end >= $3
+     CROSS JOIN LATERAL (
+       WITH months AS NOT MATERIALIZED (
+         SELECT start_date, end_date FROM timesheets
+         WHERE (project_id, org_id, user_id) = ($1, members.org_id, members.user_id)
+           AND (SELECT true FROM timesheet_totals WHERE timesheet_id = timesheets.id LIMIT 1)
+       )
+       SELECT start_date - 1 AS gap_end, lag(end_date) OVER (ORDER BY start_date) + 1 AS gap_start
+       -- Outside the period, only the nearest month on each side can bound a gap.
+       FROM (
+         (SELECT * FROM months WHERE start_date < $3 ORDER BY start_date DESC LIMIT 1)
+         UNION ALL (SELECT * FROM months WHERE start_date BETWEEN $3 AND $4)
+         UNION ALL (SELECT * FROM months WHERE start_date > $4 ORDER BY start_date LIMIT 1)
+       ) near_months
+     ) gaps
+     WHERE org_id = ANY($2) AND gap_start <= gap_end AND gap_start <= $4 AND gap_end >= $3
      ORDER BY lower(display_name), user_id, gap_start`,
     [period.projectId, orgIds, period.startDate, period.endDate],
   );

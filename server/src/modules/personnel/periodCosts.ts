@@ -1,4 +1,4 @@
-import { listYears, type DateRange } from '@consorta/domain/dateRange';
+import { listYears, sortRanges, type DateRange } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
 import {
   calculatePersonnelClaim,
@@ -15,7 +15,7 @@ import { getYear } from '../../calendar';
 import { queryRows, type Queryable } from '../../database/query';
 import { groupBy } from '../../groupBy';
 import { loadHours, loadYearUsage, type HoursTotal, type YearUsage } from './hours';
-import { RECORD_COLUMNS, type PersonnelRecord } from './records';
+import { buildCostEntriesSql, buildRecordColumns, type PersonnelRecord } from './records';
 
 interface PersonHours {
   record: PersonnelRecord & { method: PersonnelCostMethod };
@@ -45,29 +45,28 @@ export interface PersonCost extends PersonnelRecord {
   yearsAboveCap: { year: number; usedDays: Fraction; dayCap: Fraction }[];
 }
 
-/** An item for each of `periods` and each person of `orgIds` who has hours in it, by name. */
+/**
+ * An item for each of `periods` and each person of `orgIds` who has hours in it, by name. A record
+ * lacks the cost entries before and after `periods`.
+ */
 export async function loadPeriodHours(
   database: Queryable,
   projectId: string,
   periods: readonly DateRange[],
   orgIds: readonly string[],
 ): Promise<PersonHours[]> {
+  const sortedPeriods = sortRanges(periods);
   const records = await queryRows<PersonHours['record']>(
     database,
-    `SELECT ${RECORD_COLUMNS}, partners.personnel_cost_method AS method
-     FROM (
-       SELECT DISTINCT org_id, user_id FROM timesheets
-       WHERE project_id = $1 AND org_id = ANY($2) AND start_date >= ANY($3) AND start_date <= ANY($4)
-     ) people
-     JOIN personnel_records records USING (org_id, user_id)
-     JOIN partners ON partners.project_id = $1 AND partners.org_id = people.org_id
+    `SELECT ${buildRecordColumns(buildCostEntriesSql('$3', '$4'))}, partners.personnel_cost_method AS method
+     FROM partners JOIN personnel_records records USING (org_id)
+     WHERE partners.project_id = $1 AND org_id = ANY($2) AND EXISTS (
+       SELECT FROM timesheets
+       WHERE (project_id, org_id, user_id) = ($1, records.org_id, records.user_id)
+         AND start_date BETWEEN $3 AND $4
+     )
      ORDER BY lower(records.display_name), records.user_id`,
-    [
-      projectId,
-      orgIds,
-      periods.map((period) => period.startDate),
-      periods.map((period) => period.endDate),
-    ],
+    [projectId, orgIds, sortedPeriods.at(0)?.startDate, sortedPeriods.at(-1)?.endDate],
   );
   const requests = periods.flatMap((period) => records.map((record) => ({ record, period })));
   const people = await loadHours(database, requests, projectId);

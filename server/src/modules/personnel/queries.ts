@@ -2,14 +2,14 @@ import type { DateRange } from '@consorta/domain/dateRange';
 import type { PersonnelCostEntry } from '@consorta/domain/personnelCostEntries';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import type { CostScope } from '../periodLock/queries';
-import { RECORD_COLUMNS, type PersonnelRecord } from './records';
+import { buildRecordColumns, type PersonnelRecord } from './records';
 import type { PersonKey, PersonYearKey } from './schemas';
 
 /** Current members first, then former ones. */
 export function selectMemberRecords(database: Queryable, orgId: string) {
   return queryRows<PersonnelRecord & { email: string; isActive: boolean }>(
     database,
-    `SELECT ${RECORD_COLUMNS}, email, is_active AS "isActive" FROM personnel_records records
+    `SELECT ${buildRecordColumns()}, email, is_active AS "isActive" FROM personnel_records records
      WHERE org_id = $1 ORDER BY is_active DESC, lower(display_name), email`,
     [orgId],
   );

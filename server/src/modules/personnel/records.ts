@@ -14,9 +14,26 @@ export interface PersonnelRecord extends PersonKey {
 }
 
 /** Selects a PersonnelRecord from the view personnel_records, joined as `records`. */
-export const RECORD_COLUMNS = `records.org_id AS "orgId", records.user_id AS "userId",
-  records.display_name AS "displayName", records.version, records.working_time AS "workingTime",
-  records.cost_entries AS "costEntries", records.outside_days_by_year AS "outsideDaysByYear"`;
+/**
+ * The cost entries of a row of personnel_records joined as `records`, as JSON. A calculation needs
+ * only those that overlap its period, and monthly payroll rows add up over the years.
+ */
+export function buildCostEntriesSql(startDateSql = "'-infinity'", endDateSql = "'infinity'") {
+  return `(
+    SELECT coalesce(json_agg(json_build_object('startDate', costs.start_date,
+      'endDate', costs.end_date, 'costEur', cost_eur::text) ORDER BY costs.start_date), '[]')
+    FROM personnel_cost_entries costs
+    WHERE (costs.org_id, costs.user_id) = (records.org_id, records.user_id)
+      AND costs.start_date <= ${endDateSql} AND costs.end_date >= ${startDateSql}
+  )`;
+}
+
+/** Selects a `PersonnelRecord` from personnel_records joined as `records`. */
+export function buildRecordColumns(costEntriesSql = buildCostEntriesSql()): string {
+  return `records.org_id AS "orgId", records.user_id AS "userId",
+    records.display_name AS "displayName", records.version, records.working_time AS "workingTime",
+    ${costEntriesSql} AS "costEntries", records.outside_days_by_year AS "outsideDaysByYear"`;
+}
 
 /** Leaves out those of `userIds` who were never members. */
 export function selectPersonnelRecords(
@@ -26,7 +43,7 @@ export function selectPersonnelRecords(
 ) {
   return queryRows<PersonnelRecord>(
     database,
-    `SELECT ${RECORD_COLUMNS} FROM personnel_records records
+    `SELECT ${buildRecordColumns()} FROM personnel_records records
      WHERE org_id = $1 AND user_id = ANY($2)`,
     [orgId, userIds],
   );

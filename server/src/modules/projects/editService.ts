@@ -2,6 +2,7 @@ import { isMonthInRange } from '@consorta/domain/planRules';
 import { getMonthNumberOfDate, getProjectMonth, listProjectMonths } from '../../calendar';
 import { acquireLocks } from '../../database/locks';
 import type { Queryable } from '../../database/query';
+import { groupBy } from '../../groupBy';
 import type { RequestContext } from '../../http/context';
 import { assertCurrentVersion, RuleError } from '../../http/errors';
 import { requireProjectRole } from '../access/service';
@@ -73,10 +74,11 @@ async function assertRecordsStayInRange(
   { startDate, durationMonths }: ProjectPlan,
 ): Promise<void> {
   const { endDate } = getProjectMonth(startDate, durationMonths);
-  const hours = (await queries.selectRecordedHours(database, projectId)).map((record) => ({
-    ...record,
-    month: getProjectMonth(startDate, getMonthNumberOfDate(startDate, record.date)),
-  }));
+  const rows = await queries.selectRecordedHours(database, projectId);
+  const hours = [...groupBy(rows, (row) => row.date)].flatMap(([date, dateRows]) => {
+    const month = getProjectMonth(startDate, getMonthNumberOfDate(startDate, date));
+    return dateRows.map((row) => ({ ...row, month }));
+  });
   const costs = await queries.selectCostsOutsideDates(database, projectId, { startDate, endDate });
   const planItems = await queries.selectPlanItemsAfterMonth(database, projectId, durationMonths);
   const describeRecords = (records: typeof costs) =>
@@ -151,15 +153,20 @@ export async function updateProject(
   const project = await getProject(context, projectId);
   assertCurrentVersion('project', project.version, version);
   await assertSubmittedPeriodsUnchanged(database, project, plan);
-  await assertRecordsStayInRange(database, project, plan);
+  // Checking the hours and tracking the trips reads all of them, which a new title does not need.
+  const changedPeriods = listChangedPeriods(project, plan);
+  const hasNewDates = changedPeriods.length > 0 || plan.durationMonths !== project.durationMonths;
+  if (hasNewDates) {
+    await assertRecordsStayInRange(database, project, plan);
+  }
   await assertAdjustmentsKeepPeriod(database, projectId, plan);
 
   const months = listProjectMonths(plan.startDate, plan.durationMonths);
   const timesheets = await queries.deleteEmptyTimesheetsOutsideMonths(database, projectId, months);
   await queries.updateProject(database, projectId, plan);
   const changedPeriodIds = [
-    ...listChangedPeriods(project, plan).map(({ id }) => id),
-    ...(await replacePeriodsAndTrackTrips(database, project, plan)),
+    ...changedPeriods.map(({ id }) => id),
+    ...(hasNewDates ? await replacePeriodsAndTrackTrips(database, project, plan) : []),
   ];
   await appendAuditEvent(context, {
     entityType: 'project',

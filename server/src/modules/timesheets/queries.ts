@@ -4,7 +4,7 @@ import type { PersonnelCostMethod } from '@consorta/domain/personnelCostMethods'
 import type { TimesheetEntry, WorkPackageMonths } from '@consorta/domain/timesheetRules';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import type { ProjectMembership } from '../access/queries';
-import type { PersonnelRecord } from '../personnel/records';
+import { buildCostEntriesSql, type PersonnelRecord } from '../personnel/records';
 import type { TimesheetOverview, TimesheetSummary } from './schemas';
 
 export interface TimesheetKey {
@@ -38,6 +38,7 @@ export interface TimesheetRow extends Signatures {
   otherHoursByDate: Record<string, string>;
   period: DateRange;
   method: PersonnelCostMethod;
+  /** Its cost entries are those that overlap `period`. */
   personnel: Pick<PersonnelRecord, 'workingTime' | 'costEntries' | 'outsideDaysByYear'>;
 }
 
@@ -59,7 +60,7 @@ export function selectTimesheets(
 ) {
   return queryRows<TimesheetRow>(
     database,
-    `SELECT timesheets.id, projects.id AS "projectId", members.user_id AS "userId",
+    `SELECT timesheets.id, projects.id AS "projectId", records.user_id AS "userId",
        keys.month AS "monthKey",
        coalesce(timesheets.version, (
          SELECT max((new_values ->> 'version')::integer) FROM audit_events
@@ -69,7 +70,7 @@ export function selectTimesheets(
        coalesce(timesheets.status, 'draft') AS status,
        coalesce(timesheets.comment, '') AS comment, timesheets.submitted_at AS "submittedAt",
        timesheets.reviewed_at AS "reviewedAt", timesheets.reviewed_by AS "reviewedBy",
-       members.display_name AS "displayName", reviewers.display_name AS "reviewerName",
+       records.display_name AS "displayName", reviewers.display_name AS "reviewerName",
        projects.start_date AS "projectStartDate", projects.duration_months AS "durationMonths",
        periods.index AS "periodIndex", periods.submitted_at IS NOT NULL AS "isLocked",
        (
@@ -96,18 +97,19 @@ export function selectTimesheets(
        ) AS "otherHoursByDate",
        json_build_object('startDate', periods.start_date, 'endDate', periods.end_date) AS period,
        partners.personnel_cost_method AS method,
-       json_build_object('workingTime', members.working_time, 'costEntries', members.cost_entries,
-         'outsideDaysByYear', members.outside_days_by_year) AS personnel
+       json_build_object('workingTime', records.working_time,
+         'costEntries', ${buildCostEntriesSql('periods.start_date', 'periods.end_date')},
+         'outsideDaysByYear', records.outside_days_by_year) AS personnel
      -- The subqueries hide the arrays' length; otherwise PostgreSQL plans again on every call.
      FROM unnest((SELECT $4::uuid[]), (SELECT $5::text[])) AS keys (user_id, month)
      CROSS JOIN LATERAL to_date(keys.month, 'YYYY-MM') AS first_day
-     JOIN personnel_records members ON members.org_id = $2 AND members.user_id = keys.user_id
+     JOIN personnel_records records ON records.org_id = $2 AND records.user_id = keys.user_id
      JOIN partners ON partners.project_id = $1 AND partners.org_id = $2
      JOIN projects ON projects.id = partners.project_id
      JOIN reporting_periods periods
        ON periods.id = (SELECT find_period_id($1, (first_day + interval '1 month')::date - 1))
      LEFT JOIN timesheets ON timesheets.project_id = $1 AND timesheets.org_id = $2
-       AND timesheets.user_id = members.user_id
+       AND timesheets.user_id = records.user_id
        AND timesheets.start_date >= first_day
        AND timesheets.start_date < first_day + interval '1 month'
      LEFT JOIN users reviewers ON reviewers.id = timesheets.reviewed_by
@@ -117,7 +119,7 @@ export function selectTimesheets(
            WHERE other.end_date >= first_day AND other.start_date < first_day + interval '2 months'
          ) AS month_ids
        FROM timesheets other
-       WHERE other.user_id = members.user_id AND other.id IS DISTINCT FROM timesheets.id
+       WHERE other.user_id = records.user_id AND other.id IS DISTINCT FROM timesheets.id
          AND (other.org_id = $2 OR other.user_id = $3)
          AND other.start_date > first_day - interval '13 months'
          AND other.start_date < first_day + interval '13 months'
