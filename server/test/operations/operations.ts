@@ -14,7 +14,7 @@ const pathItemSchema = z.partialRecord(
   z.object({ operationId: z.string() }),
 );
 
-const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) => {
+export const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) => {
   const methods = pathItemSchema.parse(pathItem);
   return pathItemSchema.keyType.options.flatMap((method) => {
     const operation = methods[method];

@@ -1,6 +1,7 @@
 import type { Samples } from '../sample';
 import { ACCOUNT_SAMPLES } from './accounts';
 import { COST_SAMPLES } from './costs';
+import { DOCUMENT_SAMPLES } from './documents';
 import { FILE_SAMPLES } from './files';
 import { PROJECT_SAMPLES } from './projects';
 import { REPORT_SAMPLES } from './reports';
@@ -11,6 +12,7 @@ import { TRIP_SAMPLES } from './trips';
 export const SAMPLES: Samples = {
   ...ACCOUNT_SAMPLES,
   ...COST_SAMPLES,
+  ...DOCUMENT_SAMPLES,
   ...FILE_SAMPLES,
   ...PROJECT_SAMPLES,
   ...REPORT_SAMPLES,
