@@ -50,5 +50,6 @@ captureState('documents-period-report', async (page) => {
 captureState('documents-declaration-link', async (page) => {
   const { member, project } = await setUpClaim();
   await openApp(page, { account: member, link: `timesheet?projectId=${project.id}&month=2025-03` });
-  await getButton(page, /^Time declaration 2025/).scrollIntoViewIfNeeded();
+  await getText(page, '€6,000.00').waitFor();
+  await getButton(page, /^Time declaration 2025/).evaluate((row) => row.scrollIntoView());
 });

@@ -37,11 +37,14 @@ export async function setUpClaim() {
   return { coordinator, project, member };
 }
 
-/** Presses a button that shares a file, which the preview saves as a download. */
-export async function receiveSharedFile(page: Page, buttonName: string | RegExp) {
+/**
+ * Presses a button that shares `fileName`, which the preview saves as a download. A browser without
+ * a PDF viewer also downloads the viewer's frame, under another name.
+ */
+export async function receiveSharedFile(page: Page, buttonName: string | RegExp, fileName: string) {
   const [download] = await Promise.all([
-    page.waitForEvent('download'),
+    page.waitForEvent('download', (candidate) => candidate.suggestedFilename() === fileName),
     pressButton(page, buttonName),
   ]);
-  return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
+  return readFile(await download.path());
 }

@@ -7,7 +7,14 @@ import { attachedFileSchema, describeFile, type AttachedFile } from '../../lib/a
 import { FileViewer } from './FileViewer';
 
 function AttachmentViewer({ file }: { file: AttachedFile }) {
-  return <FileViewer file={file} subtitle={describeFile(file)} uriQuery={useAttachmentUri(file)} />;
+  return (
+    <FileViewer
+      file={file}
+      title={file.fileName}
+      subtitle={describeFile(file)}
+      uriQuery={useAttachmentUri(file)}
+    />
+  );
 }
 
 type Props = StaticScreenProps<Record<keyof AttachedFile, string>>;

@@ -15,12 +15,13 @@ import { SPACING } from '../../theme/metrics';
 
 type Props = {
   file: LocalFile;
+  title: string;
   subtitle: string;
   uriQuery: UseQueryResult<string>;
 };
 
 /** A whole screen that shows a picture or a PDF, and shares it. */
-export function FileViewer({ file, subtitle, uriQuery }: Props) {
+export function FileViewer({ file, title, subtitle, uriQuery }: Props) {
   const { fileStore, PdfView } = getServices();
   const uri = uriQuery.data;
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -28,7 +29,7 @@ export function FileViewer({ file, subtitle, uriQuery }: Props) {
 
   if (uri === undefined) {
     return (
-      <Screen header={<ScreenHeader title={file.fileName} subtitle={subtitle} />}>
+      <Screen header={<ScreenHeader title={title} subtitle={subtitle} />}>
         <QueryFallback queries={[uriQuery]} />
       </Screen>
     );
@@ -37,7 +38,7 @@ export function FileViewer({ file, subtitle, uriQuery }: Props) {
   const shareFile = () => void fileStore.shareFile(uri, file).catch(showFailure);
   const header = (
     <ScreenHeader
-      title={file.fileName}
+      title={title}
       subtitle={subtitle}
       trailing={<IconButton icon="share" label="Share" variant="header" onPress={shareFile} />}
     />

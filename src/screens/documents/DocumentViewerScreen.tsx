@@ -7,8 +7,17 @@ import { findLatestFile } from '../../lib/documentDownload';
 import type { LocalFile } from '../../services/fileTypes';
 import { FileViewer } from '../attachments/FileViewer';
 
+const TITLE = 'Document';
+
 function DocumentViewer({ file }: { file: LocalFile }) {
-  return <FileViewer file={file} subtitle="PDF" uriQuery={useDocumentUri(file)} />;
+  return (
+    <FileViewer
+      file={file}
+      title={TITLE}
+      subtitle={file.fileName}
+      uriQuery={useDocumentUri(file)}
+    />
+  );
 }
 
 type Props = StaticScreenProps<{ fileId: string }>;
@@ -17,7 +26,7 @@ export function DocumentViewerScreen({ route: { params } }: Props) {
   const file = findLatestFile(params.fileId);
   if (!file) {
     return (
-      <Screen header={<ScreenHeader title="Document" />}>
+      <Screen header={<ScreenHeader title={TITLE} />}>
         <EmptyState
           icon="document"
           title="This copy is no longer available"

@@ -113,7 +113,7 @@ function buildPurchaseTable(statement: FinancialStatement): Table[] {
   const table = {
     title: 'Purchases to explain',
     sheetName: 'Purchases to explain',
-    note: `C.1 to C.3 are above ${PURCHASE_COST_PERCENTAGE}% of personnel costs. Without these items, the largest, they are not.`,
+    note: `C.1 to C.3 are above ${PURCHASE_COST_PERCENTAGE}% of personnel costs, so the report explains the largest items.`,
     columns: [
       defineColumn('Date', 'date'),
       defineColumn('Description', 'text', 35),

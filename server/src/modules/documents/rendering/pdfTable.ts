@@ -8,6 +8,7 @@ const HEADER_ROW_COUNT = 2;
 /** pdfmake drops what does not fit when a row may not break, so tables with long texts let it. */
 const MAX_UNBROKEN_TEXT_LENGTH = 400;
 const MAX_UNBROKEN_LINE_COUNT = 10;
+const MAX_UNBROKEN_ROW_COUNT = 10;
 
 const TABLE_LAYOUT: CustomTableLayout = {
   hLineWidth: (lineIndex) => (lineIndex < HEADER_ROW_COUNT ? 0 : 0.5),
@@ -28,6 +29,11 @@ function isLongText(text: string): boolean {
   return (
     text.length > MAX_UNBROKEN_TEXT_LENGTH || text.split('\n').length > MAX_UNBROKEN_LINE_COUNT
   );
+}
+
+function isShortTable(rows: readonly Row[]): boolean {
+  const text = rows.flatMap(({ cells }) => cells).join('');
+  return rows.length <= MAX_UNBROKEN_ROW_COUNT && !isLongText(text);
 }
 
 function getAlignment(column: Column) {
@@ -68,13 +74,14 @@ export function buildPdfTable({ title, note, columns, rows }: Table, tableWidth:
   const heading = {
     stack: [
       { text: title, fontSize: 12, bold: true },
-      note ? { text: note, color: COLORS.mutedText, marginTop: 2 } : '',
+      ...(note ? [{ text: note, color: COLORS.mutedText, marginTop: 2 }] : []),
     ],
     marginLeft: -CELL_PADDING,
   };
   const hasLongText = rows.some(({ cells }) => cells.some((value) => isLongText(value ?? '')));
   return {
     marginTop: 14,
+    unbreakable: isShortTable(rows),
     layout: TABLE_LAYOUT,
     table: {
       widths: scaleWidths(columns, tableWidth),

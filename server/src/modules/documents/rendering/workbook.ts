@@ -1,8 +1,8 @@
 import { Fraction } from '@consorta/domain/fraction';
 import writeXlsxFile, { type Cell, type CellObject } from 'write-excel-file/node';
 import {
+  defineColumn,
   isNumericColumn,
-  type CellValue,
   type Column,
   type ColumnType,
   type DocumentContent,
@@ -14,7 +14,13 @@ import { COLORS, getStatusStyle, PRODUCT_NAME } from './theme';
 
 /** Excel refuses a workbook with a longer cell. */
 const MAX_CELL_LENGTH = 32_767;
-const COLUMN_PADDING = 2;
+const COLUMN_PADDING = 3;
+// In points.
+const LINE_HEIGHT = 15;
+const TITLE_HEIGHT = 24;
+const MAX_ROW_HEIGHT = 409;
+
+const FACT_COLUMNS = [defineColumn('Label', 'text', 22), defineColumn('Value', 'text', 90)];
 
 // Spreadsheets store numbers as floats, which hold any amount of up to 15 digits to the cent.
 const toRoundedNumber = (value: string) => Number(Fraction.from(value).toFixed(2));
@@ -30,12 +36,11 @@ const CELL_BUILDERS: Record<ColumnType, (value: string) => CellObject> = {
   euro: (value) => ({ type: Number, value: toRoundedNumber(value), format: '"€"#,##0.00' }),
   quantity: (value) => ({ type: Number, value: toRoundedNumber(value), format: '#,##0.00' }),
   number: (value) => ({ type: Number, value: Number(value) }),
-  date: (value) => ({ type: Date, value: new Date(value), format: 'd mmm yyyy', align: 'left' }),
+  date: (value) => ({ type: Date, value: new Date(value), format: 'd mmm yyyy' }),
   timestamp: (value) => ({
     type: Date,
     value: new Date(value),
     format: 'd mmm yyyy hh:mm',
-    align: 'left',
   }),
 };
 
@@ -44,31 +49,63 @@ const ROW_STYLES = {
   note: { textColor: COLORS.mutedText },
 } as const;
 
-function buildCell(type: ColumnType, value: CellValue | undefined, style?: Row['style']): Cell {
-  return {
-    ...(value ? CELL_BUILDERS[type](value) : undefined),
-    ...(style && ROW_STYLES[style]),
-    alignVertical: 'top',
-  };
+/** Spreadsheet programs do not all fit a row to its wrapped text when they open a file. */
+function estimateRowHeight(texts: readonly { text: string; width: number }[]): number {
+  const lineCounts = texts.map(({ text, width }) =>
+    text.split('\n').reduce((count, line) => count + (Math.ceil(line.length / width) || 1), 0),
+  );
+  return Math.min(Math.max(1, ...lineCounts) * LINE_HEIGHT, MAX_ROW_HEIGHT);
 }
 
-function buildHeaderCell(column: Column): Cell {
-  return {
+/** The indent separates text from a right-aligned number before it. */
+function getAlignment(column: Column) {
+  return isNumericColumn(column)
+    ? ({ align: 'right' } as const)
+    : ({ align: 'left', indent: 1 } as const);
+}
+
+function buildBodyRow(columns: Column[], { cells, style }: Row): Cell[] {
+  const height = estimateRowHeight(
+    columns.map(({ type, width }, index) => ({
+      text: type === 'text' ? (cells[index] ?? '') : '',
+      width,
+    })),
+  );
+  return columns.map((column, index) => {
+    const value = cells[index];
+    return {
+      ...(value ? CELL_BUILDERS[column.type](value) : undefined),
+      ...(style && ROW_STYLES[style]),
+      ...getAlignment(column),
+      alignVertical: 'top',
+      height,
+    };
+  });
+}
+
+function buildHeaderRow(columns: Column[]): Cell[] {
+  const height = estimateRowHeight(columns.map(({ title, width }) => ({ text: title, width })));
+  return columns.map((column) => ({
     value: column.type === 'timestamp' ? `${column.title} (UTC)` : column.title,
-    align: isNumericColumn(column) ? 'right' : 'left',
+    ...getAlignment(column),
+    height,
     wrap: true,
     fontWeight: 'bold',
     textColor: COLORS.accent,
     bottomBorderStyle: 'thin',
     bottomBorderColor: COLORS.accent,
-  };
+  }));
+}
+
+function listColumnWidths(columns: Column[]) {
+  return columns.map(({ width }) => ({ width: width + COLUMN_PADDING }));
 }
 
 /** A sheet can be printed or copied alone, so each one names its subject and status. */
 function buildTitleRows({ subject, isDraft }: DocumentContent, title: string, note = ''): Cell[][] {
   const { label, textColor } = getStatusStyle(isDraft);
   return [
-    [{ value: title, fontSize: 14, fontWeight: 'bold' }],
+    [{ value: title, fontSize: 14, fontWeight: 'bold', height: TITLE_HEIGHT }],
     [{ value: `${label} · ${subject}`, fontWeight: 'bold', textColor }],
     [{ value: note, textColor: COLORS.mutedText }],
   ];
@@ -76,14 +113,11 @@ function buildTitleRows({ subject, isDraft }: DocumentContent, title: string, no
 
 function buildTableSheet(content: DocumentContent, table: Table) {
   const { title, sheetName, note, columns, rows } = table;
-  const headerRows = [...buildTitleRows(content, title, note), columns.map(buildHeaderCell)];
-  const bodyRows = rows.map(({ cells, style }) =>
-    columns.map((column, index) => buildCell(column.type, cells[index], style)),
-  );
+  const headerRows = [...buildTitleRows(content, title, note), buildHeaderRow(columns)];
   return {
     sheet: sheetName,
-    data: [...headerRows, ...bodyRows],
-    columns: columns.map(({ width }) => ({ width: width + COLUMN_PADDING })),
+    data: [...headerRows, ...rows.map((row) => buildBodyRow(columns, row))],
+    columns: listColumnWidths(columns),
     stickyRowsCount: headerRows.length,
     orientation: 'landscape' as const,
   };
@@ -96,12 +130,9 @@ function buildAboutSheet(content: DocumentContent) {
     sheet: 'About',
     data: [
       ...buildTitleRows(content, content.title),
-      ...facts.map(([label, value]) => [
-        buildCell('text', label, 'note'),
-        buildCell('text', value),
-      ]),
+      ...facts.map((cells) => buildBodyRow(FACT_COLUMNS, { cells })),
     ],
-    columns: [{ width: 24 }, { width: 90 }],
+    columns: listColumnWidths(FACT_COLUMNS),
     orientation: 'landscape' as const,
   };
 }
