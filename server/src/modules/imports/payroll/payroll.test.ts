@@ -176,8 +176,9 @@ describe('payroll problems', () => {
 
   it('name the encoding and its fix when a name was decoded wrongly', async () => {
     const setup = await setUpPayroll();
-    await createMember(setup.actor, { displayName: 'Jörg Müller' });
-    const file = iconv.encode(createCsv(HEADER, 'Jörg Müller,2026,,1'), 'macintosh');
+    await createMember(setup.actor, { displayName: 'Jiří Dvořák' });
+    // Windows-1252 has no "ř".
+    const file = iconv.encode(createCsv(HEADER, 'Jiří Dvořák,2026,,1'), 'windows-1252');
 
     expect((await listProblems({ ...setup, file }))[0]?.message).toContain('XLSX or “CSV UTF-8”');
   });

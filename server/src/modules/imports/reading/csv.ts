@@ -1,6 +1,6 @@
-import { detect } from 'chardet';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import { RuleError } from '../../../http/errors';
 import {
   createRowLimitError,
@@ -13,6 +13,7 @@ import {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32_768;
+const CONTEXT_LENGTH = 8;
 
 const ENCODING_ADVICE = 'save the file as XLSX or “CSV UTF-8”';
 
@@ -24,9 +25,13 @@ export function getEncodingAdvice(text: string): string {
 }
 
 function decodeText(content: Buffer): string {
-  // chardet takes seconds for megabytes, so it gets the part where the text stops being ASCII.
-  const offset = Math.max(content.findIndex((byte) => byte > 0x7f) - SAMPLE_LENGTH, 0);
-  const encoding = detect(content.subarray(offset, offset + 2 * SAMPLE_LENGTH)) ?? '';
+  // jschardet reads only the start of its input, so it gets the part where the text stops being ASCII.
+  const index = content.findIndex((byte) => byte > 0x7f);
+  const sample = content.subarray(
+    index === -1 ? content.length : Math.max(index - CONTEXT_LENGTH, 0),
+  );
+  // It names UTF-8 with a byte order mark "UTF-8-SIG". iconv drops the mark by itself.
+  const encoding = detect(sample).encoding?.replace('-SIG', '') ?? '';
   if (!iconv.encodingExists(encoding)) {
     throw new RuleError(
       'UNREADABLE_FILE',

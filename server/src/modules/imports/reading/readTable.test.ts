@@ -40,6 +40,7 @@ describe('a CSV file', () => {
     ['a byte order mark', `\uFEFF${CSV}`],
     ['UTF-16', iconv.encode(CSV, 'utf16le', { addBOM: true })],
     ['Windows-1252', iconv.encode(CSV, 'windows-1252')],
+    ['Mac OS Roman', iconv.encode(CSV, 'macintosh')],
     ['a separator hint', `sep=;\n${CSV.replaceAll(',', ';')}`],
     ['title rows', `BMW payroll, final\nYear,2026\n\n${CSV}`],
     ['upper-case headers', CSV.replace('Name,Year,Cost', 'NAME,YEAR,COST (€)')],
@@ -53,6 +54,14 @@ describe('a CSV file', () => {
       ['Zoë Lefèvre', '43000'],
     ]);
   });
+
+  it.each([30, 15_000])(
+    'reads UTF-8 with one accented letter after %d plain rows',
+    async (rowCount) => {
+      const file = `Name,Year,Cost\n${'The person on the team,2026,1\n'.repeat(rowCount)}Müller,2026,2\n`;
+      expect((await readCosts(file)).at(-1)).toEqual(['Müller', '2']);
+    },
+  );
 
   it('decodes accents that first appear far down the file', async () => {
     const file = `Name,Year,Cost\n${'Ada King,2026,1\n'.repeat(8000)}Łucja Żółć,2026,2`;
