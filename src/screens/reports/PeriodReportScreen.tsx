@@ -1,5 +1,6 @@
 import { Fraction } from '@consorta/domain/fraction';
 import { formatEuros } from '@consorta/domain/numberFormat';
+import { findEarlierOpenPeriod } from '@consorta/domain/statementRules';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { ListCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -28,7 +29,7 @@ import { SubmitPeriodFooter } from './SubmitPeriodFooter';
 
 type ReportProps = { report: Schema<'PeriodReport'> };
 
-function ReportIntroduction({ report }: ReportProps) {
+function ReportIntroduction({ report, isNextReport }: ReportProps & { isNextReport: boolean }) {
   const { period, statements, submission, submissions } = report;
   const readyCount = statements.filter(
     ({ status, isExcluded }) => status === 'ready' && !isExcluded,
@@ -49,7 +50,7 @@ function ReportIntroduction({ report }: ReportProps) {
         />
       )}
       <ReopeningNotice submission={submission ?? submissions.at(-1)} />
-      {!submission && period.endDate < getToday() && (
+      {!submission && isNextReport && period.endDate < getToday() && (
         <ReminderNotice projectId={period.projectId} subject="statements" />
       )}
       <Section
@@ -150,7 +151,12 @@ export function PeriodReportScreen({ route: { params } }: Props) {
         items={[...report.statements, ...report.associatedPartners]}
         getKey={({ orgId }) => orgId}
         renderItem={(partner) => <ReportPartnerRow partner={partner} />}
-        header={<ReportIntroduction report={report} />}
+        header={
+          <ReportIntroduction
+            report={report}
+            isNextReport={!findEarlierOpenPeriod(project.periods, period.index)}
+          />
+        }
         footer={<ReportDetails report={report} />}
         emptyState={
           <EmptyState

@@ -66,16 +66,17 @@ function selectOtherPartners({ database }: RequestContext, project: Project) {
   );
 }
 
-/** Each other partner, with its unready statements of ended periods and its overdue deliverables. */
+/** Each other partner, with its unready statement for the next report and its overdue deliverables. */
 export async function listLatePartners(
   context: RequestContext,
   project: Project,
 ): Promise<LateParty[]> {
   const projectId = project.id;
   const today = getToday(context.now);
-  const endedPeriods = project.periods.filter(
-    ({ status, endDate }) => status !== 'submitted' && endDate < today,
-  );
+  // Periods are submitted in order, so only the first open one can be waiting for statements.
+  const endedPeriods = project.periods
+    .filter(({ status, endDate }) => status !== 'submitted' && endDate < today)
+    .slice(0, 1);
   const overdueDeliverables = (await selectDeliverables(context.database, [projectId])).filter(
     ({ status, dueDate }) => status !== 'submitted' && dueDate < today,
   );

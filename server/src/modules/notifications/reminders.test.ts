@@ -118,6 +118,13 @@ describe('partners', () => {
     return { coordinator, project, partner, path };
   }
 
+  it('are asked only for the statement of the next report', async () => {
+    const { coordinator, project } = await setUpProject({ periodEndMonths: [3, 9, 36] });
+    await createPartnerAdministrator(project);
+    const response = await coordinator.client.get(`/projects/${project.id}/reminders/statements`);
+    expect(response.body.items).toMatchObject([{ lateItems: ['Period 1 statement'] }]);
+  });
+
   it('are late with a statement after its period has ended', async () => {
     const { coordinator, partner, path } = await setUpEndedPeriod();
     expect(await requestReminders(coordinator, 'post', `${path}/statements`)).toEqual([
