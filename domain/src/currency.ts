@@ -60,7 +60,7 @@ export function validateAmount(amount: string): string | undefined {
   return validatePositiveNumber(amount, 'an amount', AMOUNT_INTEGER_DIGITS);
 }
 
-export function validateFxRate(currency: string, fxRate: string | undefined): string | undefined {
+function validateFxRate(currency: string, fxRate: string | undefined): string | undefined {
   if (currency === EURO) {
     const isValid = fxRate === undefined || Fraction.from(fxRate).isEqualTo(1);
     return isValid ? undefined : 'The exchange rate for euros is 1.';

@@ -2,7 +2,7 @@ import { ALL_DATES, countMonths, intersectRanges, shiftDate, type DateRange } fr
 import { Fraction, type FractionInput } from './fraction';
 import { validateRatio } from './ratio';
 
-export const MAX_USEFUL_LIFE_MONTHS = 600;
+const MAX_USEFUL_LIFE_MONTHS = 600;
 
 export interface Depreciation {
   /** Of its use on the project, and of its useful life. */

@@ -1,6 +1,6 @@
 import { Fraction } from './fraction';
 
-export const DEFAULT_FUNDING_RATE = '1';
+const DEFAULT_FUNDING_RATE = '1';
 
 /** `totalEur` is a statement's rounded total, and `fundingRate` its partner's: "0.70". */
 export function calculateEuContribution(totalEur: string, fundingRate = DEFAULT_FUNDING_RATE) {

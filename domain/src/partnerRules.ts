@@ -2,10 +2,9 @@ import { validateRatio } from './ratio';
 
 /** An associated partner takes part without EU funding, and files no statement (Article 9.1). */
 export const PARTNER_KINDS = ['beneficiary', 'associated'] as const;
-export type PartnerKind = (typeof PARTNER_KINDS)[number];
 
 export const PIC_LENGTH = 9;
-export const MAX_PARTNER_NUMBER = 999;
+const MAX_PARTNER_NUMBER = 999;
 
 export function validatePic(pic: string): string | undefined {
   return /^\d+$/.test(pic) && pic.length === PIC_LENGTH

@@ -1,6 +1,6 @@
 export const MAX_ACRONYM_LENGTH = 20;
 export const MAX_TITLE_LENGTH = 300;
-export const GRANT_NUMBER_LENGTH = 9;
+const GRANT_NUMBER_LENGTH = 9;
 export const MAX_DURATION_MONTHS = 84;
 export const DEFAULT_PERIOD_MONTHS = 18;
 /** Model grant agreement, Article 21.2. */

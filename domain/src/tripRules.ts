@@ -2,7 +2,7 @@ import type { DateRange } from './dateRange';
 
 export const MAX_DESTINATION_LENGTH = 120;
 export const MAX_PURPOSE_LENGTH = 300;
-export const MAX_TRAVELLER_COUNT = 100;
+const MAX_TRAVELLER_COUNT = 100;
 
 export function validateTravellerCount(travellerCount: number): string | undefined {
   if (travellerCount === 0) {

@@ -28,7 +28,7 @@ export function ChipGroup<Value>({ label, options, selectedValue, onSelect }: Pr
         const tone = isSelected ? 'default' : 'secondary';
         const colors = isSelected
           ? { backgroundColor: palette.surfaceSelected, borderColor: palette.accentText }
-          : { backgroundColor: palette.surfaceInput, borderColor: palette.divider };
+          : { backgroundColor: palette.surface, borderColor: palette.border };
         return (
           <Touchable
             key={option.label}

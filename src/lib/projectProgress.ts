@@ -4,7 +4,7 @@ import { formatCalendarDate, getToday } from './calendar';
 
 type Project = Schema<'Project'>;
 
-export const PROJECT_ROLE_LABELS: Record<ProjectRole, string> = {
+const PROJECT_ROLE_LABELS: Record<ProjectRole, string> = {
   coordinator: 'Coordinator',
   partnerAdmin: 'Partner admin',
   staff: 'Staff',

@@ -13,7 +13,7 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   isServerReachable: true,
 }));
 
-export function getConnectionStatus(state: ConnectionState): ConnectionStatus {
+function getConnectionStatus(state: ConnectionState): ConnectionStatus {
   if (!state.isConnected) {
     return 'offline';
   }

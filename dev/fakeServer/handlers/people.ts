@@ -20,7 +20,7 @@ const DEFAULT_PARTNER_DETAILS = {
 } as const;
 
 /** The partners besides the signed-in user's organisation, by organisation ID. */
-export const otherPartners = new Collection<Omit<Partner, keyof typeof DEFAULT_PARTNER_DETAILS>>();
+const otherPartners = new Collection<Omit<Partner, keyof typeof DEFAULT_PARTNER_DETAILS>>();
 /** What differs from the default details, by organisation ID. */
 export const partnerDetails = new Collection<Partial<Partner>>();
 /** By "projectId/userId". */

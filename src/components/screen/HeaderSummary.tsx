@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../AppText';
 
 /** "€999,999.99". Longer amounts get smaller type, so that they still fit beside the status. */
 const MAX_LARGE_AMOUNT_LENGTH = 11;
+const MIN_LARGE_AMOUNT_WIDTH = 360;
 
 type Props = {
   leadingLabel: string;
@@ -17,6 +18,8 @@ type Props = {
 
 /** A status on the left and the screen's main amount on the right. */
 export function HeaderSummary({ leadingLabel, leading, amountLabel, amount }: Props) {
+  const { width } = useWindowDimensions();
+  const isLarge = amount.length <= MAX_LARGE_AMOUNT_LENGTH && width >= MIN_LARGE_AMOUNT_WIDTH;
   return (
     <View style={styles.summary}>
       <View>
@@ -30,7 +33,7 @@ export function HeaderSummary({ leadingLabel, leading, amountLabel, amount }: Pr
           {amountLabel}
         </AppText>
         <AppText
-          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'display'}
+          variant={isLarge ? 'display' : 'title'}
           tone="onGradient"
           align="right"
           numberOfLines={1}

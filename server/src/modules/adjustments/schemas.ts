@@ -73,7 +73,6 @@ const justificationSchema = z.object({
     .refine((ids) => new Set(ids).size === ids.length, 'Attach each file once.')
     .optional(),
 });
-export type Justification = z.infer<typeof justificationSchema>;
 
 export const adjustmentInputSchema = justificationSchema
   .extend({ adjustedPeriodId: idSchema, amounts: amountsSchema })
