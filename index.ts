@@ -6,8 +6,8 @@ import { nativeServices } from './src/services/native';
 
 const apiUrl = z
   .url({
-    protocol: __DEV__ ? /^https?$/ : /^https$/,
-    error: "EXPO_PUBLIC_API_URL must be the server's URL, with https in a release build",
+    protocol: /^https?$/,
+    error: "EXPO_PUBLIC_API_URL must be the server's http(s) URL",
   })
   .parse(process.env.EXPO_PUBLIC_API_URL);
 

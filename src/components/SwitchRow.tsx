@@ -15,7 +15,14 @@ export function SwitchRow({ title, subtitle, isOn, isDisabled, onChange }: Props
       title={title}
       subtitle={subtitle}
       trailing={
-        <Switch aria-label={title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+        <Switch
+          accessible
+          aria-checked={isOn}
+          aria-label={title}
+          value={isOn}
+          disabled={isDisabled}
+          onValueChange={onChange}
+        />
       }
     />
   );
