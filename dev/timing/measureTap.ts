@@ -1,12 +1,15 @@
 import { expect, type Locator, type Page, type Request } from '@playwright/test';
 
 const CPU_SLOWDOWN = 4;
-const PRESS_DURATION_MS = 100;
-const IDLE_DURATION_MS = 700;
+const PRESS_DURATION_MS = 200;
+const IDLE_DURATION_MS = 400;
 
 interface Observations {
-  eventDurations: Record<string, number>;
-  hasShownSpinner: boolean;
+  /** From the finger going down to the frame that shows the pressed state. */
+  pressMs?: number;
+  /** From the finger lifting to the next frame, which shows the new screen or sheet. */
+  releaseMs?: number;
+  hasShownSpinner?: boolean;
 }
 
 declare global {
@@ -15,12 +18,7 @@ declare global {
   }
 }
 
-export interface TapTiming {
-  /** From the finger going down to the next frame, which shows the pressed state. */
-  pressMs: number;
-  /** From the finger lifting to the next frame, which shows the new screen or sheet. */
-  releaseMs: number;
-  hasShownSpinner: boolean;
+export interface TapTiming extends Observations {
   sequentialRequestCount: number;
 }
 
@@ -29,11 +27,11 @@ export async function startObserving(page: Page): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
   await page.evaluate(() => {
-    window.observations = { eventDurations: {}, hasShownSpinner: false };
+    window.observations = {};
     const eventOptions = { type: 'event', durationThreshold: 16 };
     new PerformanceObserver((entries) => {
-      for (const { name, duration } of entries.getEntries()) {
-        window.observations.eventDurations[name] = duration;
+      for (const { duration } of entries.getEntriesByName('click')) {
+        window.observations.releaseMs = duration;
       }
     }).observe(eventOptions);
     new MutationObserver(() => {
@@ -67,20 +65,30 @@ function trackRequests(page: Page) {
   };
 }
 
-/** The browser reports durations in steps of 8 ms, and none below 16 ms. */
+/** Runs in the page. The pressed state is the control's first change of style. */
+function observePress(control: Element): void {
+  const observations: Observations = {};
+  window.observations = observations;
+  control.addEventListener(
+    'pointerdown',
+    ({ timeStamp }) => {
+      const observer = new MutationObserver(() => {
+        observer.disconnect();
+        requestAnimationFrame(() => {
+          observations.pressMs = Math.round(performance.now() - timeStamp);
+        });
+      });
+      observer.observe(control, { attributeFilter: ['class', 'style'] });
+    },
+    { once: true },
+  );
+}
+
 export async function measureTap(page: Page, control: Locator): Promise<TapTiming> {
   await control.hover();
-  await page.evaluate(() => {
-    window.observations = { eventDurations: {}, hasShownSpinner: false };
-  });
+  await control.evaluate(observePress);
   const countSequentialRequests = trackRequests(page);
   await control.click({ delay: PRESS_DURATION_MS });
   const sequentialRequestCount = await countSequentialRequests();
-  const { eventDurations, hasShownSpinner } = await page.evaluate(() => window.observations);
-  return {
-    pressMs: eventDurations.pointerdown ?? 16,
-    releaseMs: eventDurations.click ?? 16,
-    hasShownSpinner,
-    sequentialRequestCount,
-  };
+  return { ...(await page.evaluate(() => window.observations)), sequentialRequestCount };
 }
