@@ -2,7 +2,7 @@ import { getBudgetPace } from '@consorta/domain/budgetPace';
 import { formatEuros } from '@consorta/domain/numberFormat';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { CaptionedFigure } from '../../components/CaptionedFigure';
-import { ListCard } from '../../components/Card';
+import { CollapsibleListCard } from '../../components/CollapsibleListCard';
 import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
 import { Section } from '../../components/Section';
@@ -13,6 +13,7 @@ import type { Schema } from '../../lib/apiContract';
 import { getToday } from '../../lib/calendar';
 import { isNonZero, PACE_STATUSES } from './budgetLabels';
 
+const COLLAPSED_PARTNER_COUNT = 8;
 const NO_BUDGET_STATUS = { ...STATUSES.draft, label: 'No budget' };
 
 type RowProps = {
@@ -54,11 +55,12 @@ type Props = {
 export function PartnerBudgetsSection({ project, budget: { partners } }: Props) {
   return (
     <Section title="By partner">
-      <ListCard>
-        {partners.map((partner) => (
+      <CollapsibleListCard
+        collapsedRowCount={COLLAPSED_PARTNER_COUNT}
+        rows={partners.map((partner) => (
           <PartnerBudgetRow key={partner.orgId} project={project} partner={partner} />
         ))}
-      </ListCard>
+      />
     </Section>
   );
 }

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-import { AppButton } from '../../components/AppButton';
-import { ListCard } from '../../components/Card';
+import { CollapsibleListCard } from '../../components/CollapsibleListCard';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -10,37 +8,35 @@ import { TaskRow } from './TaskRow';
 
 const COLLAPSED_TASK_COUNT = 4;
 
+function NoTasksRow() {
+  return (
+    <ListRow
+      title="Nothing to do right now"
+      subtitle="Whatever falls due will appear here"
+      leading={<IconTile icon="checkmark" tone="success" />}
+    />
+  );
+}
+
 type Props = {
   projectId: string;
 };
 
 export function OpenTasksSection({ projectId }: Props) {
   const tasksQuery = useOpenTasks();
-  const [isExpanded, setIsExpanded] = useState(false);
   const tasks = tasksQuery.data?.filter((task) => task.projectId === projectId);
 
   return (
     <Section title="Open tasks" summary={tasks?.length ? `${tasks.length} for you` : undefined}>
       {tasks ? (
-        <ListCard>
-          {tasks.length === 0 && (
-            <ListRow
-              title="Nothing to do right now"
-              subtitle="Whatever falls due will appear here"
-              leading={<IconTile icon="checkmark" tone="success" />}
-            />
-          )}
-          {tasks.slice(0, isExpanded ? undefined : COLLAPSED_TASK_COUNT).map((task) => (
-            <TaskRow key={task.id} task={task} />
-          ))}
-          {tasks.length > COLLAPSED_TASK_COUNT && (
-            <AppButton
-              label={isExpanded ? 'Show fewer' : `Show ${tasks.length - COLLAPSED_TASK_COUNT} more`}
-              variant="text"
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          )}
-        </ListCard>
+        <CollapsibleListCard
+          collapsedRowCount={COLLAPSED_TASK_COUNT}
+          rows={
+            tasks.length > 0
+              ? tasks.map((task) => <TaskRow key={task.id} task={task} />)
+              : [<NoTasksRow key="empty" />]
+          }
+        />
       ) : (
         <SectionFallback queries={[tasksQuery]} />
       )}
