@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { request as createHttpRequest, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   createMember,
   deactivateMember,
@@ -49,6 +49,15 @@ function startUpload(user: TestUser, attachment: Attachment) {
   const headers = { Authorization: template.get('Authorization') };
   return createHttpRequest(template.url, { method: 'PUT', headers }).on('error', () => {});
 }
+
+// These tests list the directory, so other test files must not upload into it meanwhile.
+beforeAll(() => {
+  const sharedDirectory = dependencies.attachmentDirectory;
+  dependencies.attachmentDirectory = join(sharedDirectory, 'attachment-tests');
+  return () => {
+    dependencies.attachmentDirectory = sharedDirectory;
+  };
+});
 
 function listPartialFiles() {
   return readdir(join(dependencies.attachmentDirectory, 'incoming'));

@@ -1,4 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { countQueries } from '../../../test/countQueries';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { getBudget, saveBudgetPlan } from '../../../test/factories/budgets';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
@@ -15,7 +16,6 @@ import {
   submitPeriod,
 } from '../../../test/factories/reports';
 import { createApprovedTimesheet, createEntries } from '../../../test/factories/timesheets';
-import { pool } from '../../../test/testServer';
 
 /** The coordinator has 43 approved days, which are 2.4 person-months and cost 12,900.00. */
 async function setUpApprovedHours({ hasRate = true } = {}) {
@@ -145,18 +145,12 @@ describe("the consortium's budget", () => {
 
   it('takes as many queries for six partners as for one', async () => {
     const { coordinator, project } = await setUpApprovedHours();
-    async function countQueries(): Promise<number> {
-      const querySpy = vi.spyOn(pool, 'query');
-      await getBudget(coordinator, project);
-      const queryCount = querySpy.mock.calls.length;
-      querySpy.mockRestore();
-      return queryCount;
-    }
-    const expectedCount = await countQueries();
+    const countBudgetQueries = () => countQueries(() => getBudget(coordinator, project));
+    const expectedCount = await countBudgetQueries();
     for (const shortName of ['A', 'B', 'C', 'D', 'E']) {
       await createCostItem(await createPartnerAdministrator(project, shortName), project);
     }
-    expect(await countQueries()).toBe(expectedCount);
+    expect(await countBudgetQueries()).toBe(expectedCount);
   });
 });
 

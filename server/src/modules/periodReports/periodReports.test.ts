@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { countQueries } from '../../../test/countQueries';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
 import {
@@ -77,16 +78,10 @@ describe('the period report', () => {
 
   it('takes no more queries with more partners', async () => {
     const { project, coordinator } = await setUpReport();
-    async function countQueries() {
-      const querySpy = vi.spyOn(pool, 'query');
-      await getPeriodReport(project, coordinator);
-      const queryCount = querySpy.mock.calls.filter(([query]) => query.name).length;
-      querySpy.mockRestore();
-      return queryCount;
-    }
-    const initialQueryCount = await countQueries();
+    const countReportQueries = () => countQueries(() => getPeriodReport(project, coordinator));
+    const initialQueryCount = await countReportQueries();
     await createCostItem(await createPartnerAdministrator(project, 'Kymera'), project);
-    expect(await countQueries()).toBe(initialQueryCount);
+    expect(await countReportQueries()).toBe(initialQueryCount);
   });
 
   it.each([

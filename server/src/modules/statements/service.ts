@@ -1,7 +1,7 @@
 import type { CheckCode } from '@consorta/domain/complianceChecks';
 import { canMarkStatementReady, canReturnStatement } from '@consorta/domain/statementRules';
 import type { RequestContext } from '../../http/context';
-import { ForbiddenError, HttpError, NotFoundError, RuleError } from '../../http/errors';
+import { ForbiddenError, HttpError, RuleError } from '../../http/errors';
 import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
 import { notifyStatementReturned } from '../notifications/returnEmails';
 import type { ReportingPeriod } from '../projects/schemas';

@@ -1,5 +1,5 @@
-import { Client } from 'pg';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { countQueries } from '../../../../test/countQueries';
 import { createAdministrator, createMember } from '../../../../test/factories/accounts';
 import {
   createCsv,
@@ -169,17 +169,13 @@ describe('importing hours', () => {
   });
 
   it('runs the same number of queries for one month and for twelve', async () => {
-    const querySpy = vi.spyOn(Client.prototype, 'query');
-    onTestFinished(() => querySpy.mockRestore());
-    async function countQueries(monthCount: number) {
+    async function countImportQueries(monthCount: number) {
       const rows = Array.from({ length: monthCount }, (_, index) => `2026-${index + 1}-02,WP1,4`);
       const setup = await setUpOwnHours(...rows);
-      querySpy.mockClear();
-      await importFile(setup);
-      return querySpy.mock.calls.length;
+      return countQueries(() => importFile(setup));
     }
 
-    expect(await countQueries(12)).toBe(await countQueries(1));
+    expect(await countImportQueries(12)).toBe(await countImportQueries(1));
   });
 });
 
