@@ -20,9 +20,18 @@ type Props = {
 export function MonthCell({ label, summary, queueBadge, onOpen }: Props) {
   const palette = usePalette();
   if (!summary) {
+    // A month that was filled in offline is not on the server yet.
+    const queueStatus = queueBadge && STATUSES[queueBadge];
     return (
-      <View accessible role="group" aria-label={`${label}, no timesheet`} style={styles.cell}>
-        <View style={[styles.tile, styles.emptyTile, { borderColor: palette.divider }]} />
+      <View
+        accessible
+        role="group"
+        aria-label={`${label}, ${queueStatus?.label ?? 'no timesheet'}`}
+        style={styles.cell}
+      >
+        <View style={[styles.tile, styles.emptyTile, { borderColor: palette.divider }]}>
+          {queueStatus && <AppIcon name={queueStatus.icon} size={18} tone={queueStatus.tone} />}
+        </View>
       </View>
     );
   }

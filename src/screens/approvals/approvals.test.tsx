@@ -5,8 +5,10 @@ import { readTimesheet, writeTimesheet } from '../../../dev/fakeServer/handlers/
 import { createAdministrator, createStaffMember } from '../../../test/factories/accounts';
 import { createWorkPackage } from '../../../test/factories/plan';
 import { createProject, lockPeriod } from '../../../test/factories/projects';
+import { setConnection } from '../../../test/fakeServices';
 import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
+import { createTimesheetScenario, enterHours, submitMonth } from '../../../test/timesheetEditor';
 
 /** Jonas Weber has submitted 8 hours in each of August and September 2026. */
 function setUpTeam() {
@@ -39,6 +41,22 @@ function setUpTeam() {
 }
 
 describe('Team timesheets', () => {
+  it('shows a month that exists only on the phone as waiting to send', async () => {
+    const { user, getLink } = createTimesheetScenario(createAdministrator());
+    await renderApp({ user, link: getLink() });
+    await pressButton('Team timesheets');
+    await screen.findByRole('radio', { name: 'All months' });
+    await pressButton('Back');
+    setConnection(false);
+    await enterHours('Tuesday 1 September', '8');
+    await submitMonth();
+    await pressButton('Team timesheets');
+    await pressControl('radio', 'All months');
+    expect(
+      await screen.findByLabelText('Marta Lind, September 2026, Waiting to send'),
+    ).toBeOnTheScreen();
+  });
+
   it('approves only the selected months', async () => {
     const { openOverview, getStatus } = setUpTeam();
     await openOverview();
