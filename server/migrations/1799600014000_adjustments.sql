@@ -16,7 +16,7 @@ CREATE TABLE cost_adjustments (
   other_category_eur numeric(30, 2) NOT NULL,
   indirect_eur numeric(30, 2) NOT NULL,
   explanation text NOT NULL,
-  -- Set when the adjusted period is reopened. A void adjustment counts nowhere.
+  -- Set when an earlier period is reopened. A void adjustment counts nowhere.
   is_void boolean NOT NULL DEFAULT false,
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   version integer NOT NULL DEFAULT 1,

@@ -62,10 +62,16 @@ export function sendAcceptance(
     .send({ adjustedPeriodId, expectedTotalEur: figures.totalEur, explanation: 'Back pay.' });
 }
 
-export async function acceptProposals(project: Project, administrator: TestMember) {
+export async function acceptProposals(
+  project: Project,
+  administrator: TestMember,
+  periodIndex = 2,
+) {
   const adjustments: CostAdjustment[] = [];
-  for (const proposal of (await listAdjustments(project, administrator)).proposals) {
-    const response = await sendAcceptance(project, administrator, proposal).expect(201);
+  for (const proposal of (await listAdjustments(project, administrator, periodIndex)).proposals) {
+    const response = await sendAcceptance(project, administrator, proposal, periodIndex).expect(
+      201,
+    );
     adjustments.push(response.body as CostAdjustment);
   }
   return adjustments;

@@ -7,8 +7,15 @@ import {
   setUpSubmittedPeriod,
 } from '../../../test/factories/adjustments';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
+import { updatePartner } from '../../../test/factories/partners';
 import { setUpProject } from '../../../test/factories/projects';
-import { getStatement, markStatementReady, submitPeriod } from '../../../test/factories/reports';
+import {
+  getStatement,
+  markStatementReady,
+  reopenPeriod,
+  submitPeriod,
+} from '../../../test/factories/reports';
+import { createApprovedTimesheet, setUpTimesheet } from '../../../test/factories/timesheets';
 
 /** The daily rate has risen from 300.00 to 310.00 since 2 days were submitted. */
 async function setUpChangedRate() {
@@ -96,6 +103,29 @@ describe('a proposal', () => {
     expect(await listProposals(3)).toMatchObject([{ figures: { totalEur: '25.00' } }]);
   });
 
+  it('is claimed once when the period that left it out is reopened', async () => {
+    const { project, coordinator } = await setUpChangedRate();
+    await acceptProposals(project, coordinator);
+    await submitPeriod(project, coordinator, 2);
+    await acceptProposals(project, coordinator, 3);
+    await reopenPeriod(project, coordinator, 2);
+    expect([
+      (await getStatement(project, coordinator, 2)).totalEur,
+      (await getStatement(project, coordinator, 3)).totalEur,
+    ]).toEqual(['25.00', '0.00']);
+  });
+
+  it('stays when the period that claimed an earlier difference is reopened', async () => {
+    const { project, coordinator, setRate } = await setUpChangedRate();
+    await acceptProposals(project, coordinator);
+    await markStatementReady(project, coordinator, 2);
+    await submitPeriod(project, coordinator, 2);
+    await setRate('65575.00');
+    await acceptProposals(project, coordinator, 3);
+    await reopenPeriod(project, coordinator, 2);
+    expect((await getStatement(project, coordinator, 3)).totalEur).toBe('-12.50');
+  });
+
   it('is accepted once among concurrent requests', async () => {
     const { project, coordinator, listProposals } = await setUpChangedRate();
     const [proposal] = await listProposals();
@@ -121,12 +151,24 @@ describe('a proposal', () => {
     expect([response.status, response.body.code]).toEqual([422, 'PERSONNEL_RATE_MISSING']);
   });
 
+  it('cannot be accepted while a cost entry must be split', async () => {
+    const setup = await setUpTimesheet({ periodEndMonths: [6, 36] });
+    const { project, coordinator, member } = setup;
+    await updatePartner(project, coordinator, { personnelCostMethod: 'reportingPeriod' });
+    await setAnnualCost(coordinator, member);
+    await createApprovedTimesheet(setup);
+    await submitPeriod(project, coordinator);
+    const [proposal] = (await listAdjustments(project, coordinator)).proposals;
+    const response = await sendAcceptance(project, coordinator, proposal);
+    expect([response.status, response.body.code]).toEqual([422, 'COST_ENTRY_SPLIT_REQUIRED']);
+  });
+
   it('keeps its amounts once accepted', async () => {
     const { project, coordinator } = await setUpChangedRate();
     const [{ id, version }] = await acceptProposals(project, coordinator);
-    await coordinator.client
+    const response = await coordinator.client
       .put(`/adjustments/${id}`)
-      .send({ version, explanation: 'Back pay.', amounts: { personnel: '1' } })
-      .expect(422);
+      .send({ version, explanation: 'Back pay.', amounts: { personnel: '1' } });
+    expect([response.status, response.body.code]).toEqual([422, 'INVALID_INPUT']);
   });
 });

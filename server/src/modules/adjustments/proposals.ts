@@ -1,5 +1,7 @@
 import { proposeAdjustment } from '@consorta/domain/adjustmentRules';
 import type { Queryable } from '../../database/query';
+import { RuleError } from '../../http/errors';
+import { loadPersonnelCosts } from '../personnel/periodCosts';
 import type { ReportingPeriod } from '../projects/schemas';
 import { calculateStatementSummaries } from '../statements/loadStatements';
 import { loadSubmittedSummaries } from '../statements/snapshots';
@@ -32,4 +34,18 @@ export async function findProposal(
       hasMissingRates: current.claim.hasMissingRates,
     }
   );
+}
+
+/** The recalculation prorates such an entry, which is an estimate and cannot be claimed. */
+export async function assertNoEntriesToSplit(
+  database: Queryable,
+  period: ReportingPeriod,
+  orgId: string,
+): Promise<void> {
+  const people = await loadPersonnelCosts(database, period, [orgId]);
+  const person = people.find(({ claim }) => claim.entriesToSplit.length > 0);
+  if (person) {
+    const message = `A cost entry of ${person.displayName} is partly outside period ${period.index}. Split it first.`;
+    throw new RuleError('COST_ENTRY_SPLIT_REQUIRED', message);
+  }
 }

@@ -5,6 +5,7 @@ import {
 } from '@consorta/domain/statementFigures';
 import { executeStatement, queryRow, queryRows, type Queryable } from '../../database/query';
 import { buildAttachedFileSql } from '../attachments/queries';
+import type { ReportingPeriod } from '../projects/schemas';
 import type { CostAdjustment } from './schemas';
 
 type AdjustmentRow = Omit<CostAdjustment, 'figures' | 'attachmentIds'> & { lines: LineAmounts };
@@ -127,12 +128,30 @@ export function deleteAdjustment(database: Queryable, adjustmentId: string) {
   return executeStatement(database, 'DELETE FROM cost_adjustments WHERE id = $1', [adjustmentId]);
 }
 
-export function voidAdjustments(database: Queryable, adjustedPeriodId: string) {
+/**
+ * Voids the adjustments to the reopened period. A proposal in a statement that `submissionNumber`
+ * left out counts again, so this also voids its repetitions in later periods.
+ */
+export function voidAdjustments(
+  database: Queryable,
+  { id, projectId, index }: ReportingPeriod,
+  submissionNumber: number,
+) {
   return queryRows<AdjustmentKey>(
     database,
-    `UPDATE cost_adjustments SET is_void = true, version = version + 1
-     WHERE adjusted_period_id = $1 AND NOT is_void
+    `WITH restored_proposals AS (
+       SELECT org_id, adjusted_period_id
+       FROM cost_adjustments JOIN period_submission_statements USING (period_id, org_id)
+       WHERE period_id = $1 AND submission_number = $4 AND snapshot_number IS NULL
+         AND origin = 'proposal' AND NOT is_void
+     )
+     UPDATE cost_adjustments SET is_void = true, version = version + 1
+     WHERE period_id IN (SELECT id FROM reporting_periods WHERE project_id = $2 AND index > $3)
+       AND NOT is_void AND (
+         adjusted_period_id = $1
+         OR (origin = 'proposal' AND (org_id, adjusted_period_id) IN (SELECT * FROM restored_proposals))
+       )
      RETURNING id, project_id AS "projectId", period_id AS "periodId", org_id AS "orgId"`,
-    [adjustedPeriodId],
+    [id, projectId, index, submissionNumber],
   );
 }

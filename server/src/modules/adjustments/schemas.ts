@@ -34,7 +34,7 @@ export const adjustmentSchema = z
     explanation: z.string(),
     attachmentIds: z.array(idSchema),
     attachments: z.array(attachedFileSchema).describe('The evidence'),
-    isVoid: z.boolean().describe('The adjusted period was reopened, so this counts nowhere'),
+    isVoid: z.boolean().describe('An earlier period was reopened, so this counts nowhere'),
     version: versionSchema,
   })
   .meta({ id: 'CostAdjustment' });

@@ -15,7 +15,7 @@ import {
   requirePeriod,
   requirePeriodRole,
 } from '../statements/guards';
-import { findProposal } from './proposals';
+import { assertNoEntriesToSplit, findProposal } from './proposals';
 import * as queries from './queries';
 import type {
   AcceptanceInput,
@@ -145,6 +145,7 @@ export async function acceptProposal(
     const message = `Approved hours in period ${adjustedPeriod.index} have no rate. Add the rate first.`;
     throw new RuleError('PERSONNEL_RATE_MISSING', message);
   }
+  await assertNoEntriesToSplit(context.database, adjustedPeriod, orgId);
   assertExpectedTotal(proposal.figures.totalEur, expectedTotalEur);
   const values = { ...input, attachmentIds, figures: proposal.figures };
   return addAdjustment(context, period, { ...values, orgId, origin: 'proposal' });
@@ -191,10 +192,11 @@ export async function deleteAdjustment(
 /** For a period that is reopened: its own records can be corrected again. */
 export async function voidAdjustments(
   context: RequestContext,
-  adjustedPeriod: ReportingPeriod,
+  period: ReportingPeriod,
+  submissionNumber: number,
 ): Promise<void> {
-  const keys = await queries.voidAdjustments(context.database, adjustedPeriod.id);
-  const newValues = { isVoid: true, reason: `Period ${adjustedPeriod.index} was reopened.` };
+  const keys = await queries.voidAdjustments(context.database, period, submissionNumber);
+  const newValues = { isVoid: true, reason: `Period ${period.index} was reopened.` };
   const change = { action: 'voided', oldValues: { isVoid: false }, newValues };
   await appendAuditEvents(
     context,

@@ -54,7 +54,7 @@ export async function reopenPeriod(
   // This comes first, because triggers refuse any change to a submitted period's statements.
   await queries.markPeriodOpen(context.database, periodId);
   const { submissionNumber } = await queries.insertReopening(context, periodId, reason);
-  await voidAdjustments(context, period);
+  await voidAdjustments(context, period, submissionNumber);
   await invalidateChangedStatements(context, period);
   await invalidateLaterStatements(context, period);
 

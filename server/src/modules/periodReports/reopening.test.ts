@@ -83,7 +83,8 @@ describe('reopening a period', () => {
 
   it('is refused for an open period', async () => {
     const { project, coordinator } = await setUpSubmittedPeriod();
-    await sendReopening(project, coordinator, 2).expect(422);
+    const response = await sendReopening(project, coordinator, 2);
+    expect([response.status, response.body.code]).toEqual([422, 'INVALID_STATUS']);
   });
 
   it('is refused when a later period is submitted', async () => {
