@@ -101,7 +101,9 @@ export function selectPartnerPeriodEvents(
        UNION
        SELECT ARRAY['costItem'], entity_id, 'Cost item: ' || min(new_values ->> 'description')
        FROM own_events
-       WHERE entity_type = 'costItem' AND new_values ->> 'date' BETWEEN $5 AND $6
+       WHERE entity_type = 'costItem' AND new_values ->> 'date' <= $6
+         -- Earlier equipment can still depreciate in this period.
+         AND (new_values ->> 'date' >= $5 OR new_values ->> 'depreciation' IS NOT NULL)
        GROUP BY entity_id
        UNION
        SELECT $8, $3::uuid || '/' || $1::uuid, 'Financial statement'

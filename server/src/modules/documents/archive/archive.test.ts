@@ -173,6 +173,19 @@ describe('audit archive', () => {
     ]);
   });
 
+  it('has the history of earlier equipment that depreciates in the period', async () => {
+    const { project, coordinator } = await setUpClaim();
+    await createCostItem(coordinator, project, {
+      category: 'equipment',
+      description: 'Oscilloscope',
+      depreciation: { startDate: '2026-04-01', usefulLifeMonths: 36, usageShare: '1' },
+    });
+    const statementPath = getStatementPath(project, coordinator.orgId, 2);
+    const { getFile } = await exportArchive(coordinator, statementPath);
+    const history = JSON.stringify(await readWorkbook(getFile('History.xlsx')));
+    expect(new Set(history.match(/Cost item: \w+/g))).toEqual(new Set(['Cost item: Oscilloscope']));
+  });
+
   it('marks an open period’s archive as a draft', async () => {
     const { coordinator, statementPath } = await setUpClaim();
     const { getFile } = await exportArchive(coordinator, statementPath);
