@@ -14,6 +14,14 @@ export const COST_CATEGORIES = [
 ] as const;
 export type CostCategory = (typeof COST_CATEGORIES)[number];
 
+export const COST_CATEGORY_LABELS: Record<CostCategory, string> = {
+  subcontracting: 'Subcontracting',
+  travel: 'Travel',
+  equipment: 'Equipment',
+  otherGoods: 'Goods and services',
+  otherCategory: 'Other categories',
+};
+
 export const COST_DESCRIPTION_RULE: TextRule = { maxLength: 200 };
 export const SUPPLIER_RULE: TextRule = { maxLength: 200, isRequired: false };
 export const ACCOUNTING_REFERENCE_RULE: TextRule = { maxLength: 60, isRequired: false };

@@ -1,4 +1,5 @@
 import { COST_CATEGORIES } from './costItemRules';
+import { MONTHS_PER_YEAR } from './dateRange';
 import { Fraction, type FractionInput } from './fraction';
 import { DAYS_PER_YEAR } from './personnelCost';
 
@@ -14,8 +15,6 @@ export const INDIRECT_BASE_CATEGORIES: readonly StatementCategory[] = [
   'equipment',
   'otherGoods',
 ];
-
-const MONTHS_PER_YEAR = 12;
 
 /** The unrounded euro amounts in each category. A category without costs can be omitted. */
 export type CategoryAmounts = Partial<Record<StatementCategory, readonly FractionInput[]>>;

@@ -13,7 +13,6 @@ export interface PersonnelRecord extends PersonKey {
   outsideDaysByYear: Record<string, string>;
 }
 
-/** Selects a PersonnelRecord from the view personnel_records, joined as `records`. */
 /**
  * The cost entries of a row of personnel_records joined as `records`, as JSON. A calculation needs
  * only those that overlap its period, and monthly payroll rows add up over the years.

@@ -76,7 +76,11 @@ describe('marking a statement ready', () => {
         partner.client.post(`${path}/mark-ready`).send({ expectedTotalEur: '750.00' }),
       ),
     );
-    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 422, 422]);
+    const refusals = responses.filter(({ status }) => status !== 200);
+    expect(refusals.map(({ status, body }) => [status, body.code])).toEqual([
+      [422, 'INVALID_STATUS'],
+      [422, 'INVALID_STATUS'],
+    ]);
   });
 
   it('is undone by a later cost, with the reason', async () => {

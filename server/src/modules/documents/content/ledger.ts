@@ -1,6 +1,10 @@
 import { toShortFileName } from '@consorta/domain/attachmentRules';
-import { COST_CATEGORIES, type CostCategory } from '@consorta/domain/costItemRules';
-import { getPortalLineName } from '@consorta/domain/portalLines';
+import {
+  COST_CATEGORIES,
+  COST_CATEGORY_LABELS,
+  type CostCategory,
+} from '@consorta/domain/costItemRules';
+import { getPortalLineName, PORTAL_LINES } from '@consorta/domain/portalLines';
 import type { ExpenseReport } from '../../expenseReports/schemas';
 import type { FinancialStatement } from '../../statements/schemas';
 import { ARCHIVE_PATHS } from '../archive/paths';
@@ -33,14 +37,6 @@ interface LedgerSection {
   table: Table;
   entries: { evidence: Evidence[] }[];
 }
-
-const SHEET_NAMES: Record<CostCategory, string> = {
-  subcontracting: 'B Subcontracting',
-  travel: 'C.1 Travel',
-  equipment: 'C.2 Equipment',
-  otherGoods: 'C.3 Goods and services',
-  otherCategory: 'D Other categories',
-};
 
 const PURCHASE_COLUMNS = [
   defineColumn('Reference', 'text', 10),
@@ -112,7 +108,7 @@ function buildPurchaseSection(source: LedgerSource, category: CostCategory): Led
   const totalCells = listTotalCells(PURCHASE_COLUMNS, statement[`${category}Eur`]);
   const table = {
     title: getPortalLineName(category),
-    sheetName: SHEET_NAMES[category],
+    sheetName: `${PORTAL_LINES[category].code} ${COST_CATEGORY_LABELS[category]}`,
     columns: PURCHASE_COLUMNS,
     rows: appendTotalRows(PURCHASE_COLUMNS, rows, totalCells),
   };

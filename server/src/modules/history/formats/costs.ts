@@ -1,3 +1,4 @@
+import { COST_CATEGORY_LABELS } from '@consorta/domain/costItemRules';
 import { calculateEurValue, EURO, formatCurrencyAmount } from '@consorta/domain/currency';
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { formatRatio } from '@consorta/domain/ratio';
@@ -40,8 +41,7 @@ const costItemSchema = costSchema.extend({
 });
 
 const CATEGORY_LABELS: Record<string, string> = {
-  otherGoods: 'Goods and services',
-  otherCategory: 'Other categories',
+  ...COST_CATEGORY_LABELS,
   indirect: 'Indirect costs',
 };
 
