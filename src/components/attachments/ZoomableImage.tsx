@@ -29,12 +29,14 @@ export function ZoomableImage({ uri, label, onError }: Props) {
   // In the image's unscaled points, so that zooming keeps the centre of the view in place.
   const offset = useSharedValue({ x: 0, y: 0 });
 
-  function getBoundedOffset() {
+  // The values are parameters because useAnimatedStyle subscribes only to the shared values that
+  // its own callback references.
+  function clampOffset({ x, y }: { x: number; y: number }, currentScale: number) {
     'worklet';
-    const maxRatio = (1 - 1 / scale.get()) / 2;
+    const maxRatio = (1 - 1 / currentScale) / 2;
     return {
-      x: clamp(offset.get().x, -width * maxRatio, width * maxRatio),
-      y: clamp(offset.get().y, -height * maxRatio, height * maxRatio),
+      x: clamp(x, -width * maxRatio, width * maxRatio),
+      y: clamp(y, -height * maxRatio, height * maxRatio),
     };
   }
 
@@ -49,7 +51,7 @@ export function ZoomableImage({ uri, label, onError }: Props) {
     Gesture.Pan()
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
-        const { x, y } = getBoundedOffset();
+        const { x, y } = clampOffset(offset.get(), scale.get());
         offset.set({ x: x + changeX / scale.get(), y: y + changeY / scale.get() });
       }),
     Gesture.Tap()
@@ -64,7 +66,7 @@ export function ZoomableImage({ uri, label, onError }: Props) {
   );
 
   const zoomStyle = useAnimatedStyle(() => {
-    const { x, y } = getBoundedOffset();
+    const { x, y } = clampOffset(offset.get(), scale.get());
     return { transform: [{ scale: scale.get() }, { translateX: x }, { translateY: y }] };
   });
 
