@@ -7,7 +7,7 @@ import { users } from './accounts';
 import { projects } from './projects';
 
 export const workPackages = new Collection<Schema<'WorkPackage'>>();
-const deliverables = new Collection<Schema<'Deliverable'>>();
+export const deliverables = new Collection<Schema<'Deliverable'>>();
 
 function getShortName(orgId: string): string {
   return users.listItems().find((user) => user.orgId === orgId)?.organisation?.shortName ?? '';

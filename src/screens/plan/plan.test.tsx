@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
+import { deliverables } from '../../../dev/fakeServer/handlers/plan';
 import { createAdministrator, createStaffMember } from '../../../test/factories/accounts';
 import { createDeliverable, createWorkPackage } from '../../../test/factories/plan';
 import { createProject } from '../../../test/factories/projects';
 import { fillField, pressButton, pressControl, selectOption } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+import { queryClient } from '../../lib/queryClient';
 
 /** A project with WP1 in months 1 to 12, and D1.1, which was due last month. */
 async function openPlanScreen(screenPath: string, user = createAdministrator()) {
@@ -93,6 +95,19 @@ describe('Deliverables', () => {
     await pressControl('radio', 'Submitted');
     await pressButton('Save status');
     expect(await screen.findByText('12 Oct 2026')).toBeOnTheScreen();
+  });
+
+  it('does not overwrite a change that arrives while the status sheet is open', async () => {
+    await openPlanScreen('deliverables');
+    await pressButton(/^Project handbook/);
+    await pressButton('Update status');
+    deliverables.forEach((item, id) =>
+      deliverables.set(id, { ...item, status: 'inProgress', version: item.version + 1 }),
+    );
+    void queryClient.invalidateQueries();
+    await advanceTime(100);
+    await pressButton('Save status');
+    expect(deliverables.listItems()).toMatchObject([{ status: 'inProgress' }]);
   });
 
   it('returns to the list after deleting', async () => {

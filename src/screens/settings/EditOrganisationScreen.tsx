@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { OutdatedRecordNotice } from '../../components/forms/OutdatedRecordNotice';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
@@ -12,25 +14,34 @@ import { OrganisationFields, organisationFormSchema } from './OrganisationFields
 
 const TITLE = 'Organisation';
 
-type FormProps = {
-  organisation: Schema<'Organisation'>;
-};
+type Organisation = Schema<'Organisation'>;
 
-function OrganisationForm({ organisation: { id, version, ...defaultValues } }: FormProps) {
+function toFormValues({ legalName, shortName, country }: Organisation) {
+  return { legalName, shortName, country };
+}
+
+function OrganisationForm({ latest }: { latest: Organisation }) {
   const navigation = useNavigation();
-  const organisationUpdate = useUpdateOrganisation(id);
+  const [edited, setEdited] = useState(latest);
+  const organisationUpdate = useUpdateOrganisation(edited.id);
   const form = useAppForm({
     schema: organisationFormSchema,
-    defaultValues,
-    onSubmit: (values) => organisationUpdate.mutateAsync({ ...values, version }),
+    defaultValues: toFormValues(edited),
+    onSubmit: (values) => organisationUpdate.mutateAsync({ ...values, version: edited.version }),
     onSuccess() {
       showSuccess('Your organisation was saved');
       navigation.goBack();
     },
   });
 
+  function reloadForm(organisation: Organisation) {
+    setEdited(organisation);
+    form.reset(toFormValues(organisation));
+  }
+
   return (
     <FormScreen form={form} title={TITLE} subtitle="Shown to your partners" submitLabel="Save">
+      <OutdatedRecordNotice form={form} edited={edited} latest={latest} onReload={reloadForm} />
       <OrganisationFields control={form.control} />
     </FormScreen>
   );
@@ -39,7 +50,7 @@ function OrganisationForm({ organisation: { id, version, ...defaultValues } }: F
 export function EditOrganisationScreen() {
   const { organisation, isAdministrator } = useCurrentUser();
   if (organisation && isAdministrator) {
-    return <OrganisationForm organisation={organisation} />;
+    return <OrganisationForm latest={organisation} />;
   }
   return (
     <Screen header={<ScreenHeader title={TITLE} />}>
