@@ -11,6 +11,14 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<Values, Output> 
   placeholder?: string;
 };
 
+/** iOS displays the nearest allowed date for a value outside the range, but reports no change. */
+function clampDate(date: string, minimumDate = date, maximumDate = date): string {
+  if (date < minimumDate) {
+    return minimumDate;
+  }
+  return date > maximumDate ? maximumDate : date;
+}
+
 /** The value is a calendar date, or "" while none is chosen. */
 export function FormDateField<Values extends FieldValues, Output>({
   control,
@@ -41,7 +49,7 @@ export function FormDateField<Values extends FieldValues, Output>({
       />
       {isOpen && (
         <DatePicker
-          value={field.value || (minimumDate ?? getToday())}
+          value={clampDate(field.value || (minimumDate ?? getToday()), minimumDate, maximumDate)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={selectDate}

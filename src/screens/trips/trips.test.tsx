@@ -91,6 +91,15 @@ describe('trips', () => {
     expect(trips.listItems()).toMatchObject([{ travellerIds: [user.id, colleague.id] }]);
   });
 
+  it('opens the date picker on the minimum date when the value is earlier', async () => {
+    const user = createStaffMember();
+    await renderApp({ user, link: `edit-trip?projectId=${createProject(user).id}` });
+    await selectDate('Last day', '2026-10-05');
+    await selectDate('First day', '2026-10-08');
+    await pressButton(/^Last day, /);
+    expect(screen.getByLabelText('Chosen date')).toHaveDisplayValue('2026-10-08');
+  });
+
   it('has no Expense report button for someone who did not travel', async () => {
     const { user, query } = setUpTrip({ travellerIds: [createAdministrator().id] });
     await renderApp({ user, link: `trip?${query}` });
