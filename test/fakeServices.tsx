@@ -8,6 +8,7 @@ import { fakeFileServices, resetFakeFileServices } from './fakeFileServices';
 let storedToken: string | null = null;
 let isConnected = true;
 const connectionListeners = new Set<(isConnected: boolean) => void>();
+export const backButtonListeners = new Set<() => void>();
 
 function FakeDatePicker({ value, onSelect }: DatePickerProps) {
   return <TextInput aria-label="Chosen date" value={value} onChangeText={onSelect} />;
@@ -34,7 +35,10 @@ export const fakeServices: Services = {
     listener(isConnected);
     return () => connectionListeners.delete(listener);
   },
-  subscribeToBackButton: () => () => {},
+  subscribeToBackButton(listener) {
+    backButtonListeners.add(listener);
+    return () => backButtonListeners.delete(listener);
+  },
   DatePicker: FakeDatePicker,
   SheetTextInput: TextInput,
 };

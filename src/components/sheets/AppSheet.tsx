@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -54,11 +55,16 @@ export function AppSheet({
   onClose,
   children,
 }: Props) {
+  const isScreenFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - SPACING.xxxl;
 
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => getServices().subscribeToBackButton(onClose), [onClose]);
+  // A sheet stays mounted under another screen, which then needs the back button.
+  useEffect(
+    () => (isScreenFocused ? getServices().subscribeToBackButton(onClose) : undefined),
+    [isScreenFocused, onClose],
+  );
 
   return (
     <Portal>

@@ -1,8 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
+import { users } from '../../../dev/fakeServer/handlers/accounts';
 import { createAdministrator } from '../../../test/factories/accounts';
+import { backButtonListeners } from '../../../test/fakeServices';
 import { fillField, pressButton, pressControl, pressSheetButton } from '../../../test/interactions';
 import { advanceTime, renderApp, restartApp } from '../../../test/renderApp';
+import { queryClient } from '../../lib/queryClient';
+import { navigationRef } from '../../navigation/linking';
 
 beforeEach(() => renderApp({ user: createAdministrator(), link: 'settings' }));
 
@@ -15,6 +19,13 @@ it('changes the display name', async () => {
   await fillField('Your name', 'Marta Berg');
   await pressButton('Save');
   expect(await screen.findByText('Marta Berg')).toBeOnTheScreen();
+});
+
+it('releases the back button while another screen covers an open sheet', async () => {
+  await pressButton(/^Marta Lind/);
+  act(() => navigationRef.navigate('OfflineQueue'));
+  await advanceTime(100);
+  expect(backButtonListeners.size).toBe(0);
 });
 
 it('keeps the chosen appearance after a restart', async () => {
@@ -34,6 +45,19 @@ it('renames the organisation', async () => {
   await fillField('Legal name', 'Nordvik Power AB');
   await pressButton('Save');
   expect(await screen.findByText('Nordvik Power AB')).toBeOnTheScreen();
+});
+
+it('does not overwrite an organisation change that arrives while the form is open', async () => {
+  await pressButton(/^Nordvik Energy AB/);
+  await fillField('Legal name', 'Nordvik Power AB');
+  users.forEach((user) => {
+    const organisation = user.organisation && { ...user.organisation, version: 9 };
+    users.set(user.id, { ...user, organisation });
+  });
+  void queryClient.invalidateQueries();
+  await advanceTime(100);
+  await pressButton('Save');
+  expect(await screen.findByText('Changed somewhere else')).toBeOnTheScreen();
 });
 
 it('leads an administrator to Personnel rates', async () => {

@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
@@ -17,7 +18,9 @@ function renderDatePicker() {
   const onSelect = jest.fn();
   render(
     <PaperProvider theme={DARK_THEME}>
-      <nativeServices.DatePicker value="2026-03-01" onSelect={onSelect} onDismiss={jest.fn()} />
+      <NavigationContainer>
+        <nativeServices.DatePicker value="2026-03-01" onSelect={onSelect} onDismiss={jest.fn()} />
+      </NavigationContainer>
     </PaperProvider>,
   );
   return { onSelect, pickerProps: screen.UNSAFE_getByType(DateTimePicker).props };
