@@ -111,7 +111,8 @@ export function AdjustmentCard({ adjustment, isLocked }: AdjustmentProps) {
       )}
       {!isLocked && (
         <View style={styles.actions}>
-          <DeleteAdjustmentButton adjustment={adjustment} />
+          {/* The list recycles cards, and an open confirmation must not pass to another one. */}
+          <DeleteAdjustmentButton key={id} adjustment={adjustment} />
           {!isVoid && <AppButton label="Edit" icon="create" variant="text" onPress={openForm} />}
         </View>
       )}

@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { SelectableRow } from '../../components/SelectableRow';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
-import { QueryFallback } from '../../components/states/QueryFallback';
+import { SectionFallback } from '../../components/states/QueryFallback';
 import { useMethodComparison, useUpdatePartner } from '../../hooks/partners';
 import type { Schema } from '../../lib/apiContract';
 import { showSuccess } from '../../store/snackbarStore';
@@ -36,7 +36,7 @@ function describeResult({
 function MethodResults({ projectId, partner }: Props) {
   const comparisonQuery = useMethodComparison(projectId, partner.orgId);
   if (!comparisonQuery.data) {
-    return <QueryFallback queries={[comparisonQuery]} />;
+    return <SectionFallback queries={[comparisonQuery]} />;
   }
   if (comparisonQuery.data.length === 0) {
     return (

@@ -13,7 +13,7 @@ import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useDeletePersonnelRate, useSetPersonnelRate } from '../../hooks/personnelRates';
 import type { Schema } from '../../lib/apiContract';
 import { showSuccess } from '../../store/snackbarStore';
-import { getMemberName } from './MemberRateRow';
+import { getPersonName } from '../people/PersonRow';
 import { PersonnelCostField } from './PersonnelCostField';
 import { costSchema } from './personnelForms';
 
@@ -27,7 +27,7 @@ type Props = {
 };
 
 export function AnnualCostSheet({ member, year, onOpenDetails, onClose }: Props) {
-  const name = getMemberName(member);
+  const name = getPersonName(member);
   const rateUpdate = useSetPersonnelRate(member.userId, year);
   const rateDeletion = useDeletePersonnelRate(member.userId, year);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);

@@ -9,6 +9,7 @@ import type { StatusAppearance } from '../../components/statuses';
 import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import type { Schema } from '../../lib/apiContract';
 import { formatUnits } from './personnelLabels';
+import { getPersonName } from '../people/PersonRow';
 
 type MemberRate = Schema<'MemberRate'>;
 
@@ -18,10 +19,6 @@ const COST_GAP_STATUS: StatusAppearance = {
   tone: 'warning',
 };
 
-export function getMemberName({ displayName, email }: MemberRate): string {
-  return displayName || email;
-}
-
 type Props = {
   member: MemberRate;
   onPress(): void;
@@ -29,7 +26,7 @@ type Props = {
 
 export function MemberRateRow({ member, onPress }: Props) {
   const { rate, hours, isActive, hasHoursWithoutRate } = member;
-  const name = getMemberName(member);
+  const name = getPersonName(member);
   const isNarrow = useIsNarrowWindow();
   const rowProps = {
     title: isActive ? name : `${name} (left)`,
