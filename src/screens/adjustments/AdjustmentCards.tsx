@@ -105,8 +105,8 @@ export function AdjustmentCard({ adjustment, isLocked }: AdjustmentProps) {
         <Notice
           tone="neutral"
           icon="lock-open"
-          title={`Period ${adjustedPeriodIndex} was reopened, so this is not claimed`}
-          message="Make the correction in that period’s own records."
+          title="An earlier period was reopened, so this is not claimed"
+          message="Make the correction in the reopened period."
         />
       )}
       {!isLocked && (

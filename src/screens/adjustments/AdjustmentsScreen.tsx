@@ -39,7 +39,7 @@ function AdjustmentList(props: StatementProps & Schema<'CostAdjustmentList'>) {
         <EmptyState
           icon="swap-vertical"
           title="No adjustments"
-          message="An adjustment claims a late cost or corrects an error of a submitted period. Consorta proposes one when that period’s rates change."
+          message="An adjustment claims a late cost or corrects an error of a submitted period. Consorta proposes one when that period’s rates change, or when you were left out of it."
         />
       }
     />

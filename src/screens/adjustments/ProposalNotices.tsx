@@ -1,3 +1,4 @@
+import { Fraction } from '@consorta/domain/fraction';
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import { useAdjustments } from '../../hooks/adjustments';
@@ -12,12 +13,16 @@ type Props = {
 export function ProposalNotices({ params }: Props) {
   const navigation = useNavigation();
   const proposals = useAdjustments(params.periodId).data?.proposals ?? [];
-  return proposals.map(({ adjustedPeriodIndex, figures, hasMissingRates }) => (
+  return proposals.map(({ adjustedPeriodIndex, claimed, figures, hasMissingRates }) => (
     <Notice
       key={adjustedPeriodIndex}
       tone="warning"
       icon="swap-vertical"
-      title={`Period ${adjustedPeriodIndex} differs from today’s records`}
+      title={
+        Fraction.from(claimed.totalEur).isZero()
+          ? `Your period ${adjustedPeriodIndex} costs have not been claimed`
+          : `Period ${adjustedPeriodIndex} differs from today’s records`
+      }
       message={
         hasMissingRates
           ? 'Some of its hours have no rate.'

@@ -113,7 +113,7 @@ describe('Adjustments', () => {
 
   it('cannot be edited once void', async () => {
     await openWithAdjustments('adjustments', { adjustmentOverrides: { isVoid: true } });
-    await screen.findByText('Period 1 was reopened, so this is not claimed');
+    await screen.findByText('An earlier period was reopened, so this is not claimed');
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 });

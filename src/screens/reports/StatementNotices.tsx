@@ -28,7 +28,7 @@ export function StatusNotice({ statement, periodName }: Props) {
       <Notice
         tone="neutral"
         title={`${periodName} was submitted without this statement`}
-        message="It counts as zero, and the period’s records can no longer be changed."
+        message="It counts as zero, and the period’s records can no longer be changed. Its approved costs can be claimed as an adjustment in a later period."
       />
     );
   }
