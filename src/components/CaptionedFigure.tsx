@@ -23,5 +23,5 @@ export function CaptionedFigure({ value, caption }: Props) {
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: '55%', gap: 2 },
+  figure: { maxWidth: '65%', gap: 2 },
 });

@@ -33,15 +33,16 @@ export function ProjectActions({ project }: Props) {
           <Card style={styles.tile}>
             <AppIcon name={action.icon} size={22} tone="accent" />
           </Card>
-          <AppText
-            variant="caption"
-            align="center"
-            numberOfLines={action.label.split(' ').length}
-            adjustsFontSizeToFit
-            style={styles.label}
-          >
-            {action.label}
-          </AppText>
+          <View style={styles.label}>
+            <AppText
+              variant="caption"
+              align="center"
+              numberOfLines={action.label.split(' ').length}
+              adjustsFontSizeToFit
+            >
+              {action.label}
+            </AppText>
+          </View>
         </Touchable>
       ))}
     </View>
