@@ -1,6 +1,7 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import type { ApiAccount } from '../../dev/stack/apiAccount';
 import type { Schema } from '../../src/lib/apiContract';
-import { getWeekday, listDates, type DateRange } from '../../src/lib/calendar';
+import { getWeekday, listDates } from '../../src/lib/calendar';
 
 const MONTH_PATH = '/projects/{projectId}/timesheets/{userId}/{month}';
 const FRIDAY = 5;

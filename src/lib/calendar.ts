@@ -1,3 +1,4 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
@@ -8,11 +9,6 @@ import { parseISO } from 'date-fns/parseISO';
 // Calendar dates are "YYYY-MM-DD" strings, which compare correctly with < and >. They are parsed and
 // formatted in the phone's own zone, so a date never shifts. Metro does not tree-shake, which is why
 // each date-fns function is imported by its path.
-
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export function parseCalendarDate(date: string): Date {
   return parseISO(date);

@@ -1,3 +1,4 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
 import { useWatch, type Control } from 'react-hook-form';
 import { CurrencyAmountFields } from '../../components/forms/CurrencyAmountFields';
@@ -8,7 +9,6 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { useCostItems } from '../../hooks/costItems';
 import { useWorkPackages } from '../../hooks/workPackages';
 import type { Schema } from '../../lib/apiContract';
-import type { DateRange } from '../../lib/calendar';
 import { FormAttachmentField } from '../attachments/FormAttachmentField';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { findPeriodOfDate, type CostItemFormOutput, type CostItemFormValues } from './costItemForm';

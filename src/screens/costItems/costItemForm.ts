@@ -4,7 +4,7 @@ import {
   COST_DESCRIPTION_RULE,
   SUPPLIER_RULE,
 } from '@consorta/domain/costItemRules';
-import { containsDate } from '@consorta/domain/dateRange';
+import { containsDate, type DateRange } from '@consorta/domain/dateRange';
 import { z } from 'zod';
 import {
   currencyAmountFormSchema,
@@ -12,7 +12,7 @@ import {
 } from '../../components/forms/currencyAmountForm';
 import type { Schema } from '../../lib/apiContract';
 import { attachedFileSchema } from '../../lib/attachedFile';
-import { getToday, type DateRange } from '../../lib/calendar';
+import { getToday } from '../../lib/calendar';
 import { createTextSchema } from '../../lib/formSchemas';
 import { depreciationFormSchema, toDepreciationFormValues } from './depreciationForm';
 

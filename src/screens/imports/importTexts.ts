@@ -1,8 +1,8 @@
-import { getYearRange } from '@consorta/domain/dateRange';
+import { getYearRange, type DateRange } from '@consorta/domain/dateRange';
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import type { IconName } from '../../components/AppIcon';
 import type { Schema } from '../../lib/apiContract';
-import { formatCalendarDate, getYear, type DateRange } from '../../lib/calendar';
+import { formatCalendarDate, getYear } from '../../lib/calendar';
 
 /** What differs between the kinds of import, on screen. */
 export interface ImportTexts {

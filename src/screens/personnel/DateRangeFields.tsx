@@ -1,7 +1,7 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormDateField } from '../../components/forms/FormDateField';
-import type { DateRange } from '../../lib/calendar';
 
 type Props<Values extends DateRange, Output> = {
   control: Control<Values, unknown, Output>;

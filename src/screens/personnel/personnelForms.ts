@@ -1,5 +1,5 @@
 import { AMOUNT_DECIMAL_PLACES } from '@consorta/domain/currency';
-import { getYearRange, MONTHS_PER_YEAR } from '@consorta/domain/dateRange';
+import { getYearRange, MONTHS_PER_YEAR, type DateRange } from '@consorta/domain/dateRange';
 import {
   findOverlappingRange,
   validateDateOrder,
@@ -9,7 +9,7 @@ import {
 import { validateAnnualCost } from '@consorta/domain/personnelCost';
 import { HOURS_DECIMAL_PLACES } from '@consorta/domain/timesheetRules';
 import { z } from 'zod';
-import { addCalendarDays, formatCalendarDate, type DateRange } from '../../lib/calendar';
+import { addCalendarDays, formatCalendarDate } from '../../lib/calendar';
 import { applyRule, createDecimalSchema, percentageSchema } from '../../lib/formSchemas';
 
 type OpenDateRange = { startDate: string; endDate: string | null };

@@ -1,3 +1,4 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import { DAY_DECIMAL_PLACES } from '@consorta/domain/personnelCost';
 import type { PersonnelCostMethod } from '@consorta/domain/personnelCostMethods';
@@ -8,7 +9,6 @@ import {
   formatDateRange,
   formatMonthRange,
   addCalendarDays,
-  type DateRange,
 } from '../../lib/calendar';
 
 export const METHOD_LABELS: Record<PersonnelCostMethod, { title: string; description: string }> = {

@@ -1,7 +1,4 @@
-import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 
 const REASONS = {
   deleted: {
@@ -23,11 +20,5 @@ type Props = {
 
 /** For a link to a record that is gone, or to a form that the user's role cannot save. */
 export function UnavailableScreen({ title, reason }: Props) {
-  return (
-    <Screen header={<ScreenHeader title={title} />}>
-      <ScreenScrollView>
-        <EmptyState tone="neutral" {...REASONS[reason]} />
-      </ScreenScrollView>
-    </Screen>
-  );
+  return <EmptyStateScreen screenTitle={title} tone="neutral" {...REASONS[reason]} />;
 }

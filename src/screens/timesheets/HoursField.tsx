@@ -13,7 +13,7 @@ import { getServices } from '../../services/registry';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowEditor } from './useIsNarrowEditor';
 
 const PRESETS = ['2', '4', '8'].map((value) => ({ value, label: `${value} h` }));
 const STEP_HOURS = '0.5';
@@ -34,7 +34,7 @@ function parseHours(text: string): string | undefined {
 export function HoursField({ workPackage, hours, onChange }: Props) {
   const { palette, dark } = useAppTheme();
   const { SheetTextInput } = getServices();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowEditor();
   const [typedText, setTypedText] = useState<string>();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = typedText !== undefined && parseHours(typedText) === undefined;

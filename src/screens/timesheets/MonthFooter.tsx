@@ -15,7 +15,7 @@ import { showSuccess } from '../../store/snackbarStore';
 import { FillWeekdaysSheet } from './FillWeekdaysSheet';
 import { formatHours } from './timesheetDays';
 import { copyMonthEntries, listEmptyWeekdays } from './timesheetEntries';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowEditor } from './useIsNarrowEditor';
 import type { MonthEditor } from './useMonthEditor';
 
 type Props = {
@@ -47,7 +47,7 @@ function SubmitSheet({ editor, onClose }: Props & { onClose(): void }) {
 
 function EditingFooter({ editor }: Props) {
   const { project, month, entries, activeWorkPackages } = editor;
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowEditor();
   const [openSheet, setOpenSheet] = useState<'fill' | 'submit'>();
   const lastMonth = project.months.find(({ number }) => number === month.number - 1);
   const lastMonthEntries = useOwnEntries(project.id, lastMonth?.key).filter(({ wpId }) =>

@@ -1,9 +1,9 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import type { TimesheetEntry } from '@consorta/domain/timesheetRules';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { Schema } from '../../lib/apiContract';
-import type { DateRange } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
 import { DayCell, type DaySegment } from './DayCell';
 import { listWeeks } from './timesheetDays';

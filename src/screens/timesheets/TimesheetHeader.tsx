@@ -9,7 +9,7 @@ import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
 import { formatProjectMonth, getYear } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowEditor } from './useIsNarrowEditor';
 import type { ProjectMonth } from './useMonthEditor';
 
 type Props = {
@@ -28,7 +28,7 @@ function formatStepperLabel(month: ProjectMonth): string {
 export function TimesheetHeader({ project, month, status, onSelectMonth }: Props) {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowEditor();
 
   function createMonthSelector(monthNumber: number) {
     const targetMonth = project.months.find(({ number }) => number === monthNumber);

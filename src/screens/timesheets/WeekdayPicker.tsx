@@ -1,7 +1,8 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
-import { formatCalendarDate, type DateRange } from '../../lib/calendar';
+import { formatCalendarDate } from '../../lib/calendar';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { formatDayName, listWeeks, WORKING_DAY_COUNT } from './timesheetDays';

@@ -1,8 +1,7 @@
-import { intersectRanges, listYears } from '@consorta/domain/dateRange';
+import { intersectRanges, listYears, type DateRange } from '@consorta/domain/dateRange';
 import { createYearLimit, type TimesheetLimits } from '@consorta/domain/timesheetRules';
 import { FULL_TIME } from '@consorta/domain/workingTime';
 import type { Schema } from '../../lib/apiContract';
-import type { DateRange } from '../../lib/calendar';
 
 type Timesheet = Schema<'TimesheetMonth'>;
 type Rates = Schema<'TimesheetWithCost'>['rates'];

@@ -1,6 +1,7 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import type { FractionInput } from '@consorta/domain/fraction';
 import { formatQuantity } from '@consorta/domain/numberFormat';
-import { formatCalendarDate, getWeekday, listDates, type DateRange } from '../../lib/calendar';
+import { formatCalendarDate, getWeekday, listDates } from '../../lib/calendar';
 
 export const DAYS_PER_WEEK = 7;
 export const WORKING_DAY_COUNT = 5;

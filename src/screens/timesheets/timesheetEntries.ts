@@ -1,6 +1,7 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
 import type { TimesheetEntry } from '@consorta/domain/timesheetRules';
-import { getWeekday, listDates, type DateRange } from '../../lib/calendar';
+import { getWeekday, listDates } from '../../lib/calendar';
 import { DAYS_PER_WEEK, isWorkingDay } from './timesheetDays';
 
 /** One day's hours by work package ID. */

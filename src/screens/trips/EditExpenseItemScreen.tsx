@@ -9,6 +9,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { IconButton } from '../../components/IconButton';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import type { ExpenseItem } from '../../offline/kinds/expenseReportKind';
 import { showSuccess } from '../../store/snackbarStore';
 import { FormAttachmentField } from '../attachments/FormAttachmentField';
@@ -19,7 +20,7 @@ import {
   replaceItem,
   toItemFormValues,
 } from './expenseItemForm';
-import { TripLoader, UnavailableScreen, type TripParams, type TripProps } from './TripLoader';
+import { TripLoader, type TripParams, type TripProps } from './TripLoader';
 import { useOwnReport, type OwnReportProps } from './useOwnReport';
 
 const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((value) => ({
@@ -114,7 +115,7 @@ function ExpenseItemEditor({ index, ...tripProps }: TripProps & { index: string 
   });
   if (!isEditable) {
     return (
-      <UnavailableScreen
+      <EmptyStateScreen
         screenTitle="Item"
         icon="lock-closed"
         title="This report cannot be changed"

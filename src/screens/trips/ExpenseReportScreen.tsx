@@ -6,6 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SignatureSection } from '../../components/SignatureSection';
 import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { useCurrentUser } from '../../hooks/session';
 import { retryRecord } from '../../offline/recordActions';
 import { showFailure } from '../../store/snackbarStore';
@@ -16,7 +17,7 @@ import { OwnReportFooter } from './OwnReportFooter';
 import { ReportConflict } from './ReportConflict';
 import { REPORT_TITLE, ReportHeader } from './ReportHeader';
 import { BLOCKED } from './reportStatuses';
-import { TripLoader, UnavailableScreen, type TripParams, type TripProps } from './TripLoader';
+import { TripLoader, type TripParams, type TripProps } from './TripLoader';
 import { LockedNotice, RemovedTravellerNotice, ReturnedNotice } from './TripNotices';
 import { TripSummary } from './TripSummary';
 import { useOwnReport, type OwnReportProps } from './useOwnReport';
@@ -77,7 +78,7 @@ function OwnReportView(tripProps: TripProps) {
   const props = { ...tripProps, report };
   if (!report.isTraveller && !report.isStarted) {
     return (
-      <UnavailableScreen
+      <EmptyStateScreen
         screenTitle={REPORT_TITLE}
         icon="people"
         title="You were not on this trip"

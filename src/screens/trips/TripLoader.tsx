@@ -1,8 +1,5 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { EmptyState } from '../../components/states/EmptyState';
+import type { ReactNode } from 'react';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { useProject } from '../../hooks/projects';
 import { useTrips } from '../../hooks/trips';
@@ -13,18 +10,6 @@ export type TripParams = { projectId: string; tripId: string };
 export interface TripProps {
   project: Schema<'Project'>;
   trip: Schema<'Trip'>;
-}
-
-type UnavailableProps = { screenTitle: string } & ComponentProps<typeof EmptyState>;
-
-export function UnavailableScreen({ screenTitle, ...emptyStateProps }: UnavailableProps) {
-  return (
-    <Screen header={<ScreenHeader title={screenTitle} />}>
-      <ScreenScrollView>
-        <EmptyState {...emptyStateProps} />
-      </ScreenScrollView>
-    </Screen>
-  );
 }
 
 type Props = TripParams & {
@@ -49,7 +34,7 @@ export function TripLoader({ projectId, tripId, title, children }: Props) {
     return <QueryFallbackScreen title={title} queries={queries} />;
   }
   return (
-    <UnavailableScreen
+    <EmptyStateScreen
       screenTitle={title}
       icon="airplane"
       title="This trip no longer exists"

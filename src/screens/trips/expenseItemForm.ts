@@ -1,4 +1,4 @@
-import { containsDate } from '@consorta/domain/dateRange';
+import { containsDate, type DateRange } from '@consorta/domain/dateRange';
 import { EXPENSE_CATEGORIES, EXPENSE_DESCRIPTION_RULE } from '@consorta/domain/expenseRules';
 import { z } from 'zod';
 import {
@@ -6,7 +6,7 @@ import {
   toCurrencyAmountFormValues,
 } from '../../components/forms/currencyAmountForm';
 import { attachedFileSchema } from '../../lib/attachedFile';
-import { getToday, type DateRange } from '../../lib/calendar';
+import { getToday } from '../../lib/calendar';
 import { createTextSchema } from '../../lib/formSchemas';
 import type { ExpenseItem } from '../../offline/kinds/expenseReportKind';
 
