@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { createAdministrator } from '../../e2e/factories/accounts';
-import { createCostItem } from '../../e2e/factories/costs';
 import { createPartnerAdministrator } from '../../e2e/factories/people';
 import { setEmployments, setUpHundredDays } from '../../e2e/factories/personnel';
 import { createProject } from '../../e2e/factories/projects';
@@ -72,17 +71,4 @@ captureState('personnel-grant-terms', async (page) => {
   await openApp(page, { account, link: `partner-details?projectId=${project.id}&orgId=${orgId}` });
   await pressButton(page, /^Funding rate/);
   await getText(page, 'Save details').waitFor();
-});
-
-captureState('personnel-depreciation', async (page) => {
-  const account = await createAdministrator();
-  const project = await createProject(account);
-  const { id } = await createCostItem(account, project, {
-    category: 'equipment',
-    amount: '300000.00',
-    depreciation: { startDate: '2025-07-01', usefulLifeMonths: 36, usageShare: '0.5' },
-  });
-  const query = `projectId=${project.id}&periodId=${getPeriodId(project)}&costItemId=${id}`;
-  await openApp(page, { account, link: `edit-cost-item?${query}` });
-  await getText(page, 'Claimed in all').scrollIntoViewIfNeeded();
 });

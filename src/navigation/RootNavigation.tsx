@@ -2,6 +2,7 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { attachmentScreens } from '../screens/attachments/screens';
 import { onboardingScreens, signInScreens } from '../screens/auth/screens';
+import { costItemScreens } from '../screens/costItems/screens';
 import { documentScreens } from '../screens/documents/screens';
 import { historyScreens } from '../screens/history/screens';
 import { budgetScreens } from '../screens/budget/screens';
@@ -50,6 +51,7 @@ const RootStack = createNativeStackNavigator({
         ...personnelScreens,
         ...importScreens,
         ...tripScreens,
+        ...costItemScreens,
         ...attachmentScreens,
         ...documentScreens,
         ...reportScreens,

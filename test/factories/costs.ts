@@ -1,4 +1,4 @@
-import { insertCostItem } from '../../dev/fakeServer/handlers/personnel';
+import { insertCostItem } from '../../dev/fakeServer/handlers/costItems';
 import type { Schema } from '../../src/lib/apiContract';
 
 /** By default 1,000.00 EUR of other goods, on the project's first day. */

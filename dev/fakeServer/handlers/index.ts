@@ -1,10 +1,11 @@
 import type { Handler } from '../handler';
 import { accountHandlers } from './accounts';
 import { attachmentHandlers } from './attachments';
+import { costItemHandlers } from './costItems';
 import { documentHandlers } from './documents';
 import { notificationHandlers } from './notifications';
 import { peopleHandlers } from './people';
-import { personnelHandlers } from './personnel';
+import { personnelRecordHandlers } from './personnelRecords';
 import { planHandlers } from './plan';
 import { projectHandlers } from './projects';
 import { reportHandlers } from './reports';
@@ -16,10 +17,11 @@ import { tripHandlers } from './trips';
 export const handlers: Handler[] = [
   ...accountHandlers,
   ...attachmentHandlers,
+  ...costItemHandlers,
   ...documentHandlers,
   ...notificationHandlers,
   ...peopleHandlers,
-  ...personnelHandlers,
+  ...personnelRecordHandlers,
   ...planHandlers,
   ...projectHandlers,
   ...reportHandlers,

@@ -1,5 +1,3 @@
-import { CostItemsScreen } from '../costItems/CostItemsScreen';
-import { EditCostItemScreen } from '../costItems/EditCostItemScreen';
 import { EditPersonnelRangeScreen } from './EditPersonnelRangeScreen';
 import { PersonnelCalculationScreen } from './PersonnelCalculationScreen';
 import { PersonnelDetailsScreen } from './PersonnelDetailsScreen';
@@ -10,6 +8,4 @@ export const personnelScreens = {
   PersonnelDetails: PersonnelDetailsScreen,
   EditPersonnelRange: EditPersonnelRangeScreen,
   PersonnelCalculation: PersonnelCalculationScreen,
-  CostItems: CostItemsScreen,
-  EditCostItem: EditCostItemScreen,
 };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
 import { attachments } from '../../../dev/fakeServer/handlers/attachments';
-import { costItems } from '../../../dev/fakeServer/handlers/personnel';
+import { costItems } from '../../../dev/fakeServer/handlers/costItems';
 import { expenseReports, trips } from '../../../dev/fakeServer/handlers/trips';
 import { createAdministrator, createStaffMember } from '../../../test/factories/accounts';
 import { createAttachment } from '../../../test/factories/attachments';

@@ -5,7 +5,6 @@ import type { Schema } from '../../../src/lib/apiContract';
 import { Collection } from '../collection';
 import { assertVersion, defineHandler } from '../handler';
 import { requireAttachedFile } from './attachments';
-import { personnelRecordHandlers } from './personnelRecords';
 import { projects } from './projects';
 
 type CostItem = Schema<'CostItem'>;
@@ -36,8 +35,7 @@ export function insertCostItem(project: Schema<'Project'>, input: Schema<'CostIt
   return saveCostItem({ id: randomUUID(), projectId: project.id, orgId, version: 1 }, input);
 }
 
-export const personnelHandlers = [
-  ...personnelRecordHandlers,
+export const costItemHandlers = [
   defineHandler('get', '/projects/{projectId}/cost-items', ({ params }) => {
     const project = projects.requireItem(params.projectId);
     const range = project.periods.find(({ id }) => id === params.periodId) ?? project;
