@@ -9,6 +9,7 @@ import { createEmailQueue, startJobQueue, startWorkers } from './jobs/jobQueue';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mailer';
 import { scheduledJobs } from './modules';
+import { invalidateAllSummaries } from './modules/storedSummaries/queries';
 
 // Node's default of five minutes would cut off a 10 MB upload on a slow connection.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
@@ -29,6 +30,7 @@ const dependencies: Dependencies = {
   rateLimiter: createRateLimiter(pool),
   attachmentDirectory: environment.ATTACHMENT_DIRECTORY,
 };
+await invalidateAllSummaries(pool);
 await startWorkers(boss, dependencies, scheduledJobs);
 
 const app = createApp(dependencies, {

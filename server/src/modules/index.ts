@@ -23,6 +23,7 @@ import { periodReportRoutes } from './periodReports/routes';
 import { personnelRoutes } from './personnel/routes';
 import { projectRoutes } from './projects/routes';
 import { statementRoutes } from './statements/routes';
+import { refreshSummariesJob } from './storedSummaries/refreshSummariesJob';
 import { closeResolvedRequestsJob } from './support/closingJob';
 import { supportRoutes } from './support/routes';
 import { taskRoutes } from './tasks/routes';
@@ -64,5 +65,6 @@ export const scheduledJobs: ScheduledJob[] = [
   closeResolvedRequestsJob,
   deleteExpiredRecordsJob,
   deleteUnusedAttachmentsJob,
+  refreshSummariesJob,
   sendWeeklyDigestsJob,
 ];

@@ -15,7 +15,7 @@ import {
   requirePeriod,
   requirePeriodRole,
 } from '../statements/guards';
-import { calculateStatementSummaries, loadStatementSummaries } from '../statements/loadStatements';
+import { calculateStatementSummaries } from '../statements/loadStatements';
 import { toStatementSummary } from '../statements/responses';
 import type { Submission } from '../statements/schemas';
 import {
@@ -24,6 +24,7 @@ import {
   selectSubmissions,
 } from '../statements/snapshots';
 import type { ClaimSummary, Statement } from '../statements/types';
+import { loadStatementSummaries } from '../storedSummaries/service';
 import * as queries from './queries';
 import type { PeriodReport, SubmitInput } from './schemas';
 

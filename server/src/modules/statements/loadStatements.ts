@@ -3,60 +3,50 @@ import type { ReportingPeriod } from '../projects/schemas';
 import { calculateStatement, type Calculation } from './calculation';
 import { loadPeriodInputs, pickPartnerInputs } from './inputs';
 import { selectStatementStates } from './queries';
-import { loadSubmittedStatements, loadSubmittedSummaries } from './snapshots';
-import type { ClaimSummary, Statement } from './types';
+import { loadSubmittedStatements } from './snapshots';
+import type { ClaimSummary, PartnerTerms, Statement, StatementState } from './types';
 
-// Each function returns every beneficiary's statement, or only that of `orgId` when it is given.
+/** The fields that tell a statement of today's records from one of a submission. */
+export const UNSUBMITTED_FIELDS = {
+  submissionNumber: null,
+  isSuperseded: false,
+  isExcluded: false,
+};
 
-async function calculateStatements<Content extends ClaimSummary>(
+export async function calculateStatements<Content extends ClaimSummary>(
   database: Queryable,
   period: ReportingPeriod,
-  orgId: string | undefined,
+  states: readonly (StatementState & { terms: PartnerTerms })[],
   getClaim: (calculation: Calculation) => Content,
 ): Promise<Statement<Content>[]> {
-  const states = await selectStatementStates(database, period.id, orgId);
   const orgIds = states.map((state) => state.orgId);
   const inputs = await loadPeriodInputs(database, period, orgIds);
   return states.map(({ terms, ...state }) => {
     const calculation = calculateStatement(terms, pickPartnerInputs(inputs, state.orgId));
-    return {
-      ...state,
-      submissionNumber: null,
-      isSuperseded: false,
-      isExcluded: false,
-      claim: getClaim(calculation),
-      unapproved: calculation.unapproved,
-    };
+    const { unapproved } = calculation;
+    return { ...state, ...UNSUBMITTED_FIELDS, claim: getClaim(calculation), unapproved };
   });
 }
 
-/** From today's records, even when the period is submitted. */
-export function calculateStatementSummaries(
+/** Of every beneficiary, or only of `orgId`. From today's records, even in a submitted period. */
+export async function calculateStatementSummaries(
   database: Queryable,
   period: ReportingPeriod,
   orgId?: string,
 ): Promise<Statement<ClaimSummary>[]> {
-  return calculateStatements(database, period, orgId, ({ summary }) => summary);
+  const states = await selectStatementStates(database, period.id, orgId);
+  return calculateStatements(database, period, states, ({ summary }) => summary);
 }
 
 /** A submitted period reads from its snapshots, and any other from today's records. */
-export function loadStatements(
+export async function loadStatements(
   database: Queryable,
   period: ReportingPeriod,
   orgId?: string,
 ): Promise<Statement[]> {
-  return period.status === 'submitted'
-    ? loadSubmittedStatements(database, period.id, { orgId })
-    : calculateStatements(database, period, orgId, (calculation) => calculation.buildClaim());
-}
-
-/** As `loadStatements`, without the breakdown and the checks' words. */
-export function loadStatementSummaries(
-  database: Queryable,
-  period: ReportingPeriod,
-  orgId?: string,
-): Promise<Statement<ClaimSummary>[]> {
-  return period.status === 'submitted'
-    ? loadSubmittedSummaries(database, period.id, { orgId })
-    : calculateStatementSummaries(database, period, orgId);
+  if (period.status === 'submitted') {
+    return loadSubmittedStatements(database, period.id, { orgId });
+  }
+  const states = await selectStatementStates(database, period.id, orgId);
+  return calculateStatements(database, period, states, (calculation) => calculation.buildClaim());
 }

@@ -19,26 +19,28 @@ export const TERMS_COLUMN = `json_build_object('pic', pic,
     'fundingRate', round(funding_rate, greatest(min_scale(funding_rate), 2))::text,
     'personnelCostMethod', personnel_cost_method) AS terms`;
 
-/** Every current beneficiary of the period's project, or only `orgId` when it is given. */
+/** Every current beneficiary of the project of period $1, or only $2 when it is not null. */
+export const STATEMENT_STATES_SQL = `SELECT partners.org_id AS "orgId", partners.number AS "partnerNumber",
+    organisations.short_name AS "orgShortName", organisations.legal_name AS "orgLegalName",
+    COALESCE(statements.status, 'draft') AS status, COALESCE(statements.comment, '') AS comment,
+    statements.invalidation_reason AS "invalidationReason", ${SIGNATURE_COLUMN}, ${TERMS_COLUMN}
+  FROM reporting_periods periods
+  JOIN partners ON partners.project_id = periods.project_id AND kind = 'beneficiary'
+  JOIN organisations ON organisations.id = partners.org_id
+  LEFT JOIN financial_statements statements
+    ON (statements.period_id, statements.org_id) = (periods.id, partners.org_id)
+  LEFT JOIN LATERAL (
+    SELECT number, created_at, created_by_name FROM statement_snapshots
+    WHERE (period_id, org_id) = (periods.id, partners.org_id) AND statements.status = 'ready'
+    ORDER BY number DESC LIMIT 1
+  ) snapshots ON true
+  WHERE periods.id = $1 AND ($2::uuid IS NULL OR partners.org_id = $2)
+  ORDER BY partners.number`;
+
 export function selectStatementStates(database: Queryable, periodId: string, orgId?: string) {
   return queryRows<StatementState & { terms: PartnerTerms }>(
     database,
-    `SELECT partners.org_id AS "orgId", partners.number AS "partnerNumber",
-       organisations.short_name AS "orgShortName", organisations.legal_name AS "orgLegalName",
-       COALESCE(statements.status, 'draft') AS status, COALESCE(statements.comment, '') AS comment,
-       statements.invalidation_reason AS "invalidationReason", ${SIGNATURE_COLUMN}, ${TERMS_COLUMN}
-     FROM reporting_periods periods
-     JOIN partners ON partners.project_id = periods.project_id AND kind = 'beneficiary'
-     JOIN organisations ON organisations.id = partners.org_id
-     LEFT JOIN financial_statements statements
-       ON (statements.period_id, statements.org_id) = (periods.id, partners.org_id)
-     LEFT JOIN LATERAL (
-       SELECT number, created_at, created_by_name FROM statement_snapshots
-       WHERE (period_id, org_id) = (periods.id, partners.org_id) AND statements.status = 'ready'
-       ORDER BY number DESC LIMIT 1
-     ) snapshots ON true
-     WHERE periods.id = $1 AND ($2::uuid IS NULL OR partners.org_id = $2)
-     ORDER BY partners.number`,
+    STATEMENT_STATES_SQL,
     [periodId, orgId],
   );
 }
