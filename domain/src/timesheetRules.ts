@@ -1,13 +1,14 @@
 import { containsDate, getYearRange, type DateRange } from './dateRange';
 import { Fraction, type FractionInput } from './fraction';
 import { formatQuantity } from './numberFormat';
+import { calculatePersonnelCost, DAY_DECIMAL_PLACES } from './personnelCost';
 import {
-  calculateDayEquivalents,
-  calculatePersonnelCost,
-  DAY_DECIMAL_PLACES,
-  HOURS_PER_DAY,
-} from './personnelCost';
-import { calculateAnnualDayCap, listEmploymentsInRange, type WorkingTime } from './workingTime';
+  calculateAnnualDayCap,
+  findHoursPerDay,
+  listEmploymentsInRange,
+  sumDayEquivalents,
+  type WorkingTime,
+} from './workingTime';
 
 export const MAX_HOURS_PER_DAY = 24;
 export const HOURS_DECIMAL_PLACES = 2;
@@ -32,7 +33,7 @@ export interface YearLimit {
   dayLengths: (DateRange & { hoursPerDay: string })[];
 }
 
-/** On these dates, an hour costs costsEur / divisorDays / hoursPerDay. */
+/** On these dates, an hour costs costsEur / divisorDays / hoursPerDay. Rates do not overlap. */
 export interface TimesheetRate extends DateRange {
   costsEur: string;
   divisorDays: string;
@@ -83,9 +84,9 @@ export function createYearLimit(
 }
 
 export function getDayLength(years: readonly YearLimit[], date: string): string {
-  const dayLengths = years.flatMap((limit) => limit.dayLengths);
-  return (
-    dayLengths.find((range) => containsDate(range, date))?.hoursPerDay ?? String(HOURS_PER_DAY)
+  return findHoursPerDay(
+    years.flatMap((limit) => limit.dayLengths),
+    date,
   );
 }
 
@@ -98,8 +99,9 @@ export function calculateTimesheetDays(
   entries: readonly TimesheetEntry[],
   years: readonly YearLimit[],
 ): Fraction {
-  return Fraction.sum(
-    entries.map(({ date, hours }) => calculateDayEquivalents(hours, getDayLength(years, date))),
+  return sumDayEquivalents(
+    entries,
+    years.flatMap((limit) => limit.dayLengths),
   );
 }
 
@@ -114,11 +116,16 @@ export function calculateTimesheetCost(
   entries: readonly TimesheetEntry[],
   rates: readonly TimesheetRate[],
 ): Fraction | undefined {
-  const costs = entries.flatMap(({ date, hours }) => {
-    const rate = rates.find((item) => containsDate(item, date));
-    return rate ? calculatePersonnelCost(rate.costsEur, hours, rate) : [];
-  });
-  return rates.length > 0 && costs.length === entries.length ? Fraction.sum(costs) : undefined;
+  const isCovered = entries.every(({ date }) => rates.some((rate) => containsDate(rate, date)));
+  if (rates.length === 0 || !isCovered) {
+    return undefined;
+  }
+  return Fraction.sum(
+    rates.map((rate) => {
+      const hours = sumHours(entries.filter(({ date }) => containsDate(rate, date)));
+      return calculatePersonnelCost(rate.costsEur, hours, rate);
+    }),
+  );
 }
 
 export function isWorkPackageActive(workPackage: WorkPackageMonths, monthNumber: number): boolean {

@@ -32,6 +32,8 @@ export interface DatedHours {
   hours: string;
 }
 
+type DayLength = DateRange & Pick<Employment, 'hoursPerDay'>;
+
 export const FULL_TIME: WorkingTime = { employments: [], parentalLeaves: [] };
 
 const DEFAULT_EMPLOYMENT: Employment = { ...ALL_DATES, workingTimeFactor: '1' };
@@ -47,9 +49,13 @@ export function findEmployment(workingTime: WorkingTime, date: string): Employme
   return listEmployments(workingTime).find((employment) => containsDate(employment, date));
 }
 
-/** 8 outside any employment. */
+/** The `hoursPerDay` of the range that contains `date`, and otherwise 8. */
+export function findHoursPerDay(ranges: readonly DayLength[], date: string): string {
+  return ranges.find((range) => containsDate(range, date))?.hoursPerDay ?? String(HOURS_PER_DAY);
+}
+
 export function getHoursPerDay(workingTime: WorkingTime, date: string): string {
-  return findEmployment(workingTime, date)?.hoursPerDay ?? String(HOURS_PER_DAY);
+  return findHoursPerDay(listEmployments(workingTime), date);
 }
 
 /** The employments that overlap `range`, cut to it. */
@@ -104,14 +110,29 @@ export function calculateAnnualDayCap(workingTime: WorkingTime, year: number): F
   return Fraction.min(calculateMaxDeclarableDays(workingTime, [getYearRange(year)]), DAYS_PER_YEAR);
 }
 
+/** Unrounded. Divides once per day length, because dividing is the slow step. */
+export function sumDayEquivalents(
+  datedHours: readonly DatedHours[],
+  dayLengths: readonly DayLength[],
+): Fraction {
+  const items = datedHours.map(({ date, hours }) => ({
+    hours,
+    hoursPerDay: findHoursPerDay(dayLengths, date),
+  }));
+  return Fraction.sum(
+    [...new Set(items.map((item) => item.hoursPerDay))].map((hoursPerDay) => {
+      const hours = items
+        .filter((item) => item.hoursPerDay === hoursPerDay)
+        .map((item) => item.hours);
+      return calculateDayEquivalents(Fraction.sum(hours), hoursPerDay);
+    }),
+  );
+}
+
 /** Unrounded. Each date uses the `hoursPerDay` of its employment. */
 export function convertHoursToDays(
   workingTime: WorkingTime,
   datedHours: readonly DatedHours[],
 ): Fraction {
-  return Fraction.sum(
-    datedHours.map(({ date, hours }) =>
-      calculateDayEquivalents(hours, getHoursPerDay(workingTime, date)),
-    ),
-  );
+  return sumDayEquivalents(datedHours, listEmployments(workingTime));
 }

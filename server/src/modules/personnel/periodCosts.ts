@@ -14,8 +14,9 @@ import {
 import { getYear } from '../../calendar';
 import { queryRows, type Queryable } from '../../database/query';
 import { groupBy } from '../../groupBy';
-import { loadHours, loadYearUsage, type HoursTotal, type YearUsage } from './hours';
+import { loadHours, type HoursTotal } from './hours';
 import { buildCostEntriesSql, buildRecordColumns, type PersonnelRecord } from './records';
+import { loadYearUsage, type YearUsage } from './yearUsage';
 
 interface PersonHours {
   record: PersonnelRecord & { method: PersonnelCostMethod };

@@ -13,10 +13,11 @@ import type { RequestContext } from '../../http/context';
 import { NotFoundError } from '../../http/errors';
 import { requireAdministrator, requireMember } from '../access/service';
 import { replaceCostEntries } from './costEntryService';
-import { loadHours, loadYearUsage } from './hours';
+import { loadHours } from './hours';
 import * as queries from './queries';
 import { loadPersonnelRecord, type PersonnelRecord } from './records';
 import type { MemberRate, PersonKey, PersonnelRate, PersonnelYear, PersonYearKey } from './schemas';
+import { loadYearUsage } from './yearUsage';
 
 function toPersonnelRate(record: PersonnelRecord, year: number): PersonnelRate | null {
   const rate = calculateYearRate(record, year);

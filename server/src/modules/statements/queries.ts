@@ -38,11 +38,10 @@ export const STATEMENT_STATES_SQL = `SELECT partners.org_id AS "orgId", partners
   ORDER BY partners.number`;
 
 export function selectStatementStates(database: Queryable, periodId: string, orgId?: string) {
-  return queryRows<StatementState & { terms: PartnerTerms }>(
-    database,
-    STATEMENT_STATES_SQL,
-    [periodId, orgId],
-  );
+  return queryRows<StatementState & { terms: PartnerTerms }>(database, STATEMENT_STATES_SQL, [
+    periodId,
+    orgId,
+  ]);
 }
 
 export function upsertStatementStatus(

@@ -1,4 +1,5 @@
 import { validateApprovalAction, type ApprovalAction } from '@consorta/domain/approvalStatus';
+import { listYears } from '@consorta/domain/dateRange';
 import type { YearLimit } from '@consorta/domain/timesheetRules';
 import { getMonthNumberOfKey, getProjectMonth } from '../../calendar';
 import { acquireLocks } from '../../database/locks';
@@ -7,9 +8,15 @@ import { assertCurrentVersion, ForbiddenError, RuleError } from '../../http/erro
 import type { ProjectMembership } from '../access/queries';
 import type { AuditEvent } from '../audit/auditLog';
 import { assertPeriodOpen } from '../periodLock/service';
-import { selectTimesheets, type TimesheetKey, type TimesheetRow } from './queries';
+import { countUsedDays } from '../personnel/yearUsage';
+import {
+  selectTimesheets,
+  selectTimesheetWithYearHours,
+  type TimesheetKey,
+  type TimesheetRow,
+} from './queries';
 import type { TimesheetReference } from './schemas';
-import { loadYearLimits } from './yearLimits';
+import { createYearLimits } from './yearLimits';
 
 /** A timesheet with what the rules need. It holds pay, so it is never sent as it is. */
 export interface TimesheetRecord extends TimesheetRow {
@@ -22,7 +29,10 @@ export interface TimesheetWithLimits extends TimesheetRecord {
   years: YearLimit[];
 }
 
-export function findRecord(rows: readonly TimesheetRow[], key: TimesheetKey): TimesheetRecord {
+export function findRecord<Row extends TimesheetRow>(
+  rows: readonly Row[],
+  key: TimesheetKey,
+): Row & TimesheetRecord {
   const row = rows.find(({ userId, monthKey }) => userId === key.userId && monthKey === key.month);
   if (!row) {
     throw new ForbiddenError('This person is not in your organisation.');
@@ -48,8 +58,12 @@ export async function readRecord(
   viewer: ProjectMembership,
   key: TimesheetKey,
 ): Promise<TimesheetWithLimits> {
-  const record = findRecord(await selectTimesheets(database, viewer, [key]), key);
-  return { ...record, years: await loadYearLimits(database, viewer.orgId, record) };
+  const record = findRecord(await selectTimesheetWithYearHours(database, viewer, key), key);
+  const usages = listYears(record).map((year) => ({
+    year,
+    usedDays: countUsedDays(record.personnel, year, record.yearHours),
+  }));
+  return { ...record, years: createYearLimits(record, usages) };
 }
 
 function lockPeople(

@@ -111,7 +111,7 @@ export async function saveTimesheet(
   assertValidEntries(entries, record);
 
   const saved = { ...record, id: record.id ?? randomUUID(), version: record.version + 1, entries };
-  await queries.upsertTimesheet(context.database, owner, saved);
+  await queries.upsertTimesheets(context.database, owner, [saved]);
   await appendAuditEvent(
     context,
     createAuditEvent(owner, record, {

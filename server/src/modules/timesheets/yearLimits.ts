@@ -4,8 +4,7 @@ import { calculateDayEquivalents, DAYS_PER_YEAR } from '@consorta/domain/personn
 import { createYearLimit, type YearLimit } from '@consorta/domain/timesheetRules';
 import { calculateAnnualDayCap, convertHoursToDays } from '@consorta/domain/workingTime';
 import { getYear } from '../../calendar';
-import type { Queryable } from '../../database/query';
-import { loadYearUsage, type YearUsage } from '../personnel/hours';
+import type { YearUsage } from '../personnel/yearUsage';
 import type { TimesheetRow } from './queries';
 
 /** Days at another employer count towards 215, so they first fill what the pro-rata cap leaves. */
@@ -21,7 +20,7 @@ function countOtherEmployerDays(timesheet: TimesheetRow, year: number): Fraction
  */
 export function createYearLimits(
   timesheet: TimesheetRow & DateRange,
-  usages: readonly YearUsage[],
+  usages: readonly Pick<YearUsage, 'year' | 'usedDays'>[],
 ): YearLimit[] {
   const { workingTime } = timesheet.personnel;
   const years = listYears(timesheet);
@@ -34,14 +33,4 @@ export function createYearLimits(
         .add(countOtherEmployerDays(timesheet, year));
       return createYearLimit(workingTime, year, otherDays);
     });
-}
-
-export async function loadYearLimits(
-  database: Queryable,
-  orgId: string,
-  timesheet: TimesheetRow & DateRange,
-): Promise<YearLimit[]> {
-  const record = { ...timesheet.personnel, orgId, userId: timesheet.userId };
-  const personYears = listYears(timesheet).map((year) => ({ record, year }));
-  return createYearLimits(timesheet, await loadYearUsage(database, personYears));
 }

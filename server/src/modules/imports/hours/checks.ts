@@ -11,7 +11,7 @@ import { setImmediate } from 'node:timers/promises';
 import { formatCalendarDate, getYear } from '../../../calendar';
 import type { Queryable } from '../../../database/query';
 import { listGroups } from '../../../groupBy';
-import { loadYearUsage, type YearUsage } from '../../personnel/hours';
+import { loadYearUsage, type YearUsage } from '../../personnel/yearUsage';
 import { createYearLimits } from '../../timesheets/yearLimits';
 import type { Field } from '../reading/columns';
 import type { Table } from '../reading/table';

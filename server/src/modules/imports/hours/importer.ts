@@ -10,7 +10,7 @@ import { requireProjectRole } from '../../access/service';
 import { appendAuditEvents } from '../../audit/auditLog';
 import { selectTeam } from '../../partners/teamQueries';
 import { findProjectCalendar } from '../../projects/queries';
-import { selectTimesheets } from '../../timesheets/queries';
+import { selectTimesheets, upsertTimesheets } from '../../timesheets/queries';
 import { createAuditEvent, findRecord } from '../../timesheets/records';
 import { selectWorkPackages } from '../../workPackages/queries';
 import type { Importer } from '../importer';
@@ -19,7 +19,6 @@ import type { Table } from '../reading/table';
 import type { HoursParams } from '../schemas';
 import { checkMonthPlans } from './checks';
 import { listChanges, planMonth, type MonthPlan } from './plan';
-import { replaceTimesheets } from './queries';
 import { OWN_HOURS_LAYOUT, readHoursRows, TEAM_HOURS_LAYOUT, type HoursRow } from './rows';
 
 const HOURS_HEADERS = ['Date', 'Work package', 'Hours'];
@@ -49,7 +48,7 @@ async function planMonths(database: Queryable, actor: ProjectMembership, rows: H
 
 /** Only drafts and returned months change. They count in no statement, so none is invalidated. */
 async function writeMonths(context: RequestContext, actor: ProjectMembership, plans: MonthPlan[]) {
-  await replaceTimesheets(
+  await upsertTimesheets(
     context.database,
     actor,
     plans.map(({ record, entries }) => ({
