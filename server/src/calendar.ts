@@ -1,3 +1,4 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import {
   addDays,
   addMonths,
@@ -52,6 +53,16 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** For messages to users: "7 Oct 2026". */
 export function formatCalendarDate(date: string, pattern = 'd MMM yyyy'): string {
   return format(parseISO(date), pattern);
+}
+
+/** "March 2026", for a date or a month key. */
+export function formatCalendarMonth(date: string): string {
+  return formatCalendarDate(date, 'MMMM yyyy');
+}
+
+/** "1 Jan 2026 to 31 Dec 2026". */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  return `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`;
 }
 
 function createProjectMonth(projectStart: Date, monthNumber: number): ProjectMonth {

@@ -2,7 +2,7 @@ import type { ApprovalStatus } from '@consorta/domain/approvalStatus';
 import { countMonths } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
 import { formatCount, formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
-import { formatCalendarDate, getMonthKey } from '../../calendar';
+import { formatCalendarDate, formatCalendarMonth, getMonthKey } from '../../calendar';
 import type { ExpenseReportInput } from '../statements/inputs';
 import type { UnapprovedItems } from '../statements/schemas';
 import { failOnItems, formatNames } from './failedCheck';
@@ -16,14 +16,10 @@ const STATUS_DESCRIPTIONS: Record<ApprovalStatus, string> = {
   approved: 'approved by the same person',
 };
 
-function formatMonth(date: string): string {
-  return formatCalendarDate(date, 'MMMM yyyy');
-}
-
 function toTimesheetFinding(timesheet: FlaggedTimesheet, detail?: string): Finding {
   const { userId, displayName, startDate, hours, status } = timesheet;
   return {
-    title: `${displayName}, ${formatMonth(startDate)}`,
+    title: `${displayName}, ${formatCalendarMonth(startDate)}`,
     detail: detail ?? `${formatQuantity(hours)} h, ${STATUS_DESCRIPTIONS[status]}`,
     target: { type: 'timesheet', userId, month: getMonthKey(startDate) },
   };
@@ -87,8 +83,8 @@ export function checkMissingMonths(gaps: readonly TimesheetGap[]) {
         title: gap.displayName,
         detail:
           countGapMonths(gap) === 1
-            ? `No timesheet for ${formatMonth(gap.startDate)}`
-            : `No timesheet for ${countGapMonths(gap)} months from ${formatMonth(gap.startDate)}`,
+            ? `No timesheet for ${formatCalendarMonth(gap.startDate)}`
+            : `No timesheet for ${countGapMonths(gap)} months from ${formatCalendarMonth(gap.startDate)}`,
         target: { type: 'timesheets' },
       })),
     };

@@ -2,7 +2,7 @@ import { Fraction } from '@consorta/domain/fraction';
 import { formatCount, formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import type { UncoveredHours } from '@consorta/domain/personnelCostMethods';
 import { sumHours } from '@consorta/domain/timesheetRules';
-import { formatCalendarDate, getYear } from '../../calendar';
+import { formatDateRange, getYear } from '../../calendar';
 import { groupBy } from '../../groupBy';
 import type { PersonCost } from '../personnel/periodCosts';
 import { failOnItems, formatNames } from './failedCheck';
@@ -55,7 +55,7 @@ export function checkEntriesToSplit(people: readonly PersonCost[]) {
       toFinding(
         person,
         getYear(startDate),
-        `${formatEuros(costEur)} for ${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)} is partly outside the period`,
+        `${formatEuros(costEur)} for ${formatDateRange({ startDate, endDate })} is partly outside the period`,
       ),
     ),
   }));

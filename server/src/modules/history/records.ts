@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatCalendarDate } from '../../calendar';
+import { formatCalendarMonth } from '../../calendar';
 import type { RequestContext } from '../../http/context';
 import { NotFoundError } from '../../http/errors';
 import { idSchema, monthKeySchema } from '../../http/schemas';
@@ -39,7 +39,7 @@ export const RECORD_LOADERS: Record<HistoryQuery['recordType'], RecordLoader> = 
     const [projectId, userId, month] = parseRecordId(timesheetIdSchema, recordId);
     const { displayName } = await getTimesheet(context, { projectId, userId, month });
     return {
-      name: `${displayName} · ${formatCalendarDate(month, 'MMMM yyyy')} timesheet`,
+      name: `${displayName} · ${formatCalendarMonth(month)} timesheet`,
       projectId,
       entityTypes: ['timesheet'],
       entityIdPrefix: `${projectId}/${userId}/${month}`,

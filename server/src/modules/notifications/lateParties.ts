@@ -1,5 +1,5 @@
 import { createDeepLink } from '@consorta/domain/deepLinks';
-import { formatCalendarDate, getToday } from '../../calendar';
+import { formatCalendarMonth, getToday } from '../../calendar';
 import { queryRows } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import type { ProjectMembership } from '../access/queries';
@@ -42,7 +42,7 @@ export async function listLateStaff(
     userIds: [colleague.id],
     items: (lateMonths.get(colleague.id) ?? []).map(({ key, startDate }) => ({
       subject: 'timesheets',
-      name: `${formatCalendarDate(startDate, 'MMMM yyyy')} timesheet`,
+      name: `${formatCalendarMonth(startDate)} timesheet`,
       link: createDeepLink('Timesheet', { projectId, month: key }),
     })),
   }));

@@ -1,5 +1,5 @@
 import { createDeepLink } from '@consorta/domain/deepLinks';
-import { formatCalendarDate } from '../../calendar';
+import { formatCalendarMonth } from '../../calendar';
 import { queryRow } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import { findProjectMembership, selectAdministrators } from '../access/queries';
@@ -54,7 +54,7 @@ export function notifyTimesheetReturned(
   { projectId, userId, month }: { projectId: string; userId: string; month: string },
   comment: string,
 ): Promise<void> {
-  const name = `${formatCalendarDate(month, 'MMMM yyyy')} timesheet`;
+  const name = `${formatCalendarMonth(month)} timesheet`;
   const link = createDeepLink('Timesheet', { projectId, month });
   return notifyOwner(context, { projectId, ownerId: userId, name, link }, comment);
 }

@@ -36,7 +36,12 @@ const costItemSchema = costSchema.extend({
   accountingReference: z.string(),
   workPackageId: z.string().nullable(),
   depreciation: z
-    .object({ startDate: z.string(), usefulLifeMonths: z.number(), usageShare: z.string() })
+    .object({
+      startDate: z.string(),
+      endDate: z.string().optional(),
+      usefulLifeMonths: z.number(),
+      usageShare: z.string(),
+    })
     .nullish(),
 });
 
@@ -106,6 +111,10 @@ export const costItemFormat: EventFormat = {
       { label: 'Accounting reference', value: accountingReference },
       { label: 'Work package', value: workPackageId && getWorkPackageName(context, workPackageId) },
       { label: 'In use from', value: depreciation && formatCalendarDate(depreciation.startDate) },
+      {
+        label: 'In use until',
+        value: depreciation?.endDate && formatCalendarDate(depreciation.endDate),
+      },
       {
         label: 'Useful life',
         value: depreciation && formatCount(depreciation.usefulLifeMonths, 'month'),

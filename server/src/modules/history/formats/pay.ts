@@ -1,7 +1,7 @@
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import { formatRatio } from '@consorta/domain/ratio';
 import { z } from 'zod';
-import { formatCalendarDate } from '../../../calendar';
+import { formatCalendarDate, formatDateRange } from '../../../calendar';
 import { createEditActions, type EventFormat, type FormatContext } from './eventFormat';
 
 const rangeSchema = z.object({ startDate: z.string(), endDate: z.string().nullish() });
@@ -17,8 +17,9 @@ const valuesSchema = z.object({
 });
 
 function formatRange({ startDate, endDate }: z.infer<typeof rangeSchema>): string {
-  const start = formatCalendarDate(startDate);
-  return endDate ? `${start} to ${formatCalendarDate(endDate)}` : `From ${start}`;
+  return endDate
+    ? formatDateRange({ startDate, endDate })
+    : `From ${formatCalendarDate(startDate)}`;
 }
 
 /** The last part of "orgId/userId/year". */
