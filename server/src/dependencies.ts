@@ -19,8 +19,8 @@ export interface Mailer {
 }
 
 export interface EmailQueue {
-  /** Inserts the job through `database`, so that it commits or rolls back with the transaction. */
-  enqueueEmail(database: Queryable, email: Email): Promise<void>;
+  /** One query through `database`, so that the jobs commit or roll back with the transaction. */
+  enqueueEmails(database: Queryable, emails: readonly Email[]): Promise<void>;
 }
 
 export interface Dependencies {

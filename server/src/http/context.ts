@@ -15,5 +15,5 @@ export interface RequestContext {
   database: Queryable;
   user: AuthenticatedUser;
   now: Date;
-  enqueueEmail(email: Email): Promise<void>;
+  enqueueEmails(emails: readonly Email[]): Promise<void>;
 }

@@ -94,7 +94,7 @@ export function createRequestContext(
     database,
     user,
     now: clock.getTime(),
-    enqueueEmail: (email) => emailQueue.enqueueEmail(database, email),
+    enqueueEmails: (emails) => emailQueue.enqueueEmails(database, emails),
   };
 }
 

@@ -24,7 +24,7 @@ function toBossDatabase(database: Queryable): PgBoss.Db {
 
 /**
  * Part of migrating, not of starting: processes that create a queue at the same time deadlock, and
- * `send` to a queue that does not exist silently returns null.
+ * `insert` silently drops the jobs of a queue that does not exist.
  */
 export async function createQueues(
   databaseUrl: string,
@@ -50,9 +50,9 @@ export async function startJobQueue(pool: Pool, logger: Logger): Promise<PgBoss>
 
 export function createEmailQueue(boss: PgBoss): EmailQueue {
   return {
-    async enqueueEmail(database, email) {
-      const options = { ...EMAIL_RETRY_OPTIONS, db: toBossDatabase(database) };
-      await boss.send(EMAIL_QUEUE_NAME, email, options);
+    async enqueueEmails(database, emails) {
+      const jobs = emails.map((data) => ({ name: EMAIL_QUEUE_NAME, data, ...EMAIL_RETRY_OPTIONS }));
+      await boss.insert(jobs, { db: toBossDatabase(database) });
     },
   };
 }

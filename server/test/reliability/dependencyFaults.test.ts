@@ -27,11 +27,9 @@ const { sink, getProcess } = await startCluster(1, {
 const server = getProcess(0);
 
 function enqueueEmail(to) {
-  return dependencies.emailQueue.enqueueEmail(pool, {
-    to,
-    subject: 'Reminder',
-    text: 'Log hours.',
-  });
+  return dependencies.emailQueue.enqueueEmails(pool, [
+    { to, subject: 'Reminder', text: 'Log hours.' },
+  ]);
 }
 
 function waitUntilHealthy() {

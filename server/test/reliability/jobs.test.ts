@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { runInTransaction } from '../../src/database/transaction';
 import { sendWeeklyDigestsJob } from '../../src/modules/notifications/digestJob';
 import { createEmailAddress } from '../factories/accounts';
 import {
@@ -42,11 +41,8 @@ describe('jobs in two processes', () => {
   it('deliver each email of a burst of 200 once', async () => {
     const to = createEmailAddress();
     const subjects = Array.from({ length: 200 }, (_, index) => `Reminder ${index}`);
-    await runInTransaction(pool, async (database) => {
-      for (const subject of subjects) {
-        await dependencies.emailQueue.enqueueEmail(database, { to, subject, text: 'Log hours.' });
-      }
-    });
+    const emails = subjects.map((subject) => ({ to, subject, text: 'Log hours.' }));
+    await dependencies.emailQueue.enqueueEmails(pool, emails);
 
     await waitForEmailJobs(to, 'completed');
 

@@ -17,20 +17,21 @@ export interface Notification {
  * for those of the users who have not turned `topic` off.
  */
 export async function enqueueNotifications(
-  context: Pick<RequestContext, 'database' | 'enqueueEmail'>,
+  context: Pick<RequestContext, 'database' | 'enqueueEmails'>,
   topic: EmailTopic,
   notifications: readonly Notification[],
 ): Promise<void> {
   const allUserIds = notifications.flatMap(({ userIds }) => userIds);
   const subscribers = await selectSubscribers(context.database, topic, allUserIds);
   const footer = topic === 'support' ? '' : OPT_OUT_FOOTER;
-  for (const { userIds, subject, paragraphs } of notifications) {
-    for (const { email } of subscribers.filter(({ userId }) => userIds.includes(userId))) {
-      await context.enqueueEmail({
+  const emails = notifications.flatMap(({ userIds, subject, paragraphs }) =>
+    subscribers
+      .filter(({ userId }) => userIds.includes(userId))
+      .map(({ email }) => ({
         to: email,
         subject: subject.replace(/\s+/g, ' '),
         text: [...paragraphs, footer].filter(Boolean).join('\n\n'),
-      });
-    }
-  }
+      })),
+  );
+  await context.enqueueEmails(emails);
 }

@@ -25,8 +25,8 @@ beforeEach(async () => {
 });
 
 const recordingQueue: EmailQueue = {
-  enqueueEmail(_database, email) {
-    emails.push(email);
+  enqueueEmails(_database, newEmails) {
+    emails.push(...newEmails);
     return Promise.resolve();
   },
 };
@@ -91,7 +91,7 @@ it.each([
 
 it('is sent by the next run after enqueuing failed', async () => {
   const { member } = await setUpDueTask();
-  await runJob({ enqueueEmail: () => Promise.reject(new Error('Queue unavailable')) });
+  await runJob({ enqueueEmails: () => Promise.reject(new Error('Queue unavailable')) });
   await runJob();
   expect(listEmails(member)).toHaveLength(1);
 });

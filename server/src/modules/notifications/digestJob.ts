@@ -24,8 +24,9 @@ function sendDigest(
     const tasks = await listTasks({ database, user, now: clock.getTime() });
     const digest = createDigestEmail(tasks, await selectProjectsOfUser(database, user.id));
     if (digest) {
-      const enqueueEmail = (email: Email) => emailQueue.enqueueEmail(database, email);
-      await enqueueNotifications({ database, enqueueEmail }, 'weeklyDigest', [
+      const enqueueEmails = (emails: readonly Email[]) =>
+        emailQueue.enqueueEmails(database, emails);
+      await enqueueNotifications({ database, enqueueEmails }, 'weeklyDigest', [
         { ...digest, userIds },
       ]);
     }
