@@ -145,7 +145,7 @@ test('three partners report two periods through the screens alone', async ({ pag
 
   await test.step('the late partner claims its costs in period 2', async () => {
     await openStatement(page, latePartner, 2);
-    await expect(getText(page, 'Proposed adjustment: +€1,500.00')).toBeVisible();
+    await expect(getText(page, '+€1,500.00 proposed as an adjustment')).toBeVisible();
     await acceptProposal(page, 'Our period 1 statement was late.');
     await markStatementReady(page, '€1,500.00');
   });

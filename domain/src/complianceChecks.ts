@@ -38,6 +38,13 @@ export const SEVERITY_BY_CHECK: Record<CheckCode, CheckSeverity> = {
   overBudget: 'note',
 };
 
+/** The API's error code when a blocking check refuses a write. */
+export const BLOCKING_ERROR_CODES: Partial<Record<CheckCode, string>> = {
+  uncoveredHours: 'PERSONNEL_RATE_MISSING',
+  costEntryToSplit: 'COST_ENTRY_SPLIT_REQUIRED',
+  annualCapExceeded: 'DAY_CAP_EXCEEDED',
+};
+
 /** The periodic report explains purchase costs above this share of personnel costs. */
 export const PURCHASE_COST_PERCENTAGE = 15;
 

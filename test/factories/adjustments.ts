@@ -12,7 +12,7 @@ export function buildProposal(adjustedPeriod: Period): Schema<'AdjustmentProposa
     claimed: calculateStatementFigures({ personnel: ['600'] }),
     recalculated: calculateStatementFigures({ personnel: ['620'] }),
     figures: calculateStatementFigures({ personnel: ['20'] }),
-    hasMissingRates: false,
+    blockingCheck: null,
   };
 }
 

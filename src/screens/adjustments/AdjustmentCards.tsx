@@ -6,9 +6,11 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { StatusAppearance } from '../../components/statuses';
+import type { StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { SPACING } from '../../theme/metrics';
 import { AttachmentRow } from '../attachments/AttachmentRow';
+import { useOpenCheckTarget } from '../reports/useOpenCheckTarget';
 import { AdjustmentFiguresCard } from './AdjustmentFiguresCard';
 import { DeleteAdjustmentButton } from './DeleteAdjustmentButton';
 
@@ -42,14 +44,16 @@ function CardHeading({ periodIndex, status, text }: HeadingProps) {
 }
 
 type ProposalProps = {
-  projectId: string;
-  periodId: string;
+  params: StatementParams;
   proposal: Schema<'AdjustmentProposal'>;
 };
 
-export function ProposalCard({ projectId, periodId, proposal }: ProposalProps) {
+export function ProposalCard({ params, proposal }: ProposalProps) {
   const navigation = useNavigation();
-  const { adjustedPeriodId, adjustedPeriodIndex, claimed, recalculated } = proposal;
+  const { projectId, periodId } = params;
+  const { adjustedPeriodId, adjustedPeriodIndex, claimed, recalculated, blockingCheck } = proposal;
+  const openTarget = useOpenCheckTarget({ ...params, periodId: adjustedPeriodId });
+  const target = blockingCheck?.findings[0]?.target;
   const text = `You claimed ${formatEuros(claimed.totalEur)}. Today’s records give ${formatEuros(recalculated.totalEur)}. The difference is not in this statement until you accept it.`;
   const openForm = () =>
     navigation.navigate('EditAdjustment', {
@@ -66,14 +70,12 @@ export function ProposalCard({ projectId, periodId, proposal }: ProposalProps) {
       }
       footer={
         <View style={styles.block}>
-          {proposal.hasMissingRates ? (
+          {blockingCheck ? (
             <Notice
               tone="danger"
-              title="Approved hours in that period have no rate, so this is incomplete"
-              action={{
-                label: 'Add rate',
-                onPress: () => navigation.navigate('PersonnelRates', {}),
-              }}
+              title={blockingCheck.title}
+              message={`${blockingCheck.summary}. Fix this before you accept the proposal.`}
+              action={target && { label: 'Fix', onPress: () => openTarget(target) }}
             />
           ) : (
             <AppButton label="Accept proposal" needsConnection onPress={openForm} />

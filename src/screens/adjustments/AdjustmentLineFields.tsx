@@ -78,7 +78,7 @@ export function AdjustmentLineFields({ control }: Props) {
         label="Adjustment"
         caption={
           figures
-            ? `With ${formatSignedEuros(figures.indirectEur)} indirect`
+            ? `${formatSignedEuros(figures.indirectEur)} of it is indirect`
             : 'With indirect costs'
         }
         value={figures && formatSignedEuros(figures.totalEur)}

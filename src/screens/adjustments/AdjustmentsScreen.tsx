@@ -8,7 +8,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useAdjustments } from '../../hooks/adjustments';
-import type { StatementParams } from '../../hooks/statements';
+import { getStatementParams, type StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { StatementHeader } from '../reports/StatementHeader';
 import { formatSignedEuros } from '../reports/statementLabels';
@@ -21,7 +21,7 @@ const TITLE = 'Adjustments';
 type StatementProps = { statement: Schema<'FinancialStatement'> };
 
 function AdjustmentList(props: StatementProps & Schema<'CostAdjustmentList'>) {
-  const { projectId, periodId, isLocked } = props.statement;
+  const { isLocked } = props.statement;
   return (
     <ScreenList
       layout="cards"
@@ -31,7 +31,7 @@ function AdjustmentList(props: StatementProps & Schema<'CostAdjustmentList'>) {
         'id' in item ? (
           <AdjustmentCard adjustment={item} isLocked={isLocked} />
         ) : (
-          <ProposalCard projectId={projectId} periodId={periodId} proposal={item} />
+          <ProposalCard params={getStatementParams(props.statement)} proposal={item} />
         )
       }
       header={isLocked && <Notice tone="neutral" title="Submitted with this period, and final" />}

@@ -13,7 +13,7 @@ type Props = {
 export function ProposalNotices({ params }: Props) {
   const navigation = useNavigation();
   const proposals = useAdjustments(params.periodId).data?.proposals ?? [];
-  return proposals.map(({ adjustedPeriodIndex, claimed, figures, hasMissingRates }) => (
+  return proposals.map(({ adjustedPeriodIndex, claimed, figures, blockingCheck }) => (
     <Notice
       key={adjustedPeriodIndex}
       tone="warning"
@@ -23,10 +23,9 @@ export function ProposalNotices({ params }: Props) {
           ? `Your period ${adjustedPeriodIndex} costs have not been claimed`
           : `Period ${adjustedPeriodIndex} differs from today’s records`
       }
+      // The amount comes first, because a line can break between its sign and the euro sign.
       message={
-        hasMissingRates
-          ? 'Some of its hours have no rate.'
-          : `Proposed adjustment: ${formatSignedEuros(figures.totalEur)}`
+        blockingCheck?.title ?? `${formatSignedEuros(figures.totalEur)} proposed as an adjustment`
       }
       action={{ label: 'Review', onPress: () => navigation.navigate('Adjustments', params) }}
     />

@@ -77,7 +77,7 @@ describe('Checks', () => {
 describe('Adjustments', () => {
   it('are proposed on the statement', async () => {
     await openWithAdjustments('statement', { hasProposal: true });
-    expect(await screen.findByText('Proposed adjustment: +€25.00')).toBeOnTheScreen();
+    expect(await screen.findByText('+€25.00 proposed as an adjustment')).toBeOnTheScreen();
   });
 
   it('accept a proposal with the total that was shown', async () => {

@@ -8,6 +8,7 @@ import {
 } from '../../../test/factories/adjustments';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
 import { updatePartner } from '../../../test/factories/partners';
+import { setOutsideDays } from '../../../test/factories/personnel';
 import { setUpProject } from '../../../test/factories/projects';
 import {
   getStatement,
@@ -161,6 +162,22 @@ describe('a proposal', () => {
     const [proposal] = (await listAdjustments(project, coordinator)).proposals;
     const response = await sendAcceptance(project, coordinator, proposal);
     expect([response.status, response.body.code]).toEqual([422, 'COST_ENTRY_SPLIT_REQUIRED']);
+  });
+
+  it('names the person who is above their annual cap', async () => {
+    const { coordinator, member, listProposals } = await setUpChangedRate();
+    await setOutsideDays(coordinator, member, '214');
+    expect(await listProposals()).toMatchObject([
+      { blockingCheck: { code: 'annualCapExceeded', findings: [{ title: 'Jonas Weber' }] } },
+    ]);
+  });
+
+  it('cannot be accepted while a person is above their annual cap', async () => {
+    const { project, coordinator, member, listProposals } = await setUpChangedRate();
+    await setOutsideDays(coordinator, member, '214');
+    const [proposal] = await listProposals();
+    const response = await sendAcceptance(project, coordinator, proposal);
+    expect([response.status, response.body.code]).toEqual([422, 'DAY_CAP_EXCEEDED']);
   });
 
   it('keeps its amounts once accepted', async () => {

@@ -15,6 +15,7 @@ import {
   versionSchema,
 } from '../../http/schemas';
 import { attachedFileSchema } from '../attachments/schemas';
+import { complianceCheckSchema } from '../complianceChecks/schemas';
 import {
   createSignedEuroSchema,
   expectedTotalSchema,
@@ -47,7 +48,9 @@ const proposalSchema = z
     claimed: statementFiguresSchema.describe('The submitted figures plus accepted proposals'),
     recalculated: statementFiguresSchema.describe("From today's records"),
     figures: statementFiguresSchema.describe('recalculated minus claimed'),
-    hasMissingRates: z.boolean().describe('The recalculation is incomplete: it cannot be accepted'),
+    blockingCheck: z
+      .union([complianceCheckSchema, z.null()])
+      .describe('The first that the recalculation fails. It prevents acceptance'),
   })
   .meta({ id: 'AdjustmentProposal' });
 export type AdjustmentProposal = z.infer<typeof proposalSchema>;

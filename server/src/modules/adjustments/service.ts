@@ -1,4 +1,5 @@
 import { calculateAdjustmentFigures } from '@consorta/domain/adjustmentRules';
+import { BLOCKING_ERROR_CODES } from '@consorta/domain/complianceChecks';
 import { isDeepStrictEqual } from 'node:util';
 import type { RequestContext } from '../../http/context';
 import { assertCurrentVersion, ConflictError, NotFoundError, RuleError } from '../../http/errors';
@@ -15,7 +16,7 @@ import {
   requirePeriod,
   requirePeriodRole,
 } from '../statements/guards';
-import { assertNoEntriesToSplit, findProposal } from './proposals';
+import { findProposal } from './proposals';
 import * as queries from './queries';
 import type {
   AcceptanceInput,
@@ -141,11 +142,11 @@ export async function acceptProposal(
     const message = `Period ${adjustedPeriod.index} now agrees with today’s records, so there is nothing to adjust.`;
     throw new ConflictError('NO_PROPOSAL', message);
   }
-  if (proposal.hasMissingRates) {
-    const message = `Approved hours in period ${adjustedPeriod.index} have no rate. Add the rate first.`;
-    throw new RuleError('PERSONNEL_RATE_MISSING', message);
+  if (proposal.blockingCheck) {
+    const { code, title, summary } = proposal.blockingCheck;
+    const message = `${title} in period ${adjustedPeriod.index}: ${summary}. Fix this first.`;
+    throw new RuleError(BLOCKING_ERROR_CODES[code] ?? 'CHECK_FAILED', message);
   }
-  await assertNoEntriesToSplit(context.database, adjustedPeriod, orgId);
   assertExpectedTotal(proposal.figures.totalEur, expectedTotalEur);
   const values = { ...input, attachmentIds, figures: proposal.figures };
   return addAdjustment(context, period, { ...values, orgId, origin: 'proposal' });
