@@ -12,16 +12,28 @@ export type DocumentMimeType = (typeof DOCUMENT_MIME_TYPES)[DocumentFormat];
 export const REPORT_FORMATS = ['pdf', 'xlsx'] as const;
 export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
-export function getStatementName(acronym: string, periodIndex: number, orgShortName: string) {
-  return `Financial statement ${acronym} P${periodIndex} ${orgShortName}`;
+export interface PeriodNameParts {
+  acronym: string;
+  periodIndex: number;
+  /** The number of the submission, only when it was reopened. */
+  supersededNumber?: number;
 }
 
-export function getArchiveName(acronym: string, periodIndex: number, orgShortName: string) {
-  return `Audit archive ${acronym} P${periodIndex} ${orgShortName}`;
+/** "GRIDX P1", or "GRIDX P1 v2". */
+function getPeriodCode({ acronym, periodIndex, supersededNumber }: PeriodNameParts): string {
+  return `${acronym} P${periodIndex}${supersededNumber ? ` v${supersededNumber}` : ''}`;
 }
 
-export function getPeriodReportName(acronym: string, periodIndex: number) {
-  return `Period report ${acronym} P${periodIndex}`;
+export function getStatementName(period: PeriodNameParts, orgShortName: string) {
+  return `Financial statement ${getPeriodCode(period)} ${orgShortName}`;
+}
+
+export function getArchiveName(period: PeriodNameParts, orgShortName: string) {
+  return `Audit archive ${getPeriodCode(period)} ${orgShortName}`;
+}
+
+export function getPeriodReportName(period: PeriodNameParts) {
+  return `Period report ${getPeriodCode(period)}`;
 }
 
 export function getDeclarationName(acronym: string, year: number, displayName: string) {

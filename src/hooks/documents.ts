@@ -3,6 +3,7 @@ import {
   getDeclarationName,
   getPeriodReportName,
   getStatementName,
+  type PeriodNameParts,
   type ReportFormat,
 } from '@consorta/domain/documentRules';
 import { useQuery } from '@tanstack/react-query';
@@ -15,36 +16,50 @@ const STATEMENT_PATH = '/periods/{periodId}/statements/{orgId}';
 type Project = Schema<'Project'>;
 type Statement = Schema<'StatementResponse'>;
 
-function getPeriodIndex({ periods }: Project, periodId: string): number {
-  return periods.findIndex(({ id }) => id === periodId) + 1;
+function getNameParts(
+  { acronym, periods }: Project,
+  { periodId, isSuperseded, submissionNumber }: Statement,
+): PeriodNameParts {
+  return {
+    acronym,
+    periodIndex: periods.findIndex(({ id }) => id === periodId) + 1,
+    supersededNumber: isSuperseded && submissionNumber ? submissionNumber : undefined,
+  };
 }
 
 export function createStatementRequest(
   project: Project,
-  { periodId, orgId, orgShortName }: Statement,
+  statement: Statement,
   format: ReportFormat,
 ) {
-  const name = getStatementName(project.acronym, getPeriodIndex(project, periodId), orgShortName);
-  const parts = { path: { periodId, orgId }, query: { format } };
-  return createDocumentRequest(`${STATEMENT_PATH}/document`, parts, name, format);
+  const { periodId, orgId, orgShortName } = statement;
+  const nameParts = getNameParts(project, statement);
+  const query = { format, submission: nameParts.supersededNumber };
+  const name = getStatementName(nameParts, orgShortName);
+  return createDocumentRequest(
+    `${STATEMENT_PATH}/document`,
+    { path: { periodId, orgId }, query },
+    name,
+    format,
+  );
 }
 
-export function createArchiveRequest(
-  project: Project,
-  { periodId, orgId, orgShortName }: Statement,
-) {
-  const name = getArchiveName(project.acronym, getPeriodIndex(project, periodId), orgShortName);
-  const parts = { path: { periodId, orgId } };
+export function createArchiveRequest(project: Project, statement: Statement) {
+  const { periodId, orgId, orgShortName } = statement;
+  const nameParts = getNameParts(project, statement);
+  const parts = { path: { periodId, orgId }, query: { submission: nameParts.supersededNumber } };
+  const name = getArchiveName(nameParts, orgShortName);
   return createDocumentRequest(`${STATEMENT_PATH}/audit-archive`, parts, name, 'zip');
 }
 
 export function createPeriodReportRequest(
-  project: Project,
-  period: Schema<'ReportingPeriod'>,
+  { acronym }: Project,
+  { period, submission }: Schema<'PeriodReport'>,
   format: ReportFormat,
 ) {
-  const name = getPeriodReportName(project.acronym, period.index);
-  const parts = { path: { periodId: period.id }, query: { format } };
+  const supersededNumber = submission?.reopening ? submission.number : undefined;
+  const name = getPeriodReportName({ acronym, periodIndex: period.index, supersededNumber });
+  const parts = { path: { periodId: period.id }, query: { format, submission: supersededNumber } };
   return createDocumentRequest('/periods/{periodId}/report/document', parts, name, format);
 }
 

@@ -34,9 +34,11 @@ function ProgressRow({ title, progress, onCancel }: ProgressProps) {
       subtitle={describeProgress(progress)}
       leading={<ActivityIndicator color={accent} aria-hidden style={styles.spinner} />}
       detail={
-        <View style={styles.meter}>
-          <UsageMeter ratio={totalBytes ? receivedBytes / totalBytes : 0} />
-        </View>
+        totalBytes !== undefined && (
+          <View style={styles.meter}>
+            <UsageMeter ratio={receivedBytes / totalBytes} />
+          </View>
+        )
       }
       trailing={
         <IconButton icon="close" label={`Cancel ${title}`} variant="plain" onPress={onCancel} />

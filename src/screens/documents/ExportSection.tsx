@@ -7,12 +7,13 @@ import { DocumentRow } from './DocumentRow';
 
 type Props = {
   isDraft: boolean;
+  isSuperseded: boolean;
   createRequest(format: ReportFormat): DocumentRequest;
   /** Further rows. */
   children?: ReactNode;
 };
 
-export function ExportSection({ isDraft, createRequest, children }: Props) {
+export function ExportSection({ isDraft, isSuperseded, createRequest, children }: Props) {
   return (
     <>
       <ListCard>
@@ -36,6 +37,14 @@ export function ExportSection({ isDraft, createRequest, children }: Props) {
           icon="create"
           title="Exports are marked as drafts"
           message="The figures can change until the period is submitted."
+        />
+      )}
+      {isSuperseded && (
+        <Notice
+          tone="neutral"
+          icon="archive"
+          title="Exports are marked as superseded"
+          message="They show this version as it was submitted, before the period was reopened."
         />
       )}
     </>

@@ -10,6 +10,7 @@ import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { createPeriodReportRequest } from '../../hooks/documents';
 import { usePeriodReport } from '../../hooks/periodReports';
 import { useProject } from '../../hooks/projects';
+import { getStatementParams, type StatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
 import { CopyableFigures } from './CopyableFigures';
 import { ExportSection } from './ExportSection';
@@ -19,37 +20,40 @@ const TITLE = 'Documents';
 
 function PartnerRow({ statement }: { statement: Schema<'StatementSummary'> }) {
   const navigation = useNavigation();
-  const { projectId, periodId, orgId, orgShortName } = statement;
+  const { orgShortName } = statement;
   return (
     <ListRow
       title={orgShortName}
       subtitle={formatEuros(statement.totalEur)}
       leading={<Monogram name={orgShortName} />}
-      onPress={() => navigation.navigate('StatementDocuments', { projectId, periodId, orgId })}
+      onPress={() => navigation.navigate('StatementDocuments', getStatementParams(statement))}
     />
   );
 }
 
-type Props = StaticScreenProps<{ projectId: string; periodId: string }>;
+type Props = StaticScreenProps<Omit<StatementParams, 'orgId'>>;
 
 export function ReportDocumentsScreen({ route: { params } }: Props) {
   const projectQuery = useProject(params.projectId);
-  const reportQuery = usePeriodReport(params.periodId);
+  const reportQuery = usePeriodReport(params.periodId, params.submission);
   const project = projectQuery.data;
   const report = reportQuery.data;
   if (!project || !report) {
     return <QueryFallbackScreen title={TITLE} queries={[projectQuery, reportQuery]} />;
   }
 
-  const { period, statements } = report;
-  const subtitle = `${project.acronym} · Period ${period.index} report`;
+  const { period, statements, submission } = report;
+  const isSuperseded = Boolean(submission?.reopening);
+  const versionText = isSuperseded ? ` · Version ${submission?.number}` : '';
+  const subtitle = `${project.acronym} · Period ${period.index} report${versionText}`;
   const listHeader = (
     <>
       <ExportSection
-        isDraft={!report.submission}
-        createRequest={(format) => createPeriodReportRequest(project, period, format)}
+        isDraft={!submission}
+        isSuperseded={isSuperseded}
+        createRequest={(format) => createPeriodReportRequest(project, report, format)}
       />
-      <CopyableFigures groups={listReportGroups(report)} />
+      {!isSuperseded && <CopyableFigures groups={listReportGroups(report)} />}
       {statements.length > 0 && <Section title="Each partner’s statement" />}
     </>
   );

@@ -4,6 +4,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { Section } from '../../components/Section';
 import { createArchiveRequest, createStatementRequest } from '../../hooks/documents';
+import type { StatementParams } from '../../hooks/statements';
 import { StatementHeader } from '../reports/StatementHeader';
 import { StatementLoader, type LoadedStatement } from '../reports/StatementLoader';
 import { CopyableFigureRow, CopyableFigures } from './CopyableFigures';
@@ -14,7 +15,9 @@ import { listItemFigures, listStatementGroups } from './portalFigures';
 const TITLE = 'Documents';
 
 function StatementDocuments({ project, statement }: LoadedStatement) {
-  const itemFigures = listItemFigures(statement);
+  const { isSuperseded } = statement;
+  // The portal must not get the figures of a superseded version.
+  const itemFigures = isSuperseded ? [] : listItemFigures(statement);
   const header = (
     <StatementHeader
       project={project}
@@ -28,18 +31,19 @@ function StatementDocuments({ project, statement }: LoadedStatement) {
     <>
       <ExportSection
         isDraft={!statement.isLocked}
+        isSuperseded={isSuperseded}
         createRequest={(format) => createStatementRequest(project, statement, format)}
       >
         {statement.audience === 'partner' && (
           <DocumentRow
             icon="archive"
             title="Audit archive"
-            subtitle="ZIP · ledger, declarations, receipts and history. Contains pay."
+            subtitle={`ZIP · ledger, ${isSuperseded ? '' : 'declarations, '}receipts and history. Contains pay.`}
             request={createArchiveRequest(project, statement)}
           />
         )}
       </ExportSection>
-      <CopyableFigures groups={listStatementGroups(statement)} />
+      {!isSuperseded && <CopyableFigures groups={listStatementGroups(statement)} />}
       {itemFigures.length > 0 && <Section title="Items to explain" />}
     </>
   );
@@ -56,14 +60,11 @@ function StatementDocuments({ project, statement }: LoadedStatement) {
   );
 }
 
-type Props = StaticScreenProps<{ projectId: string; periodId: string; orgId: string }>;
-
-export function StatementDocumentsScreen({ route: { params } }: Props) {
-  const { projectId, periodId, orgId } = params;
+export function StatementDocumentsScreen({ route }: StaticScreenProps<StatementParams>) {
   return (
     <StatementLoader
       title={TITLE}
-      params={{ projectId, periodId, orgId }}
+      params={route.params}
       renderScreen={(loaded) => <StatementDocuments {...loaded} />}
     />
   );

@@ -94,6 +94,9 @@ function ReportTotals({ report }: ReportProps) {
 function ReportDetails({ report }: ReportProps) {
   const navigation = useNavigation();
   const { projectId, id: periodId } = report.period;
+  const supersededNumber = report.submission?.reopening
+    ? String(report.submission.number)
+    : undefined;
   const unapprovedItems = describeUnapprovedItems(report.statements);
   const openSubmission = (submission: string) =>
     navigation.dispatch(StackActions.push('PeriodReport', { projectId, periodId, submission }));
@@ -108,10 +111,10 @@ function ReportDetails({ report }: ReportProps) {
           message={unapprovedItems}
         />
       ) : null}
-      {!report.submission?.reopening && <DocumentsLink projectId={projectId} periodId={periodId} />}
+      <DocumentsLink projectId={projectId} periodId={periodId} submission={supersededNumber} />
       <DueDeliverablesSection report={report} />
       <PersonMonthsSection {...report} />
-      {!report.submission?.reopening && (
+      {!supersededNumber && (
         <SubmissionsSection submissions={report.submissions} onOpen={openSubmission} />
       )}
       <PortalNotice />

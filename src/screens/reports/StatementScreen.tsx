@@ -114,7 +114,7 @@ function StatementView({ project, statement }: LoadedStatement) {
         )}
         <StatementFiguresCard statement={statement} />
         {!statement.isExcluded && <ChecksCard statement={statement} />}
-        {!statement.isSuperseded && <DocumentsLink {...getStatementParams(statement)} />}
+        <DocumentsLink {...getStatementParams(statement)} />
         {statement.audience === 'partner' ? (
           <PartnerDetails statement={statement} hasEarlierPeriod={hasEarlierPeriod} />
         ) : (

@@ -10,8 +10,8 @@ import { getProjectMonth } from '../../calendar';
 import type { RequestContext } from '../../http/context';
 import { RuleError } from '../../http/errors';
 import type { Download } from '../../http/streamRoute';
-import type { ProjectMembership } from '../access/queries';
 import { selectOrganisation } from '../organisations/queries';
+import type { PartnerKey } from '../partners/schemas';
 import { loadPersonnelRecord, selectPersonnelRecords } from '../personnel/records';
 import { selectPeriods } from '../projects/queries';
 import { requireReader } from '../timesheets/service';
@@ -27,7 +27,7 @@ import type { DeclarationParams } from './schemas';
 
 async function loadSource(
   { database, now }: RequestContext,
-  { projectId, orgId }: ProjectMembership,
+  { projectId, orgId }: PartnerKey,
 ): Promise<DeclarationSource> {
   return {
     project: await selectProject(database, projectId),
@@ -66,16 +66,16 @@ function narrowMonths(months: readonly DeclaredMonth[], range: DateRange): Decla
     .filter((month) => month.entries.length > 0);
 }
 
-/** One per person and calendar year with hours in `period`, in the viewer's organisation. */
+/** One per person and calendar year with hours in `period`, in the partner's organisation. */
 export async function loadPeriodDeclarations(
   context: RequestContext,
-  viewer: ProjectMembership,
+  partner: PartnerKey,
   period: DateRange,
 ): Promise<Declaration[]> {
-  const source = await loadSource(context, viewer);
-  const periodMonths = await selectDeclaredMonths(context.database, viewer, period);
+  const source = await loadSource(context, partner);
+  const periodMonths = await selectDeclaredMonths(context.database, partner, period);
   const userIds = [...new Set(periodMonths.map((month) => month.userId))];
-  const people = await selectPersonnelRecords(context.database, viewer.orgId, userIds);
+  const people = await selectPersonnelRecords(context.database, partner.orgId, userIds);
   const ranges = listYears(period).flatMap(
     (year) => intersectRanges(period, getYearRange(year)) ?? [],
   );

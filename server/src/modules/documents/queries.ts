@@ -3,7 +3,7 @@ import type { AttachmentMimeType } from '@consorta/domain/attachmentRules';
 import type { DateRange } from '@consorta/domain/dateRange';
 import type { DatedHours } from '@consorta/domain/workingTime';
 import { queryRow, queryRows, type Queryable } from '../../database/query';
-import type { ProjectMembership } from '../access/queries';
+import type { PartnerKey } from '../partners/schemas';
 import type { Project } from '../projects/schemas';
 
 export type DocumentProject = Pick<
@@ -35,7 +35,7 @@ export interface DeclaredMonth {
 /** The organisation's timesheets with their entries in `range`, or only those of `userId`. */
 export function selectDeclaredMonths(
   database: Queryable,
-  { projectId, orgId }: ProjectMembership,
+  { projectId, orgId }: PartnerKey,
   range: DateRange,
   userId?: string,
 ) {

@@ -1,10 +1,10 @@
 import { DOCUMENT_MIME_TYPES, REPORT_FORMATS } from '@consorta/domain/documentRules';
 import { defineDownloadRoute } from '../../http/streamRoute';
 import { periodParamsSchema } from '../statements/figureSchemas';
-import { statementParamsSchema } from '../statements/schemas';
+import { statementParamsSchema, submissionQuerySchema } from '../statements/schemas';
 import { exportArchive } from './archive/service';
 import { exportDeclaration } from './declarationService';
-import { declarationParamsSchema, formatQuerySchema } from './schemas';
+import { declarationParamsSchema, documentQuerySchema } from './schemas';
 import { exportPeriodReport, exportStatement } from './service';
 
 const REPORT_MIME_TYPES = REPORT_FORMATS.map((format) => DOCUMENT_MIME_TYPES[format]);
@@ -16,10 +16,10 @@ export const documentRoutes = [
     summary:
       'Returns the statement as a file (its administrators; totals only for the coordinator)',
     params: statementParamsSchema,
-    query: formatQuerySchema,
+    query: documentQuerySchema,
     mimeTypes: REPORT_MIME_TYPES,
     handle: (context, { dependencies, params, query }) =>
-      exportStatement(context, dependencies.pool, params, query.format),
+      exportStatement(context, dependencies.pool, params, query),
   }),
   defineDownloadRoute({
     path: '/periods/{periodId}/statements/{orgId}/audit-archive',
@@ -27,18 +27,19 @@ export const documentRoutes = [
     summary:
       'Streams the statement with its ledger, declarations and evidence (its administrators)',
     params: statementParamsSchema,
+    query: submissionQuerySchema,
     mimeTypes: [DOCUMENT_MIME_TYPES.zip],
-    handle: (context, { dependencies, params }) => exportArchive(context, dependencies, params),
+    handle: (context, { dependencies, params, query }) =>
+      exportArchive(context, dependencies, params, query.submission),
   }),
   defineDownloadRoute({
     path: '/periods/{periodId}/report/document',
     operationId: 'exportPeriodReport',
     summary: 'Returns the consolidated report as a file (coordinator)',
     params: periodParamsSchema,
-    query: formatQuerySchema,
+    query: documentQuerySchema,
     mimeTypes: REPORT_MIME_TYPES,
-    handle: (context, { params, query }) =>
-      exportPeriodReport(context, params.periodId, query.format),
+    handle: (context, { params, query }) => exportPeriodReport(context, params.periodId, query),
   }),
   defineDownloadRoute({
     path: '/projects/{projectId}/time-declarations/{userId}/{year}',

@@ -1,6 +1,7 @@
 import { REPORT_FORMATS } from '@consorta/domain/documentRules';
 import { z } from 'zod';
 import { idSchema, projectParamsSchema, yearParameterSchema } from '../../http/schemas';
+import { submissionQuerySchema } from '../statements/schemas';
 
 export const declarationParamsSchema = projectParamsSchema.extend({
   userId: idSchema,
@@ -8,6 +9,7 @@ export const declarationParamsSchema = projectParamsSchema.extend({
 });
 export type DeclarationParams = z.infer<typeof declarationParamsSchema>;
 
-export const formatQuerySchema = z.object({
+export const documentQuerySchema = submissionQuerySchema.extend({
   format: z.enum(REPORT_FORMATS, 'Choose the format pdf or xlsx.'),
 });
+export type DocumentQuery = z.infer<typeof documentQuerySchema>;

@@ -65,6 +65,11 @@ export function selectEvents(
   );
 }
 
+export interface EventReference {
+  id: string;
+  recordName: string;
+}
+
 /**
  * The events of the partner's timesheets, expense reports, cost items and statement in the period,
  * and of the pay of the people with timesheets in it. The oldest first.
@@ -75,7 +80,7 @@ export function selectPartnerPeriodEvents(
   { id, projectId, startDate, endDate, startMonth, endMonth }: ReportingPeriod,
 ) {
   const monthKeys = listProjectMonths(startDate, endMonth - startMonth + 1).map(({ key }) => key);
-  return queryRows<StoredEvent & { recordName: string }>(
+  return queryRows<EventReference>(
     database,
     `WITH own_events AS (
        SELECT entity_type, entity_id, actor_id, new_values FROM audit_events
@@ -108,11 +113,26 @@ export function selectPartnerPeriodEvents(
        UNION
        SELECT $8, $3::uuid || '/' || $1::uuid, 'Financial statement'
      )
-     SELECT ${EVENT_COLUMNS}, records.name AS "recordName"
+     SELECT events.id::text, records.name AS "recordName"
      FROM records JOIN audit_events events ON events.entity_type = ANY(entity_types)
        AND ${buildPrefixCondition('prefix')} AND events.org_id = $1
      ORDER BY events.id`,
     [orgId, projectId, id, monthKeys, startDate, endDate, PAY_ENTITY_TYPES, STATEMENT_ENTITY_TYPES],
+  );
+}
+
+export function selectReferencedEvents(
+  database: Queryable,
+  orgId: string,
+  references: readonly EventReference[],
+) {
+  return queryRows<StoredEvent & EventReference>(
+    database,
+    `SELECT ${EVENT_COLUMNS}, "recordName"
+     FROM json_to_recordset($2) AS refs (id bigint, "recordName" text)
+     JOIN audit_events events ON events.id = refs.id AND events.org_id = $1
+     ORDER BY events.id`,
+    [orgId, JSON.stringify(references)],
   );
 }
 

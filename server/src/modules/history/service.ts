@@ -1,8 +1,15 @@
+import type { Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import { requireMember } from '../access/service';
-import { requirePeriodRole } from '../statements/guards';
+import type { PartnerKey } from '../partners/schemas';
 import { formatEvent } from './formatEvent';
-import { selectEvents, selectNames, selectPartnerPeriodEvents, type StoredEvent } from './queries';
+import {
+  selectEvents,
+  selectNames,
+  selectReferencedEvents,
+  type EventReference,
+  type StoredEvent,
+} from './queries';
 import { RECORD_LOADERS } from './records';
 import type { HistoryEntry, HistoryPage, HistoryQuery } from './schemas';
 
@@ -56,16 +63,19 @@ export async function getHistoryPage(
   };
 }
 
-/** For an audit archive: every event of the administrator's own organisation, with saves unmerged. */
-export async function listPartnerPeriodHistory(
-  context: RequestContext,
-  periodId: string,
-): Promise<(HistoryEntry & { recordName: string })[]> {
-  const { period, membership } = await requirePeriodRole(context, periodId, 'partnerAdmin');
-  const events = await selectPartnerPeriodEvents(context.database, membership.orgId, period);
-  const names = await selectNames(context.database, period.projectId);
+/**
+ * For an audit archive: every save is its own entry. The caller has checked that the user is an
+ * administrator of `orgId`. Events never change, so this needs no transaction.
+ */
+export async function loadArchiveHistory(
+  database: Queryable,
+  { projectId, orgId }: PartnerKey,
+  references: readonly EventReference[],
+): Promise<(HistoryEntry & EventReference)[]> {
+  const events = await selectReferencedEvents(database, orgId, references);
+  const names = await selectNames(database, projectId);
   return events.map((event) => ({
-    ...formatEvent(event, { viewerOrgId: membership.orgId, names }),
+    ...formatEvent(event, { viewerOrgId: orgId, names }),
     recordName: event.recordName,
   }));
 }

@@ -1,8 +1,6 @@
 import { toShortFileName } from '@consorta/domain/attachmentRules';
 import { DOCUMENT_MIME_TYPES, getArchiveName } from '@consorta/domain/documentRules';
 import { formatCount } from '@consorta/domain/numberFormat';
-import { setImmediate } from 'node:timers/promises';
-import { getYear } from '../../../calendar';
 import { runInReadOnlyTransaction } from '../../../database/transaction';
 import type { Dependencies } from '../../../dependencies';
 import type { RequestContext } from '../../../http/context';
@@ -11,21 +9,19 @@ import type { RateLimit } from '../../../http/rateLimiter';
 import type { Download } from '../../../http/streamRoute';
 import { findStoredFileSize, openStoredFile } from '../../attachments/fileStore';
 import { selectReportsById } from '../../expenseReports/queries';
-import { listPartnerPeriodHistory } from '../../history/service';
-import { requirePeriodRole } from '../../statements/guards';
+import { selectPartnerPeriodEvents } from '../../history/queries';
 import type { StatementKey } from '../../statements/schemas';
-import { buildDeclarationContent, type Declaration } from '../content/declaration';
-import { buildHistoryTable } from '../content/history';
 import { buildLedger, type Evidence } from '../content/ledger';
 import { buildStatementContent } from '../content/statement';
 import { loadPeriodDeclarations } from '../declarationService';
 import { selectEvidenceFiles } from '../queries';
 import { renderPdf } from '../rendering/pdf';
 import { renderWorkbook } from '../rendering/workbook';
-import { loadStatementSource } from '../service';
+import { getNameParts, loadStatementSource } from '../service';
+import { listDeclarationEntries, listHistoryEntries } from './entries';
 import { ARCHIVE_PATHS } from './paths';
 import { buildReadme } from './readme';
-import { createBufferEntry, createZipStream, type ArchiveEntry } from './zipStream';
+import { createRenderedEntry, createZipStream, type ArchiveEntry } from './zipStream';
 
 const ARCHIVE_RATE_LIMIT: RateLimit = {
   name: 'auditArchives',
@@ -36,10 +32,13 @@ const ARCHIVE_RATE_LIMIT: RateLimit = {
 
 const MAX_NAMED_REFERENCE_COUNT = 5;
 
-async function loadArchiveRecords(context: RequestContext, key: StatementKey) {
+async function loadArchiveRecords(
+  context: RequestContext,
+  key: StatementKey,
+  submissionNumber: number | undefined,
+) {
   const { database } = context;
-  const { membership } = await requirePeriodRole(context, key.periodId, 'partnerAdmin');
-  const { statement, ...source } = await loadStatementSource(context, key);
+  const { statement, ...source } = await loadStatementSource(context, key, submissionNumber);
   if (statement.audience !== 'partner') {
     throw new ForbiddenError(
       'Only this partner’s own administrators can export its audit archive.',
@@ -58,8 +57,11 @@ async function loadArchiveRecords(context: RequestContext, key: StatementKey) {
       database,
       expenseReports.map(({ id }) => id),
     ),
-    declarations: await loadPeriodDeclarations(context, membership, source.period),
-    history: await listPartnerPeriodHistory(context, key.periodId),
+    // Reopening unlocks the timesheets, so today's would not support a superseded statement.
+    declarations: statement.isSuperseded
+      ? []
+      : await loadPeriodDeclarations(context, statement, source.period),
+    eventReferences: await selectPartnerPeriodEvents(database, key.orgId, source.period),
   };
 }
 
@@ -80,55 +82,38 @@ async function assertFilesStored(directory: string, evidence: readonly Evidence[
   }
 }
 
-async function renderDeclarations(declarations: readonly Declaration[]): Promise<ArchiveEntry[]> {
-  const entries = [];
-  for (const [index, declaration] of declarations.entries()) {
-    // The number tells apart people of the same name.
-    const name = `${String(index + 1).padStart(3, '0')} ${getYear(declaration.range.startDate)} ${declaration.person.displayName}`;
-    const path = `${ARCHIVE_PATHS.declarations}/${toShortFileName(name, DOCUMENT_MIME_TYPES.pdf)}`;
-    entries.push(createBufferEntry(path, await renderPdf(buildDeclarationContent(declaration))));
-    // Rendering is synchronous, so other requests get their turn between documents.
-    await setImmediate();
-  }
-  return entries;
-}
-
-/** For the administrators of the statement's organisation. All queries end before it streams. */
+/** For the administrators of the statement's organisation. It holds no connection while it streams. */
 export async function exportArchive(
   context: RequestContext,
   { pool, rateLimiter, attachmentDirectory }: Dependencies,
   key: StatementKey,
+  submissionNumber: number | undefined,
 ): Promise<Download> {
   await rateLimiter.consumeRequest(ARCHIVE_RATE_LIMIT, context.user.id);
   const records = await runInReadOnlyTransaction(pool, (database) =>
-    loadArchiveRecords({ ...context, database }, key),
+    loadArchiveRecords({ ...context, database }, key, submissionNumber),
   );
-  const { project, period, statement } = records;
+  const { statement } = records;
   const ledger = buildLedger(records);
   await assertFilesStored(attachmentDirectory, ledger.evidence);
 
   const statementContent = buildStatementContent(records, statement);
-  const historyContent = {
-    ...statementContent,
-    title: 'History',
-    tables: [buildHistoryTable(records.history)],
-  };
   const entries: ArchiveEntry[] = [
-    createBufferEntry(ARCHIVE_PATHS.readme, buildReadme(statementContent)),
-    createBufferEntry(ARCHIVE_PATHS.statement, await renderPdf(statementContent)),
-    createBufferEntry(ARCHIVE_PATHS.ledger, await renderWorkbook(ledger.content)),
-    createBufferEntry(ARCHIVE_PATHS.history, await renderWorkbook(historyContent)),
-    ...(await renderDeclarations(records.declarations)),
+    createRenderedEntry(ARCHIVE_PATHS.readme, () => buildReadme(statementContent)),
+    createRenderedEntry(ARCHIVE_PATHS.statement, () => renderPdf(statementContent)),
+    createRenderedEntry(ARCHIVE_PATHS.ledger, () => renderWorkbook(ledger.content)),
+    ...listHistoryEntries(pool, statement, records.eventReferences, statementContent),
+    ...listDeclarationEntries(records.declarations),
     ...ledger.evidence.map(({ path, sizeBytes, storageKey }) => ({
       path,
       sizeBytes,
       openContent: () => openStoredFile(attachmentDirectory, storageKey),
     })),
   ];
-  const name = getArchiveName(project.acronym, period.index, statement.orgShortName);
+  const name = getArchiveName(getNameParts(records), statement.orgShortName);
   return {
     fileName: toShortFileName(name, DOCUMENT_MIME_TYPES.zip),
     mimeType: DOCUMENT_MIME_TYPES.zip,
-    ...(await createZipStream(entries, context.now)),
+    content: createZipStream(entries, context.now),
   };
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { PassThrough, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, it, vi } from 'vitest';
-import { createBufferEntry, createZipStream, type ArchiveEntry } from './zipStream';
+import { createRenderedEntry, createZipStream, type ArchiveEntry } from './zipStream';
 
 const MODIFIED_AT = new Date('2026-10-12T09:00:00Z');
 
@@ -13,27 +13,34 @@ function createStalledEntry() {
   return { source, entry: { path: 'stalled.jpg', sizeBytes: 10, openContent } };
 }
 
-async function readArchive(entries: ArchiveEntry[]): Promise<Buffer> {
-  return buffer((await createZipStream(entries, MODIFIED_AT)).content);
+function readArchive(entries: ArchiveEntry[]): Promise<Buffer> {
+  return buffer(createZipStream(entries, MODIFIED_AT));
 }
 
 describe('createZipStream', () => {
-  it('announces its exact size', async () => {
-    const entries = [createBufferEntry('Απόδειξη.txt', Buffer.from('receipt'))];
-    const { content, sizeBytes } = await createZipStream(entries, MODIFIED_AT);
-    expect(await buffer(content)).toHaveLength(sizeBytes);
+  it('sends an entry before it renders the next one', async () => {
+    const content = createZipStream(
+      [
+        createRenderedEntry('first.txt', () => Buffer.from('first content')),
+        createRenderedEntry('second.txt', () => new Promise(() => {})),
+      ],
+      MODIFIED_AT,
+    );
+    let receivedText = '';
+    content.on('data', (chunk: Buffer) => (receivedText += chunk.toString()));
+    await expect.poll(() => receivedText).toContain('first content');
   });
 
   it('opens an entry only after the previous one has ended', async () => {
     const [first, second] = [createStalledEntry(), createStalledEntry()];
-    const { content } = await createZipStream([first.entry, second.entry], MODIFIED_AT);
+    const content = createZipStream([first.entry, second.entry], MODIFIED_AT);
     await once(content, 'readable');
     expect(second.entry.openContent).not.toHaveBeenCalled();
   });
 
   it('closes the open entry when the reader stops', async () => {
     const { source, entry } = createStalledEntry();
-    const { content } = await createZipStream([entry], MODIFIED_AT);
+    const content = createZipStream([entry], MODIFIED_AT);
     content.destroy();
     await expect.poll(() => source.destroyed).toBe(true);
   });

@@ -1,40 +1,28 @@
 import { createHash } from 'node:crypto';
 import { PassThrough, pipeline, Readable, Transform } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { ZipFile } from 'yazl';
 import { ARCHIVE_PATHS } from './paths';
 
-const SHA256_HEX_LENGTH = 64;
-
 export interface ArchiveEntry {
   path: string;
-  sizeBytes: number;
-  /** Called when the entry's turn comes, so that one file is open at a time. */
+  /** The archive fails when the content has another size. */
+  sizeBytes?: number;
+  /** Called when the previous entry has been sent, so that one entry is in memory at a time. */
   openContent(): Promise<Readable>;
 }
 
-export function createBufferEntry(path: string, content: Buffer): ArchiveEntry {
+export function createRenderedEntry(
+  path: string,
+  renderContent: () => Buffer | Promise<Buffer>,
+): ArchiveEntry {
   return {
     path,
-    sizeBytes: content.length,
-    openContent: () => Promise.resolve(Readable.from(content)),
-  };
-}
-
-/** In the format that `sha256sum --check` reads. */
-function formatChecksumLine(path: string, digest: string): string {
-  return `${digest}  ${path}\n`;
-}
-
-function createChecksumEntry(
-  entries: readonly ArchiveEntry[],
-  lines: readonly string[],
-): ArchiveEntry {
-  const emptyDigest = '0'.repeat(SHA256_HEX_LENGTH);
-  const emptyLines = entries.map(({ path }) => formatChecksumLine(path, emptyDigest));
-  return {
-    path: ARCHIVE_PATHS.checksums,
-    sizeBytes: Buffer.byteLength(emptyLines.join('')),
-    openContent: () => Promise.resolve(Readable.from(Buffer.from(lines.join('')))),
+    async openContent() {
+      // Rendering is synchronous, so this lets the event loop serve other requests between entries.
+      await setImmediate();
+      return Readable.from(await renderContent());
+    },
   };
 }
 
@@ -53,13 +41,10 @@ function createHashingStream(onDigest: (digest: string) => void): Transform {
 }
 
 /**
- * `entries`, then their checksums. Receipts are compressed already, so nothing is, and the size is
- * known in advance. Any failure destroys `content` before the ZIP's directory is written.
+ * `entries`, then their checksums in the format that `sha256sum --check` reads. The entries are
+ * compressed already. Any failure destroys the stream before the ZIP's directory is written.
  */
-export async function createZipStream(
-  entries: readonly ArchiveEntry[],
-  modifiedAt: Date,
-): Promise<{ content: Readable; sizeBytes: number }> {
+export function createZipStream(entries: readonly ArchiveEntry[], modifiedAt: Date): Readable {
   const zipFile = new ZipFile();
   const content = zipFile.outputStream.pipe(new PassThrough());
   const checksumLines: string[] = [];
@@ -71,13 +56,16 @@ export async function createZipStream(
   async function openEntry(entry: ArchiveEntry): Promise<Readable> {
     const source = await entry.openContent();
     const hashingStream = createHashingStream((digest) =>
-      checksumLines.push(formatChecksumLine(entry.path, digest)),
+      checksumLines.push(`${digest}  ${entry.path}\n`),
     );
     currentStream = pipeline(source, hashingStream, (error) => error && content.destroy(error));
     return content.destroyed ? currentStream.destroy() : currentStream;
   }
 
-  for (const entry of [...entries, createChecksumEntry(entries, checksumLines)]) {
+  const checksumEntry = createRenderedEntry(ARCHIVE_PATHS.checksums, () =>
+    Buffer.from(checksumLines.join('')),
+  );
+  for (const entry of [...entries, checksumEntry]) {
     const options = { size: entry.sizeBytes, compress: false, mtime: modifiedAt };
     zipFile.addReadStreamLazy(entry.path, options, (callback) => {
       openEntry(entry).then(
@@ -86,9 +74,6 @@ export async function createZipStream(
       );
     });
   }
-  // yazl's types omit the callback's parameter.
-  const sizeBytes = await new Promise<number>((resolve) =>
-    zipFile.end(undefined, (totalBytes = -1) => resolve(totalBytes)),
-  );
-  return { content, sizeBytes };
+  zipFile.end();
+  return content;
 }

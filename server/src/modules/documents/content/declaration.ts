@@ -4,6 +4,8 @@ import { formatQuantity } from '@consorta/domain/numberFormat';
 import { convertHoursToDays } from '@consorta/domain/workingTime';
 import {
   formatCalendarDate,
+  formatCalendarMonth,
+  formatDateRange,
   getYear,
   listProjectMonths,
   type ProjectMonth,
@@ -12,7 +14,7 @@ import type { PersonnelRecord } from '../../personnel/records';
 import type { ReportingPeriod } from '../../projects/schemas';
 import type { WorkPackage } from '../../workPackages/schemas';
 import type { DeclaredMonth, DocumentProject } from '../queries';
-import { formatDateRange, formatTimestamp } from '../rendering/formats';
+import { formatTimestamp } from '../rendering/formats';
 import {
   appendTotalRows,
   defineColumn,
@@ -92,9 +94,9 @@ function describeSignatures(displayName: string, month: DeclaredMonth): string[]
   ];
 }
 
-function formatMonth(range: DateRange, { startDate }: ProjectMonth): string {
+function formatMonthLabel(range: DateRange, { startDate }: ProjectMonth): string {
   return startDate.endsWith('-01')
-    ? formatCalendarDate(startDate, 'MMMM yyyy')
+    ? formatCalendarMonth(startDate)
     : [range.startDate, range.endDate]
         .map((date) => formatCalendarDate(date, 'd MMM'))
         .join(' to ');
@@ -108,7 +110,7 @@ function buildMonthRows(declaration: Declaration): Row[] {
       if (!range) {
         return [];
       }
-      const label = formatMonth(range, projectMonth);
+      const label = formatMonthLabel(range, projectMonth);
       const month = months.find(({ startDate }) => startDate === projectMonth.startDate);
       if (!month) {
         return [{ cells: [label, '0', '0'], style: 'note' }];
@@ -170,7 +172,7 @@ export function buildDeclarationContent(declaration: Declaration): DocumentConte
   return {
     title: `Time declaration ${year}`,
     subject: `${project.acronym} · ${person.displayName}`,
-    isDraft: openPeriod !== undefined,
+    status: openPeriod ? 'draft' : 'submitted',
     statusText: openPeriod
       ? `Period ${openPeriod.index} has not been submitted, so its hours can still change.`
       : 'These months belong to submitted periods, so their hours and signatures are locked.',

@@ -1,6 +1,8 @@
+import { formatDateRange } from '../../../calendar';
 import type { ReportingPeriod } from '../../projects/schemas';
+import type { Submission } from '../../statements/schemas';
 import type { DocumentProject } from '../queries';
-import { formatDateRange, formatTimestamp } from '../rendering/formats';
+import { formatTimestamp } from '../rendering/formats';
 import type { DocumentContent } from '../rendering/model';
 
 type Facts = DocumentContent['facts'];
@@ -8,6 +10,8 @@ type Facts = DocumentContent['facts'];
 export interface PeriodSource {
   project: DocumentProject;
   period: ReportingPeriod;
+  /** The one that the document shows. Null when the figures are from today's records. */
+  submission: Submission | null;
   now: Date;
 }
 
@@ -26,8 +30,19 @@ export function listPeriodFacts({ project, period }: PeriodSource): Facts {
   ];
 }
 
-export function describePeriodStatus({ index, submittedAt }: ReportingPeriod): string {
-  return submittedAt
-    ? `Period ${index} was submitted in Consorta on ${formatTimestamp(submittedAt)}.`
-    : `Period ${index} has not been submitted, so these figures can still change.`;
+export function describePeriodStatus({
+  period,
+  submission,
+}: PeriodSource): Pick<DocumentContent, 'status' | 'statusText'> {
+  if (!submission) {
+    const statusText = `Period ${period.index} has not been submitted, so these figures can still change.`;
+    return { status: 'draft', statusText };
+  }
+  const { number, submittedAt, reopening } = submission;
+  const submissionText = `Version ${number} of period ${period.index} was submitted in Consorta on ${formatTimestamp(submittedAt)}.`;
+  if (!reopening) {
+    return { status: 'submitted', statusText: submissionText };
+  }
+  const reopeningText = `It was reopened on ${formatTimestamp(reopening.reopenedAt)}, with the reason: ${reopening.reason}`;
+  return { status: 'superseded', statusText: `${submissionText} ${reopeningText}` };
 }

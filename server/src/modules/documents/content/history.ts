@@ -6,10 +6,11 @@ function describeChange({ label, oldValue, newValue }: HistoryChange): string {
 }
 
 export function buildHistoryTable(
+  title: string,
   entries: readonly (HistoryEntry & { recordName: string })[],
 ): Table {
   return {
-    title: 'History',
+    title,
     sheetName: 'History',
     note: 'Every recorded change to the organisation’s records of this period, up to this export.',
     columns: [

@@ -86,7 +86,7 @@ function describeEvidence(evidence: readonly Evidence[]): string {
 
 function buildPurchaseSection(source: LedgerSource, category: CostCategory): LedgerSection {
   const { statement, reports } = source;
-  const entries = listPurchases(statement.breakdown, reports, category).map((entry) =>
+  const entries = listPurchases(statement, reports, category).map((entry) =>
     attachEvidence(source, entry),
   );
   const rows = entries.map((entry) => ({

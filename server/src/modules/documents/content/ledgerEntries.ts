@@ -2,12 +2,12 @@ import { calculateEurValue, EURO, formatCurrencyAmount } from '@consorta/domain/
 import type { CostCategory } from '@consorta/domain/costItemRules';
 import { formatEuros } from '@consorta/domain/numberFormat';
 import { PORTAL_LINES } from '@consorta/domain/portalLines';
+import { formatRatio } from '@consorta/domain/ratio';
 import type { ExpenseReport } from '../../expenseReports/schemas';
 import type { CostItemRow } from '../../statements/costItemSchemas';
-import type { Breakdown, ExpenseReportRow } from '../../statements/schemas';
+import type { ExpenseReportRow, FinancialStatement } from '../../statements/schemas';
 import { formatTimestamp } from '../rendering/formats';
 import type { CellValue, Column } from '../rendering/model';
-import { formatPercentage } from './sharedTables';
 
 const REFERENCE_DIGITS = 3;
 
@@ -42,7 +42,7 @@ function describeConversion(item: Pick<Purchase, 'amount' | 'currency' | 'fxRate
 
 function toCostItemPurchase({ supplier, depreciation, ...item }: CostItemRow): Purchase {
   const depreciationText = depreciation
-    ? ` × ${depreciation.monthsUsed} of ${depreciation.usefulLifeMonths} months × ${formatPercentage(depreciation.usageShare)} use`
+    ? ` × ${depreciation.monthsUsed} of ${depreciation.usefulLifeMonths} months × ${formatRatio(depreciation.usageShare)} use`
     : '';
   const calculation = describeConversion(item) + depreciationText;
   return { ...item, payee: supplier, calculation, approval: null };
@@ -73,15 +73,36 @@ function listExpensePurchases(
   }));
 }
 
-/** A snapshot holds each expense report's total. `reports` adds the items, which the period locks. */
+function toReportPurchase(row: ExpenseReportRow): Purchase {
+  return {
+    date: row.endDate,
+    description: `${row.destination}, expense report`,
+    payee: row.displayName,
+    accountingReference: null,
+    amount: row.amountEur,
+    currency: EURO,
+    fxRate: '1',
+    calculation: 'The report’s total, as it was submitted',
+    approval: null,
+    amountEur: row.amountEur,
+    attachmentIds: row.attachmentIds,
+  };
+}
+
+/**
+ * A snapshot holds each expense report's total, and `reports` adds the items, which the period
+ * locks. Reopening unlocks them, so a superseded statement lists one purchase per report.
+ */
 export function listPurchases(
-  breakdown: Breakdown,
+  { breakdown, isSuperseded }: FinancialStatement,
   reports: readonly ExpenseReport[],
   category: CostCategory,
 ) {
   const reportRows = category === 'travel' ? breakdown.expenseReports : [];
   return assignReferences(PORTAL_LINES[category].code, [
-    ...reportRows.flatMap((row) => listExpensePurchases(row, reports)),
+    ...reportRows.flatMap((row) =>
+      isSuperseded ? toReportPurchase(row) : listExpensePurchases(row, reports),
+    ),
     ...breakdown.costItems.filter((item) => item.category === category).map(toCostItemPurchase),
   ]);
 }

@@ -1,3 +1,4 @@
+import { formatRatio } from '@consorta/domain/ratio';
 import { sumStatementFigures } from '@consorta/domain/statementFigures';
 import type { Deliverable } from '../../deliverables/schemas';
 import type { PeriodReport } from '../../periodReports/schemas';
@@ -9,12 +10,7 @@ import {
   type Table,
 } from '../rendering/model';
 import { describePeriodStatus, listPeriodFacts, type PeriodSource } from './facts';
-import {
-  buildPersonMonthTable,
-  formatPercentage,
-  LINE_COLUMNS,
-  listLineAmounts,
-} from './sharedTables';
+import { buildPersonMonthTable, LINE_COLUMNS, listLineAmounts } from './sharedTables';
 
 const MAX_WORK_PACKAGE_COLUMN_COUNT = 14;
 const PARTNER_COLUMNS = [defineColumn('No.', 'number', 5), defineColumn('Partner', 'text', 20)];
@@ -77,7 +73,7 @@ function buildContributionTable(report: PeriodReport): Table {
       statement.orgLegalName,
       statement.pic,
       describeStatement(statement),
-      formatPercentage(statement.fundingRate),
+      formatRatio(statement.fundingRate),
       statement.personMonths,
       statement.totalEur,
       statement.euContributionEur,
@@ -127,7 +123,7 @@ function describeDeliverable({ kind, status }: Deliverable): string {
     : DELIVERABLE_STATUS_LABELS[status];
 }
 
-function buildDeliverableTable({ deliverables }: PeriodReport): Table {
+function buildDeliverableTable({ deliverables, submission }: PeriodReport): Table {
   const rows = deliverables.map((deliverable) => ({
     cells: [
       deliverable.number,
@@ -142,7 +138,7 @@ function buildDeliverableTable({ deliverables }: PeriodReport): Table {
   return {
     title: 'Deliverables and milestones',
     sheetName: 'Deliverables',
-    note: 'Those that are due in the period, with their status at the time of this export.',
+    note: `Those that are due in the period, with their status at the time of ${submission ? 'the submission' : 'this export'}.`,
     columns: [
       defineColumn('No.', 'text', 8),
       defineColumn('Title', 'text', 70),
@@ -164,13 +160,12 @@ export function buildPeriodReportContent(
   const { period, submission } = report;
   const facts = listPeriodFacts(source);
   if (submission) {
-    facts.push(['Submitted by', `${submission.submittedByName} (version ${submission.number})`]);
+    facts.push(['Submitted by', submission.submittedByName]);
   }
   return {
     title: 'Period report',
     subject: `${source.project.acronym} · Period ${period.index}`,
-    isDraft: !submission,
-    statusText: describePeriodStatus(period),
+    ...describePeriodStatus(source),
     facts,
     tables: [
       buildCostTable(report),

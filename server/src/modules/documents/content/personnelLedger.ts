@@ -1,11 +1,11 @@
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import { getPortalLineName, PORTAL_LINES } from '@consorta/domain/portalLines';
+import { formatRatio } from '@consorta/domain/ratio';
+import { formatDateRange } from '../../../calendar';
 import type { PersonnelCalculation } from '../../statements/personnelSchemas';
 import type { FinancialStatement } from '../../statements/schemas';
-import { formatDateRange } from '../rendering/formats';
 import { appendTotalRows, defineColumn, type Table } from '../rendering/model';
 import { assignReferences, listTotalCells } from './ledgerEntries';
-import { formatPercentage } from './sharedTables';
 
 const COLUMNS = [
   defineColumn('Reference', 'text', 10),
@@ -41,7 +41,7 @@ function describeCalculation(calculation: PersonnelCalculation): string {
     ),
     ...workingTime.map(
       (range) =>
-        `Employed ${formatDateRange(range)}: ${range.months} months at ${formatPercentage(range.workingTimeFactor)}`,
+        `Employed ${formatDateRange(range)}: ${range.months} months at ${formatRatio(range.workingTimeFactor)}`,
     ),
     ...parentalLeaves.map((range) => `Parental leave ${formatDateRange(range)}`),
   ].join('\n');

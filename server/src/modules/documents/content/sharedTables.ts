@@ -1,5 +1,3 @@
-import { Fraction } from '@consorta/domain/fraction';
-import { formatQuantity } from '@consorta/domain/numberFormat';
 import { PORTAL_LINES } from '@consorta/domain/portalLines';
 import { STATEMENT_LINE_KEYS, type LineAmounts } from '@consorta/domain/statementFigures';
 import type { StatementSummary } from '../../statements/schemas';
@@ -12,11 +10,6 @@ export const LINE_COLUMNS = STATEMENT_LINE_KEYS.map((line) =>
 
 export function listLineAmounts(figures: LineAmounts): string[] {
   return STATEMENT_LINE_KEYS.map((line) => figures[`${line}Eur`]);
-}
-
-/** "70%". */
-export function formatPercentage(share: string): string {
-  return `${formatQuantity(Fraction.from(share).multiply(100))}%`;
 }
 
 export function buildPersonMonthTable({

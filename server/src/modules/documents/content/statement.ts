@@ -5,6 +5,7 @@ import {
   listPurchasesToExplain,
   PORTAL_LINES,
 } from '@consorta/domain/portalLines';
+import { formatRatio } from '@consorta/domain/ratio';
 import {
   listNonZeroLines,
   STATEMENT_LINE_KEYS,
@@ -19,7 +20,7 @@ import {
   type Table,
 } from '../rendering/model';
 import { describePeriodStatus, listPeriodFacts, type PeriodSource } from './facts';
-import { buildPersonMonthTable, formatPercentage } from './sharedTables';
+import { buildPersonMonthTable } from './sharedTables';
 
 const METHOD_LABELS = { annual: 'By calendar year', reportingPeriod: 'By reporting period' };
 
@@ -38,7 +39,7 @@ export function buildCostTable(statement: StatementResponse): Table {
     };
   });
   const totalAmounts = selectAmounts(periodCostsEur, adjustmentFigures.totalEur, totalEur);
-  const contributionLabel = `EU contribution (${formatPercentage(fundingRate)})`;
+  const contributionLabel = `EU contribution (${formatRatio(fundingRate)})`;
   const contributionAmounts = selectAmounts(null, null, statement.euContributionEur);
   const amountTitles = selectAmounts(
     'This period',
@@ -125,12 +126,13 @@ function buildPurchaseTable(statement: FinancialStatement): Table[] {
   return rows.length > 0 ? [table] : [];
 }
 
-function describeStatus({ period }: PeriodSource, statement: StatementResponse): string {
-  if (statement.isExcluded) {
-    return `Period ${period.index} was submitted without this partner, who counts as ${formatEuros(0)}.`;
+function listStatusWarnings({ isExcluded, hasMissingRates }: StatementResponse): string[] {
+  if (isExcluded) {
+    return [`This partner was left out, and counts as ${formatEuros(0)}.`];
   }
-  const warning = ' Some approved hours have no daily rate, so personnel costs are incomplete.';
-  return describePeriodStatus(period) + (statement.hasMissingRates ? warning : '');
+  return hasMissingRates
+    ? ['Some approved hours have no daily rate, so personnel costs are incomplete.']
+    : [];
 }
 
 /** The heading of every document about one statement. */
@@ -139,13 +141,14 @@ export function buildStatementFrame(
   statement: StatementResponse,
 ): Omit<DocumentContent, 'title' | 'tables'> {
   const { signature, partnerNumber, orgLegalName, orgShortName } = statement;
+  const { status, statusText } = describePeriodStatus(source);
   const signatureText = signature
-    ? `${signature.signedByName}, ${formatTimestamp(signature.signedAt)} (version ${signature.snapshotNumber})`
+    ? `${signature.signedByName}, ${formatTimestamp(signature.signedAt)} (snapshot ${signature.snapshotNumber})`
     : 'Not marked ready';
   return {
     subject: `${source.project.acronym} · Period ${source.period.index} · ${orgShortName}`,
-    isDraft: !statement.isLocked,
-    statusText: describeStatus(source, statement),
+    status,
+    statusText: [...listStatusWarnings(statement), statusText].join(' '),
     facts: [
       ...listPeriodFacts(source),
       [`Beneficiary ${partnerNumber}`, `${orgLegalName} (${orgShortName})`],

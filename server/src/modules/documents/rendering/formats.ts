@@ -1,4 +1,3 @@
-import type { DateRange } from '@consorta/domain/dateRange';
 import { Fraction } from '@consorta/domain/fraction';
 import { formatEuros, groupThousands } from '@consorta/domain/numberFormat';
 import { formatCalendarDate } from '../../../calendar';
@@ -7,10 +6,6 @@ import type { ColumnType } from './model';
 /** "7 Oct 2026, 09:30 UTC". */
 export function formatTimestamp(timestamp: string): string {
   return `${formatCalendarDate(timestamp.slice(0, 10))}, ${timestamp.slice(11, 16)} UTC`;
-}
-
-export function formatDateRange({ startDate, endDate }: DateRange): string {
-  return `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`;
 }
 
 export const CELL_FORMATTERS: Record<ColumnType, (value: string) => string> = {

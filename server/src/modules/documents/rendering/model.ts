@@ -29,12 +29,15 @@ export interface Table {
   rows: Row[];
 }
 
+/** A `superseded` document shows a submission that was reopened afterwards. */
+export type DocumentStatus = 'draft' | 'submitted' | 'superseded';
+
 export interface DocumentContent {
   title: string;
   /** Repeated on every page: "GRIDX · Period 1 · Nordvik". */
   subject: string;
-  isDraft: boolean;
-  /** Why the document is a draft, or when it became final. */
+  status: DocumentStatus;
+  /** Why the document has its status. */
   statusText: string;
   facts: [label: string, value: string][];
   tables: Table[];

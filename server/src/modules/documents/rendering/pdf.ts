@@ -4,7 +4,7 @@ import type { Content } from 'pdfmake/interfaces';
 import type { DocumentContent } from './model';
 import { formatTimestamp } from './formats';
 import { buildPdfTable } from './pdfTable';
-import { COLORS, getStatusStyle, LOGO_SVG, PRODUCT_NAME } from './theme';
+import { COLORS, LOGO_SVG, PRODUCT_NAME, STATUS_STYLES } from './theme';
 
 // In points.
 const A4_SIZE = { shortSide: 595.28, longSide: 841.89 };
@@ -21,8 +21,8 @@ pdfmake.setFonts({ Roboto: FONT_PATHS });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(FONT_PATHS).includes(path));
 
-function buildPageHeader({ title, isDraft }: DocumentContent): Content {
-  const { label, textColor } = getStatusStyle(isDraft);
+function buildPageHeader({ title, status }: DocumentContent): Content {
+  const { label, textColor } = STATUS_STYLES[status];
   return {
     margin: [SIDE_MARGIN, 26, SIDE_MARGIN, 0],
     columnGap: 7,
@@ -53,8 +53,8 @@ function buildPageFooter(content: DocumentContent, pageNumber: number, pageCount
   };
 }
 
-function buildStatusBanner({ isDraft, statusText }: DocumentContent): Content {
-  const { label, textColor, fillColor } = getStatusStyle(isDraft);
+function buildStatusBanner({ status, statusText }: DocumentContent): Content {
+  const { label, textColor, fillColor } = STATUS_STYLES[status];
   const text = [{ text: `${label}  `, bold: true }, statusText];
   return {
     layout: 'noBorders',
@@ -74,9 +74,14 @@ function buildFacts({ facts }: DocumentContent, contentWidth: number): Content {
 }
 
 export function renderPdf(content: DocumentContent): Promise<Buffer> {
-  const { title, subject, isDraft, isLandscape, tables, createdAt } = content;
+  const { title, subject, status, isLandscape, tables, createdAt } = content;
   const contentWidth = (isLandscape ? A4_SIZE.longSide : A4_SIZE.shortSide) - 2 * SIDE_MARGIN;
-  const watermark = { text: 'DRAFT', color: COLORS.mutedText, opacity: 0.07, fontSize: 140 };
+  const watermark = {
+    text: STATUS_STYLES[status].label,
+    color: COLORS.mutedText,
+    opacity: 0.07,
+    fontSize: 100,
+  };
   return pdfmake
     .createPdf({
       info: { title: `${title} · ${subject}`, creator: PRODUCT_NAME, creationDate: createdAt },
@@ -85,7 +90,7 @@ export function renderPdf(content: DocumentContent): Promise<Buffer> {
       pageOrientation: isLandscape ? 'landscape' : 'portrait',
       pageMargins: [SIDE_MARGIN, 64, SIDE_MARGIN, 50],
       defaultStyle: { fontSize: isLandscape ? 8 : 9, color: COLORS.text },
-      watermark: isDraft ? watermark : undefined,
+      watermark: status === 'submitted' ? undefined : watermark,
       header: () => buildPageHeader(content),
       footer: (pageNumber, pageCount) => buildPageFooter(content, pageNumber, pageCount),
       content: [

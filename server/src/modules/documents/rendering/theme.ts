@@ -5,10 +5,6 @@ export const COLORS = {
   accent: '#6D28D9',
   border: '#DDD6FE',
   fill: '#F5F3FF',
-  draftText: '#92400E',
-  draftFill: '#FEF3C7',
-  finalText: '#065F46',
-  finalFill: '#D1FAE5',
 };
 
 export const PRODUCT_NAME = 'Consorta';
@@ -23,8 +19,8 @@ export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 96
   </g>
 </svg>`;
 
-export function getStatusStyle(isDraft: boolean) {
-  return isDraft
-    ? { label: 'DRAFT', textColor: COLORS.draftText, fillColor: COLORS.draftFill }
-    : { label: 'SUBMITTED', textColor: COLORS.finalText, fillColor: COLORS.finalFill };
-}
+export const STATUS_STYLES = {
+  draft: { label: 'DRAFT', textColor: '#92400E', fillColor: '#FEF3C7' },
+  submitted: { label: 'SUBMITTED', textColor: '#065F46', fillColor: '#D1FAE5' },
+  superseded: { label: 'SUPERSEDED', textColor: '#374151', fillColor: '#E5E7EB' },
+};

@@ -10,7 +10,7 @@ import {
   type Table,
 } from './model';
 import { formatTimestamp } from './formats';
-import { COLORS, getStatusStyle, PRODUCT_NAME } from './theme';
+import { COLORS, PRODUCT_NAME, STATUS_STYLES } from './theme';
 
 /** Excel refuses a workbook with a longer cell. */
 const MAX_CELL_LENGTH = 32_767;
@@ -102,8 +102,8 @@ function listColumnWidths(columns: Column[]) {
 }
 
 /** A sheet can be printed or copied alone, so each one names its subject and status. */
-function buildTitleRows({ subject, isDraft }: DocumentContent, title: string, note = ''): Cell[][] {
-  const { label, textColor } = getStatusStyle(isDraft);
+function buildTitleRows({ subject, status }: DocumentContent, title: string, note = ''): Cell[][] {
+  const { label, textColor } = STATUS_STYLES[status];
   return [
     [{ value: title, fontSize: 14, fontWeight: 'bold', height: TITLE_HEIGHT }],
     [{ value: `${label} · ${subject}`, fontWeight: 'bold', textColor }],
