@@ -1,14 +1,12 @@
-import { issueAccessToken } from '../../dev/fakeServer/handlers/accounts';
 import { createStaffMember } from '../../test/factories/accounts';
 import { fakeServices } from '../../test/fakeServices';
-import { startSession } from '../store/sessionStore';
+import { startUserSession } from '../../test/offlineQueue';
 import { importPickedFile } from './attachedFile';
 import { uploadAttachment } from './fileTransfer';
 
 /** Uploads a file whose transfer reports progress 10 times, once per `progressIntervalMs`. */
 async function runUpload(progressIntervalMs: number, response = { status: 200, body: '{}' }) {
-  const user = createStaffMember();
-  await startSession({ user, accessToken: issueAccessToken(user) });
+  await startUserSession(createStaffMember());
   jest
     .spyOn(fakeServices.fileStore, 'uploadFile')
     .mockImplementationOnce(async (_uri, transfer) => {
