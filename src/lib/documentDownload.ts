@@ -71,7 +71,7 @@ async function throwDownloadError(config: AxiosRequestConfig, status: number): P
   throw new ApiError(status, 'DOWNLOAD_FAILED', 'The document could not be made. Try again.');
 }
 
-/** Always asks the server, and stores the file in the cache that sign-out clears. */
+/** Always asks the server, and stores the file in the cache that the session's end clears. */
 export async function downloadDocument(
   request: DocumentRequest,
   controller: AbortController,

@@ -22,10 +22,17 @@ export async function runTransfer<Result>(
 ): Promise<Result> {
   const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
   let stallTimer = startStallTimer();
+  const accessToken = useSessionStore.getState().session?.accessToken;
+  // A download that outlived its session would write into the next account's cache.
+  const unsubscribe = useSessionStore.subscribe(({ session }) => {
+    if (session?.accessToken !== accessToken) {
+      controller.abort();
+    }
+  });
   try {
     return await start({
       url: httpClient.getUri(request),
-      headers: { Authorization: `Bearer ${useSessionStore.getState().session?.accessToken}` },
+      headers: { Authorization: `Bearer ${accessToken}` },
       signal: controller.signal,
       onProgress() {
         clearTimeout(stallTimer);
@@ -36,6 +43,7 @@ export async function runTransfer<Result>(
     throw createUnreachableError();
   } finally {
     clearTimeout(stallTimer);
+    unsubscribe();
   }
 }
 

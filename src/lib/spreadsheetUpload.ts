@@ -17,7 +17,7 @@ export interface Spreadsheet extends LocalFile {
   sizeBytes: number;
 }
 
-/** Copies the file to the cache that sign-out clears. Undefined when the user cancels. */
+/** Copies the file to the cache that the session's end clears. Undefined when the user cancels. */
 export async function pickSpreadsheet(): Promise<Spreadsheet | undefined> {
   const { createId, filePicker, fileStore } = getServices();
   const pickedFile = await filePicker.pickSpreadsheet();

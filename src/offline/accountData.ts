@@ -1,5 +1,4 @@
 import type { Schema } from '../lib/apiContract';
-import { getServices } from '../services/registry';
 import { resetSchedule } from './offlineQueue';
 import { closeQueryCache, deleteStoredQueryCache, openQueryCache } from './persistedQueries';
 import { deleteRecord, loadRecords, unloadRecords, useRecordStore } from './recordStore';
@@ -21,9 +20,5 @@ export async function deleteAccountData(): Promise<void> {
   const { account, records } = useRecordStore.getState();
   const recordDeletions = records.map(deleteRecord);
   closeAccountData();
-  await Promise.all([
-    ...recordDeletions,
-    account && deleteStoredQueryCache(account.userId),
-    getServices().fileStore.clearCache(),
-  ]);
+  await Promise.all([...recordDeletions, account && deleteStoredQueryCache(account.userId)]);
 }

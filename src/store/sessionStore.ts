@@ -57,6 +57,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(session: Session): Promise<void> {
+  // The process may have ended before the previous session's files were deleted.
+  await getServices().fileStore.clearCache();
   await getServices().tokenStore.writeToken(session.accessToken);
   await writeStoredValue(PROFILE_STORAGE_KEY, session.user);
   await openAccountData(session.user);
@@ -73,12 +75,13 @@ export async function storeProfile(user: User): Promise<void> {
   await Promise.all([writeStoredValue(PROFILE_STORAGE_KEY, user), cacheReset]);
 }
 
-/** An expired session keeps the account's drafts, queue and cache for its next sign-in. */
+/** An expired session keeps the account's drafts, queue and queries, but no downloaded file. */
 export async function endSession(reason: 'signedOut' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: undefined, hasExpired: reason === 'expired' });
   await Promise.all([
     reason === 'signedOut' ? deleteAccountData() : closeAccountData(),
     deleteStoredValue(PROFILE_STORAGE_KEY),
     getServices().tokenStore.deleteToken(),
+    getServices().fileStore.clearCache(),
   ]);
 }
