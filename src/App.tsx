@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './components/AppErrorBoundary';
 import { AppSnackbar } from './components/AppSnackbar';
@@ -37,13 +37,13 @@ function AppContent() {
   useEffect(() => hideSplashScreen(), []);
 
   return (
-    <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
+    <ThemeProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <AppErrorBoundary>
         <RootNavigation />
       </AppErrorBoundary>
       <AppSnackbar />
-    </PaperProvider>
+    </ThemeProvider>
   );
 }
 

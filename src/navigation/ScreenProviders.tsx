@@ -1,5 +1,6 @@
+import { PortalProvider } from '@gorhom/portal';
 import { useState, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { CurrentUserContext } from '../hooks/session';
 import { useSessionStore } from '../store/sessionStore';
 
@@ -18,7 +19,16 @@ export function ScreenProviders({ children }: Props) {
 
   return (
     <CurrentUserContext value={lastUser}>
-      <Portal.Host>{children}</Portal.Host>
+      <PortalProvider>
+        {/* Not flattened, so that a zIndex inside the screen cannot rise above a sheet. */}
+        <View collapsable={false} style={styles.screen}>
+          {children}
+        </View>
+      </PortalProvider>
     </CurrentUserContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
 export const FONT_FILES = {
@@ -11,6 +12,8 @@ export const FONT_FILES = {
   Inter_700Bold,
   Inter_800ExtraBold,
   Inter_900Black,
+  // Otherwise the first screen is laid out without its icons.
+  ...Ionicons.font,
 };
 
 export const TEXT_STYLES = {

@@ -4,10 +4,10 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useEffect, type ReactNode } from 'react';
+import { createContext, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getServices } from '../../services/registry';
@@ -26,6 +26,8 @@ type Props = {
   isTitleHidden?: boolean;
   /** Keeps the height fixed, for content that changes while the user types. */
   isFullHeight?: boolean;
+  /** For content with vertical gestures of its own. Only the handle then drags the sheet. */
+  isContentDragDisabled?: boolean;
   onClose(): void;
   children: ReactNode;
 };
@@ -52,60 +54,68 @@ export function AppSheet({
   title,
   isTitleHidden = false,
   isFullHeight = false,
+  isContentDragDisabled = false,
   onClose,
   children,
 }: Props) {
+  // The portal renders a screen's sheets as a list.
+  const sheetKey = useId();
   const isScreenFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - SPACING.xxxl;
 
   useEffect(() => Keyboard.dismiss(), []);
+  // The latest subscriber receives the back button, so a render must not subscribe again.
+  const closeSheet = useEffectEvent(onClose);
   // A sheet stays mounted under another screen, which then needs the back button.
   useEffect(
-    () => (isScreenFocused ? getServices().subscribeToBackButton(onClose) : undefined),
-    [isScreenFocused, onClose],
+    () => (isScreenFocused ? getServices().subscribeToBackButton(() => closeSheet()) : undefined),
+    [isScreenFocused],
   );
 
   return (
     <Portal>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        exiting={EXIT_ANIMATION}
-        style={StyleSheet.absoluteFill}
-      >
-        <BottomSheet
-          // Otherwise iOS reads the whole sheet as one element.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableDynamicSizing={!isFullHeight}
-          snapPoints={isFullHeight ? [maxHeight] : undefined}
-          maxDynamicContentSize={maxHeight}
-          topInset={insets.top}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
+      <View key={sheetKey} collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          exiting={EXIT_ANIMATION}
+          style={StyleSheet.absoluteFill}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-              {!isTitleHidden && (
-                <View style={styles.titleRow}>
-                  <AppText variant="title" role="heading" style={styles.title}>
-                    {title}
-                  </AppText>
-                  <IconButton icon="close" label="Close" onPress={onClose} />
-                </View>
-              )}
-              <IsInSheetContext value>{children}</IsInSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Animated.View>
+          <BottomSheet
+            // Otherwise iOS reads the whole sheet as one element.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableContentPanningGesture={!isContentDragDisabled}
+            enableDynamicSizing={!isFullHeight}
+            snapPoints={isFullHeight ? [maxHeight] : undefined}
+            maxDynamicContentSize={maxHeight}
+            topInset={insets.top}
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                {!isTitleHidden && (
+                  <View style={styles.titleRow}>
+                    <AppText variant="title" role="heading" style={styles.title}>
+                      {title}
+                    </AppText>
+                    <IconButton icon="close" label="Close" onPress={onClose} />
+                  </View>
+                )}
+                <IsInSheetContext value>{children}</IsInSheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Animated.View>
+      </View>
     </Portal>
   );
 }

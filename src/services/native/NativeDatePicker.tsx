@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppSheet } from '../../components/sheets/AppSheet';
 import { parseCalendarDate, toCalendarDate } from '../../lib/calendar';
@@ -8,6 +8,10 @@ import { useAppTheme } from '../../theme/theme';
 import type { DatePickerProps } from '../types';
 
 function getRangeProps({ minimumDate, maximumDate }: DatePickerProps) {
+  // The library throws on an inverted range. The form's validation refuses the date instead.
+  if (minimumDate && maximumDate && minimumDate > maximumDate) {
+    return {};
+  }
   return {
     minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
     maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
@@ -31,7 +35,7 @@ function IosDatePicker(props: DatePickerProps) {
   const { dark, palette } = useAppTheme();
   const [date, setDate] = useState(() => parseCalendarDate(props.value));
   return (
-    <AppSheet title="Choose a date" onClose={props.onDismiss}>
+    <AppSheet title="Choose a date" isContentDragDisabled onClose={props.onDismiss}>
       <DateTimePicker
         mode="date"
         display="inline"
@@ -39,6 +43,7 @@ function IosDatePicker(props: DatePickerProps) {
         accentColor={palette.accent}
         themeVariant={dark ? 'dark' : 'light'}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+        style={styles.calendar}
         {...getRangeProps(props)}
       />
       <AppButton label="Done" onPress={() => props.onSelect(toCalendarDate(date))} />
@@ -47,3 +52,7 @@ function IosDatePicker(props: DatePickerProps) {
 }
 
 export const NativeDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+
+const styles = StyleSheet.create({
+  calendar: { alignSelf: 'center' },
+});

@@ -1,10 +1,11 @@
+import { PortalProvider } from '@gorhom/portal';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { DARK_THEME } from '../../theme/theme';
 import { nativeServices } from '.';
 
@@ -14,14 +15,21 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-function renderDatePicker() {
+function renderDatePicker(range: { minimumDate?: string; maximumDate?: string } = {}) {
   const onSelect = jest.fn();
   render(
-    <PaperProvider theme={DARK_THEME}>
+    <ThemeProvider theme={DARK_THEME}>
       <NavigationContainer>
-        <nativeServices.DatePicker value="2026-03-01" onSelect={onSelect} onDismiss={jest.fn()} />
+        <PortalProvider>
+          <nativeServices.DatePicker
+            value="2026-03-01"
+            {...range}
+            onSelect={onSelect}
+            onDismiss={jest.fn()}
+          />
+        </PortalProvider>
       </NavigationContainer>
-    </PaperProvider>,
+    </ThemeProvider>,
   );
   return { onSelect, pickerProps: screen.UNSAFE_getByType(DateTimePicker).props };
 }
@@ -52,6 +60,14 @@ it.each([
 
 it('opens the date picker at local midnight of the date', () => {
   expect(renderDatePicker().pickerProps.value).toEqual(new Date(2026, 2, 1));
+});
+
+it('passes no range to the date picker when minimumDate is after maximumDate', () => {
+  const { pickerProps } = renderDatePicker({
+    minimumDate: '2026-03-02',
+    maximumDate: '2026-03-01',
+  });
+  expect([pickerProps.minimumDate, pickerProps.maximumDate]).toEqual([undefined, undefined]);
 });
 
 it('returns the local calendar date that was picked', () => {
