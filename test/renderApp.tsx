@@ -28,6 +28,13 @@ export async function renderApp({ user, link }: Options = {}): Promise<void> {
   await advanceTime(0);
 }
 
+/** Delivers a deep link to the running app. */
+export async function receiveLink(link: string): Promise<void> {
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+  act(() => listener?.({ url: `consorta://${link}` }));
+  await advanceTime(0);
+}
+
 /** Ends the app's process and starts it again from what it stored. */
 export async function restartApp(link?: string): Promise<void> {
   await screen.unmountAsync();

@@ -1,16 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../dev/fakeServer/fakeServer';
 import { FAKE_SIGN_IN_CODE } from '../../dev/fakeServer/handlers/accounts';
 import { createAdministrator } from '../../test/factories/accounts';
 import { fillField, pressButton, pressSheetButton } from '../../test/interactions';
-import { advanceTime, renderApp } from '../../test/renderApp';
-
-async function receiveLink(link: string): Promise<void> {
-  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
-  act(() => listener?.({ url: `consorta://${link}` }));
-  await advanceTime(0);
-}
+import { receiveLink, renderApp } from '../../test/renderApp';
 
 async function signIn(email: string): Promise<void> {
   await fillField('Work email', email);

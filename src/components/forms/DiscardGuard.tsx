@@ -27,7 +27,7 @@ type Props = {
   form: FormStatus;
 };
 
-/** Asks before the back button or the back gesture leaves a form with unsaved changes. */
+/** Asks before the back button, the back gesture or a deep link leaves a form with unsaved changes. */
 export function DiscardGuard({ form }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();

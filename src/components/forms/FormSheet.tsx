@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { AppButton } from '../AppButton';
 import { Notice } from '../Notice';
 import { AppSheet } from '../sheets/AppSheet';
-import { DiscardSheet } from './DiscardGuard';
+import { DiscardGuard, DiscardSheet } from './DiscardGuard';
 import type { FormStatus } from './useAppForm';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** A form of one or two fields in a bottom sheet. It asks before it closes with unsaved changes. */
+/** A form of one or two fields in a bottom sheet. It asks before unsaved changes are discarded. */
 export function FormSheet({
   form,
   title,
@@ -25,19 +25,26 @@ export function FormSheet({
   children,
 }: Props) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (isConfirmingDiscard) {
-    return <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
-  }
   return (
-    <AppSheet title={title} onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
-      {children}
-      {form.errorMessage ? <Notice tone="danger" title={form.errorMessage} /> : null}
-      <AppButton
-        label={submitLabel}
-        needsConnection={needsConnection}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </AppSheet>
+    <>
+      {isConfirmingDiscard ? (
+        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      ) : (
+        <AppSheet
+          title={title}
+          onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        >
+          {children}
+          {form.errorMessage ? <Notice tone="danger" title={form.errorMessage} /> : null}
+          <AppButton
+            label={submitLabel}
+            needsConnection={needsConnection}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </AppSheet>
+      )}
+      <DiscardGuard form={form} />
+    </>
   );
 }
