@@ -50,6 +50,8 @@ export function TextField({
       : `${formatQuantity(inputProps.value?.length ?? 0)} / ${formatQuantity(characterLimit)}`;
 
   const sharedProps: TextInputProps = {
+    // iOS moves a multiline field above the keyboard only if the field itself does not scroll.
+    scrollEnabled: false,
     ...inputProps,
     'aria-label': label,
     accessibilityHint: errorMessage ?? hint,
@@ -110,5 +112,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

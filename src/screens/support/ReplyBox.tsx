@@ -95,6 +95,7 @@ export function ReplyBox({ request, isAgentView }: Props) {
         <View style={[styles.field, isClosed && styles.disabled]}>
           <TextField
             multiline
+            scrollEnabled
             isLabelHidden
             label="Message"
             placeholder={isClosed ? 'Request closed' : openPlaceholder}
