@@ -17,7 +17,7 @@ export function SwitchRow({ title, subtitle, isOn, isDisabled, onChange }: Props
       trailing={
         <Switch
           accessible
-          aria-checked={isOn}
+          accessibilityState={{ checked: isOn }}
           aria-label={title}
           value={isOn}
           disabled={isDisabled}
