@@ -1,5 +1,10 @@
+import { queryRow } from '../../src/database/query';
 import type { Attachment, AttachmentInput } from '../../src/modules/attachments/schemas';
+import { pool } from '../testServer';
 import type { TestUser } from './accounts';
+import { createCostItem } from './costs';
+import { setUpProject } from './projects';
+import { createDraftReport, createExpenseItem, setUpTrip } from './trips';
 
 export const JPEG_CONTENT: Buffer = Buffer.from(
   'ffd8ffe000104a46494600010100000100010000ffd9',
@@ -36,3 +41,24 @@ export async function createAttachment(
   const response = await sendContent(owner, pending, content).expect(200);
   return response.body as Attachment;
 }
+
+export async function readAttachmentRow({ id }: Attachment) {
+  const sql = 'SELECT upload_state, storage_key FROM attachments WHERE id = $1';
+  return queryRow<{ upload_state: string; storage_key: string }>(pool, sql, [id]);
+}
+
+export async function setUpReceipt() {
+  const fixture = await setUpTrip();
+  const receipt = await createAttachment(fixture.traveller);
+  const items = [createExpenseItem({ attachmentId: receipt.id })];
+  await createDraftReport(fixture.trip, fixture.traveller, items);
+  return { ...fixture, receipt, path: `/attachments/${receipt.id}` };
+}
+
+export async function setUpInvoice() {
+  const { coordinator, project } = await setUpProject();
+  const invoice = await createAttachment(coordinator);
+  const costItem = await createCostItem(coordinator, project, { attachmentId: invoice.id });
+  return { coordinator, project, costItem, path: `/attachments/${invoice.id}` };
+}
+

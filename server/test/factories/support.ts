@@ -35,6 +35,12 @@ export async function createSupportRequest(
   return { ...request, path: `/support-requests/${request.id}` };
 }
 
+export async function createResolvedRequest(user: TestUser, agent: TestUser) {
+  const request = await createSupportRequest(user);
+  await agent.client.post(`${request.path}/resolve`).expect(200);
+  return request;
+}
+
 /** Sends the message without asserting the status. */
 export function postSupportMessage(
   author: TestUser,

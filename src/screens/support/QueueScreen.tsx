@@ -43,10 +43,12 @@ function countRequests(counts: StatusCounts, filter: QueueFilter): number {
     .reduce((sum, { count }) => sum + count, 0);
 }
 
-function listFilterOptions(counts: StatusCounts | undefined) {
+/** The server counts closed requests only in a search. */
+function listFilterOptions(counts: StatusCounts | undefined, search: string) {
   return FILTERS.map((value) => {
     const name = value === 'active' ? 'To do' : getAgentStatus(value).label;
-    const label = counts ? `${name} · ${formatQuantity(countRequests(counts, value))}` : name;
+    const isCounted = counts && (value !== 'closed' || search !== '');
+    const label = isCounted ? `${name} · ${formatQuantity(countRequests(counts, value))}` : name;
     return { value, label };
   });
 }
@@ -134,7 +136,7 @@ export function QueueScreen() {
         >
           <ChipGroup
             label="Status"
-            options={listFilterOptions(counts)}
+            options={listFilterOptions(counts, search)}
             selectedValue={filter}
             onSelect={setFilter}
           />

@@ -63,7 +63,7 @@ export function selectMessages(database: Queryable, requestIds: readonly string[
   );
 }
 
-/** A row lock, so that writes to one request and the closing job take turns. */
+/** A row lock, which serialises the writes to one request and the closing job. */
 export function lockRequest(database: Queryable, requestId: string) {
   return executeStatement(database, 'SELECT FROM support_requests WHERE id = $1 FOR UPDATE', [
     requestId,

@@ -19,8 +19,7 @@ import {
 import { attachedFileSchema } from '../attachments/schemas';
 
 const MAX_APP_DETAIL_LENGTH = 100;
-/** "<sort key>_<request ID>" of the previous page's last item. */
-const CURSOR_PATTERN = /^-?\d{1,15}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const CURSOR_PATTERN = /^\d{1,16}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export const supportRequestParamsSchema = z.object({ requestId: idSchema });
 
@@ -111,7 +110,7 @@ export const queueFilterSchema = z.object({
     .describe('`active` is open or in progress'),
   search: createTextSchema({ maxLength: MAX_SEARCH_LENGTH, isRequired: false })
     .optional()
-    .describe("Part of the subject, a message, or the requester's name, email or organisation"),
+    .describe("Words of the subject, one message, the requester's name and email, or their organisation"),
   cursor: z.string().regex(CURSOR_PATTERN, 'This is not a valid page.').optional(),
 });
 export type QueueFilter = z.infer<typeof queueFilterSchema>;
@@ -126,7 +125,7 @@ export const queuePageSchema = createListSchema(queueItemSchema)
     nextCursor: z.string().nullable(),
     counts: z
       .array(z.object({ status: z.enum(SUPPORT_STATUSES), count: z.int() }))
-      .describe('The requests that match `search`, for each status that has any'),
+      .describe('For each status that has matches. `closed` is counted only with `search`'),
   })
   .meta({ id: 'SupportQueuePage' });
 export type SupportQueuePage = z.infer<typeof queuePageSchema>;

@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
-  createAdministrator,
-  createMember,
   signInUser,
   type TestUser,
 } from '../../../test/factories/accounts';
 import { createAttachment, createPendingAttachment } from '../../../test/factories/attachments';
 import {
+  createResolvedRequest,
   createSupportAgent,
   createSupportRequest,
   postSupportMessage,
   postSupportRequest,
   readSupportRequest,
 } from '../../../test/factories/support';
-import { dependencies, listEnqueuedEmails, pool, setTime } from '../../../test/testServer';
+import { dependencies, pool, setTime } from '../../../test/testServer';
 import { closeResolvedRequestsJob } from './closingJob';
 
 let agent: TestUser;
@@ -27,12 +26,6 @@ beforeAll(async () => {
 beforeEach(async () => {
   user = await signInUser();
 });
-
-async function createResolvedRequest() {
-  const request = await createSupportRequest(user);
-  await agent.client.post(`${request.path}/resolve`).expect(200);
-  return request;
-}
 
 describe('a new request', () => {
   it('is open, with its description and files as the first message', async () => {
@@ -142,7 +135,7 @@ describe('a reply', () => {
 
 describe('a request resolved on 12 October at 09:00', () => {
   it('reopens on a reply just before the 14 days end', async () => {
-    const request = await createResolvedRequest();
+    const request = await createResolvedRequest(user, agent);
     setTime('2026-10-26T08:59:59Z');
     await postSupportMessage(user, request).expect(201);
     const reopenedRequest = await readSupportRequest(user, request);
@@ -150,14 +143,14 @@ describe('a request resolved on 12 October at 09:00', () => {
   });
 
   it('refuses a reply after 14 days although the job has not run', async () => {
-    const request = await createResolvedRequest();
+    const request = await createResolvedRequest(user, agent);
     setTime('2026-10-26T09:00:00Z');
     const response = await postSupportMessage(user, request).expect(422);
     expect(response.body).toMatchObject({ code: 'REQUEST_CLOSED' });
   });
 
   it('keeps its closing time when an agent adds a reply', async () => {
-    const request = await createResolvedRequest();
+    const request = await createResolvedRequest(user, agent);
     setTime('2026-10-20T09:00:00Z');
     await postSupportMessage(agent, request).expect(201);
     expect((await readSupportRequest(user, request)).closesAt).toBe('2026-10-26T09:00:00.000Z');
@@ -167,7 +160,7 @@ describe('a request resolved on 12 October at 09:00', () => {
     ['2026-10-26T08:59:59Z', 'resolved'],
     ['2026-10-26T09:00:00Z', 'closed'],
   ])('after the job at %s is stored as %s', async (time, expectedStatus) => {
-    const { id } = await createResolvedRequest();
+    const { id } = await createResolvedRequest(user, agent);
     setTime(time);
     await closeResolvedRequestsJob.run(dependencies);
     const { rows } = await pool.query('SELECT status FROM support_requests WHERE id = $1', [id]);
@@ -193,127 +186,3 @@ describe('deleting', () => {
   });
 });
 
-describe('email to the user', () => {
-  async function listSubjects() {
-    return (await listEnqueuedEmails(user.email)).map((email) => email.subject);
-  }
-
-  it.each([
-    [false, 'Support replied: Exchange rate'],
-    [true, 'Support needs your reply: Exchange rate'],
-  ])('follows a message with isInformationRequest=%s', async (isInformationRequest, subject) => {
-    await postSupportMessage(agent, await createSupportRequest(user), { isInformationRequest });
-    expect(await listSubjects()).toEqual([subject]);
-  });
-
-  it('links to the request', async () => {
-    const request = await createSupportRequest(user);
-    await postSupportMessage(agent, request);
-    const [email] = await listEnqueuedEmails(user.email);
-    expect(email?.text).toContain(`consorta://support-request?requestId=${request.id}`);
-  });
-
-  it('follows a resolution', async () => {
-    await createResolvedRequest();
-    expect(await listSubjects()).toEqual(['Resolved: Exchange rate']);
-  });
-
-  it('does not follow their own reply', async () => {
-    await postSupportMessage(user, await createSupportRequest(user));
-    expect(await listSubjects()).toEqual([]);
-  });
-
-  it('has a subject of one line', async () => {
-    await postSupportMessage(agent, await createSupportRequest(user, { subject: 'One\r\nTwo' }));
-    expect(await listSubjects()).toEqual(['Support replied: One Two']);
-  });
-
-  it('is enqueued with retries and backoff', async () => {
-    await createResolvedRequest();
-    const { rows } = await pool.query(
-      `SELECT retry_limit, retry_backoff FROM pgboss.job WHERE data ->> 'to' = $1`,
-      [user.email],
-    );
-    expect(rows).toEqual([{ retry_limit: 12, retry_backoff: true }]);
-  });
-
-  it('is enqueued during an SMTP outage', async () => {
-    const sendEmail = vi.spyOn(dependencies.mailer, 'sendEmail').mockRejectedValue(new Error());
-    onTestFinished(() => sendEmail.mockRestore());
-    await postSupportMessage(agent, await createSupportRequest(user)).expect(201);
-    expect(await listSubjects()).toHaveLength(1);
-  });
-});
-
-describe('access', () => {
-  it.each([
-    ['get', ''],
-    ['delete', ''],
-    ['post', '/messages'],
-    ['post', '/resolve'],
-    ['post', '/close'],
-  ] as const)("refuses %s %s on another user's request", async (method, suffix) => {
-    const { path } = await createSupportRequest(await signInUser());
-    await user.client[method](path + suffix)
-      .send({ body: 'Hello' })
-      .expect(403);
-  });
-
-  it("keeps a request from the administrator of its user's organisation", async () => {
-    const administrator = await createAdministrator();
-    const { path } = await createSupportRequest(await createMember(administrator));
-    await administrator.client.get(path).expect(403);
-  });
-
-  it("leaves other users' requests out of an agent's own list", async () => {
-    await createSupportRequest(user);
-    await (await createSupportAgent()).client.get('/support-requests').expect({ items: [] });
-  });
-
-  it("refuses the ID of another user's request", async () => {
-    const { id } = await createSupportRequest(await signInUser());
-    await postSupportRequest(user, { id }).expect(403);
-  });
-
-  it("refuses the ID of another user's message", async () => {
-    const { messages } = await createSupportRequest(await signInUser());
-    const request = await createSupportRequest(user);
-    await postSupportMessage(user, request, { id: messages[0]?.id }).expect(422);
-  });
-
-  it.each(['/resolve', '/close'])('refuses %s for the requester', async (suffix) => {
-    await user.client.post((await createSupportRequest(user)).path + suffix).expect(403);
-  });
-
-  it('refuses an information request from the requester', async () => {
-    const request = await createSupportRequest(user);
-    await postSupportMessage(user, request, { isInformationRequest: true }).expect(403);
-  });
-
-  it("keeps a request's files from other users", async () => {
-    const { id } = await createAttachment(user);
-    await createSupportRequest(user, { attachmentIds: [id] });
-    await (await signInUser()).client.get(`/attachments/${id}`).expect(403);
-  });
-
-  it("lets an agent read a request's files", async () => {
-    const { id } = await createAttachment(user);
-    await createSupportRequest(user, { attachmentIds: [id] });
-    await agent.client.get(`/attachments/${id}`).expect(200);
-  });
-
-  it("lets the requester read an agent's files", async () => {
-    const { id } = await createAttachment(agent);
-    await postSupportMessage(agent, await createSupportRequest(user), { attachmentIds: [id] });
-    await user.client.get(`/attachments/${id}`).expect(200);
-  });
-
-  it('keeps files outside a request from an agent', async () => {
-    await agent.client.get(`/attachments/${(await createAttachment(user)).id}`).expect(403);
-  });
-
-  it("refuses another user's file as an attachment", async () => {
-    const { id } = await createAttachment(await signInUser());
-    await postSupportRequest(user, { attachmentIds: [id] }).expect(403);
-  });
-});
