@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createAdministrator, getDemoAccount } from '../../e2e/factories/accounts';
 import { createPdf, createPhoto } from '../../e2e/factories/attachments';
-import { createStaffMember } from '../../e2e/factories/people';
+import { createPartnerAdministrator, createStaffMember } from '../../e2e/factories/people';
 import { createProject } from '../../e2e/factories/projects';
 import { createDraftReport, createExpenseItem, createTrip } from '../../e2e/factories/trips';
 import {
@@ -15,6 +15,7 @@ import {
 import { attachFiles } from '../../e2e/support/files';
 import type { DemoLoginName } from '../demo/logins';
 import { DENIED_PERMISSIONS_STORAGE_KEY } from '../preview/storageKeys';
+import type { FileContent } from '../stack/uploadAttachment';
 import { captureState, failRequests } from './capture';
 
 async function openDemoTrips(page: Page, loginName: DemoLoginName, acronym = 'GRIDX') {
@@ -66,6 +67,18 @@ captureState('trips-empty', async (page) => {
   await getText(page, 'No trips yet').waitFor();
 });
 
+captureState('trips-associated-partner', async (page) => {
+  const coordinator = await createAdministrator();
+  const project = await createProject(coordinator);
+  const account = await createPartnerAdministrator(coordinator, project);
+  await coordinator.sendRequest('patch', '/projects/{projectId}/partners/{orgId}', {
+    path: { projectId: project.id, orgId: account.orgId },
+    body: { kind: 'associated' },
+  });
+  await openApp(page, { account, link: `trips?projectId=${project.id}` });
+  await getText(page, 'No travel costs to claim').waitFor();
+});
+
 captureState('trips-detail', async (page) => {
   await openDemoTrips(page, 'coordinator');
   await pressButton(page, /^Brno/);
@@ -79,6 +92,12 @@ captureState('trips-edit', async (page) => {
 });
 
 captureState('trips-report-draft', (page) => openDemoReport(page, 'coordinator', /^Brno/));
+
+captureState('trips-report-submit', async (page) => {
+  await openNewReport(page);
+  await pressButton(page, 'Submit report');
+  await getText(page, '1 item has no receipt').waitFor();
+});
 
 captureState('trips-report-empty', (page) => openDemoReport(page, 'supervisor', /^Brno/));
 
@@ -166,4 +185,23 @@ captureState('attachments-viewer', async (page) => {
   await openDemoReport(page, 'coordinator', /^Brno/);
   await pressButton(page, /^Receipt for Hotel/);
   await pressButton(page, 'Zoom in');
+});
+
+async function openPickedFile(page: Page, file: FileContent) {
+  await openNewReport(page);
+  await pressButton(page, 'Add item');
+  await pressButton(page, 'Add receipt');
+  await attachFiles(page, 'Files', [file]);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await pressButton(page, `Open ${file.fileName}`);
+}
+
+captureState('attachments-viewer-pdf', async (page) => {
+  await openPickedFile(page, createPdf());
+  await page.getByTitle('PDF').waitFor();
+});
+
+captureState('attachments-viewer-unreadable', async (page) => {
+  await openPickedFile(page, { ...createPhoto(), content: Buffer.from('Damaged') });
+  await getText(page, 'This file cannot be shown here').waitFor();
 });

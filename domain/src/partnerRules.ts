@@ -3,6 +3,9 @@ import { validateRatio } from './ratio';
 /** An associated partner takes part without EU funding, and files no statement (Article 9.1). */
 export const PARTNER_KINDS = ['beneficiary', 'associated'] as const;
 
+export const ASSOCIATED_PARTNER_MESSAGE =
+  'Your organisation is an associated partner, so it claims no costs in this project. The coordinator can change its role.';
+
 export const PIC_LENGTH = 9;
 const MAX_PARTNER_NUMBER = 999;
 

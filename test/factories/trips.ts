@@ -6,6 +6,8 @@ import {
   type StoredTrip,
 } from '../../dev/fakeServer/handlers/trips';
 import type { Schema } from '../../src/lib/apiContract';
+import { createStaffMember } from './accounts';
+import { createProject } from './projects';
 
 type User = Schema<'User'>;
 type ItemInput = Schema<'ExpenseItemInput'>;
@@ -24,6 +26,15 @@ export function createTrip(
     travellerIds: [creator.id],
   });
   return trips.saveItem(trip.id, { ...trip, ...overrides });
+}
+
+/** A member of staff on a trip. `link` opens their expense report. */
+export function setUpTrip(tripOverrides: Partial<StoredTrip> = {}) {
+  const user = createStaffMember();
+  const project = createProject(user);
+  const trip = createTrip(user, project, tripOverrides);
+  const query = `projectId=${project.id}&tripId=${trip.id}`;
+  return { user, project, trip, query, link: `expense-report?${query}` };
 }
 
 /** By default a draft with one flight of 286.40 EUR. */

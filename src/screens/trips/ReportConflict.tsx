@@ -15,7 +15,7 @@ import type { OwnReportProps } from './useOwnReport';
 
 const TITLE = 'Choose a version';
 
-/** Takes the place of the report while the phone's draft and the server's copy differ. */
+/** Replaces the report while the phone's draft and the server's copy differ. */
 export function ReportConflict({ project, trip, report }: OwnReportProps) {
   const tripsQuery = useTrips(project.id);
   const [choice, setChoice] = useState<'phone' | 'server'>();

@@ -41,7 +41,7 @@ export function TravellersField({ control, trip }: Props) {
   );
   const hiddenCount = matches.filter((member) => !visibleMembers.includes(member)).length;
 
-  function findReasonToStay(userId: string): string | undefined {
+  function findRemovalRestriction(userId: string): string | undefined {
     const status = trip?.travellers.find((traveller) => traveller.userId === userId)?.reportStatus;
     if (status === 'submitted' || status === 'approved') {
       return 'Has submitted an expense report';
@@ -84,10 +84,12 @@ export function TravellersField({ control, trip }: Props) {
               key={userId}
               role="checkbox"
               title={displayName}
-              subtitle={findReasonToStay(userId)}
+              subtitle={findRemovalRestriction(userId)}
               leading={<Monogram name={displayName} />}
               isSelected={selectedIds.includes(userId)}
-              isDisabled={selectedIds.includes(userId) && findReasonToStay(userId) !== undefined}
+              isDisabled={
+                selectedIds.includes(userId) && findRemovalRestriction(userId) !== undefined
+              }
               onPress={() => toggleTraveller(userId)}
             />
           ))}

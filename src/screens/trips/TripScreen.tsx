@@ -1,5 +1,6 @@
 import { sumExpenseItems } from '@consorta/domain/expenseRules';
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
+import { ASSOCIATED_PARTNER_MESSAGE } from '@consorta/domain/partnerRules';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { AppButton } from '../../components/AppButton';
 import { ListCard } from '../../components/Card';
@@ -7,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
@@ -15,6 +17,7 @@ import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import { STATUSES, type StatusAppearance } from '../../components/statuses';
 import { useCurrentUser } from '../../hooks/session';
+import { useIsAssociatedPartner } from '../../hooks/useIsAssociatedPartner';
 import { useWorkPackages } from '../../hooks/workPackages';
 import type { Schema } from '../../lib/apiContract';
 import { countDaysBetween, formatDateRange } from '../../lib/calendar';
@@ -89,7 +92,9 @@ function TripView({ project, trip }: TripProps) {
   const report = useOwnReport({ project, trip });
   const params = { projectId: project.id, tripId: trip.id };
   const openReport = () => navigation.navigate('ExpenseReport', params);
-  const canOpenReport = report.isTraveller && (report.isStarted || !trip.isLocked);
+  const isAssociatedPartner = useIsAssociatedPartner(project.id);
+  const canStartReport = !trip.isLocked && !isAssociatedPartner;
+  const canOpenReport = report.isTraveller && (report.isStarted || canStartReport);
   const canEdit = trip.canEdit && !trip.isLocked;
   const hasReports = report.isStarted || trip.travellers.some((item) => item.reportStatus);
 
@@ -118,6 +123,7 @@ function TripView({ project, trip }: TripProps) {
     <Screen header={header} footer={footer}>
       <ScreenScrollView>
         <LockedNotice trip={trip} />
+        {isAssociatedPartner && <Notice tone="info" title={ASSOCIATED_PARTNER_MESSAGE} />}
         {!report.isTraveller && report.isStarted && (
           <RemovedTravellerNotice action={{ label: 'View', onPress: openReport }} />
         )}

@@ -1,4 +1,5 @@
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
+import { ASSOCIATED_PARTNER_MESSAGE } from '@consorta/domain/partnerRules';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
@@ -12,15 +13,18 @@ import { ScreenList } from '../../components/screen/ScreenList';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { usePendingReports } from '../../hooks/expenseReports';
 import { useProject } from '../../hooks/projects';
 import { useTrips } from '../../hooks/trips';
+import { useIsAssociatedPartner } from '../../hooks/useIsAssociatedPartner';
 import type { Schema } from '../../lib/apiContract';
 import { SPACING } from '../../theme/metrics';
 import { TripCard } from './TripCard';
 
 function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseReport'>[] }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <Section title="Waiting for approval" summary={formatCount(reports.length, 'report')}>
@@ -31,7 +35,7 @@ function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseR
               title={filerName}
               subtitle={destination}
               value={formatEuros(totalEur)}
-              leading={<Monogram name={filerName} />}
+              leading={!isNarrow && <Monogram name={filerName} />}
               onPress={() => navigation.navigate('ExpenseReview', { reportId })}
             />
           ))}
@@ -47,9 +51,10 @@ function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseR
 type ListProps = {
   project: Schema<'Project'>;
   trips: readonly Schema<'Trip'>[];
+  isAssociatedPartner: boolean;
 };
 
-function TripList({ project, trips }: ListProps) {
+function TripList({ project, trips, isAssociatedPartner }: ListProps) {
   const pendingReports = usePendingReports(project).data ?? [];
   return (
     <ScreenList
@@ -59,11 +64,19 @@ function TripList({ project, trips }: ListProps) {
       renderItem={(trip) => <TripCard project={project} trip={trip} />}
       header={pendingReports.length > 0 && <PendingReports reports={pendingReports} />}
       emptyState={
-        <EmptyState
-          icon="airplane"
-          title="No trips yet"
-          message="Add a trip and say who travelled. Each traveller can then claim their costs, with receipts."
-        />
+        isAssociatedPartner ? (
+          <EmptyState
+            icon="link"
+            title="No travel costs to claim"
+            message={ASSOCIATED_PARTNER_MESSAGE}
+          />
+        ) : (
+          <EmptyState
+            icon="airplane"
+            title="No trips yet"
+            message="Add a trip and say who travelled. Each traveller can then claim their costs, with receipts."
+          />
+        )
       }
     />
   );
@@ -76,6 +89,7 @@ export function TripsScreen({ route }: Props) {
   const navigation = useNavigation();
   const projectQuery = useProject(projectId);
   const tripsQuery = useTrips(projectId);
+  const isAssociatedPartner = useIsAssociatedPartner(projectId);
   const project = projectQuery.data;
   const trips = tripsQuery.data;
   if (!project || !trips) {
@@ -83,7 +97,7 @@ export function TripsScreen({ route }: Props) {
   }
 
   const subtitle = `${project.acronym} · ${formatCount(trips.length, 'trip')}`;
-  const footer = (
+  const footer = !isAssociatedPartner && (
     <ScreenFooter>
       <AppButton
         label="Add trip"
@@ -95,7 +109,7 @@ export function TripsScreen({ route }: Props) {
   );
   return (
     <Screen header={<ScreenHeader title="Trips" subtitle={subtitle} />} footer={footer}>
-      <TripList project={project} trips={trips} />
+      <TripList project={project} trips={trips} isAssociatedPartner={isAssociatedPartner} />
     </Screen>
   );
 }

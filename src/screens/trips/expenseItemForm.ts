@@ -40,7 +40,7 @@ function serialiseItem(item: ExpenseItem): string {
 }
 
 /**
- * Puts `newItems` in the place of `oldItem`, or at the end. It is found by its content, because
+ * Replaces `oldItem` with `newItems`, or appends them. `oldItem` is matched by value, because
  * another device can reorder the list while the form is open.
  */
 export function replaceItem(

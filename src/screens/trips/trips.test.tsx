@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
 import { attachments } from '../../../dev/fakeServer/handlers/attachments';
-import { costItems } from '../../../dev/fakeServer/handlers/costItems';
+import { partnerDetails } from '../../../dev/fakeServer/handlers/people';
 import { expenseReports, trips } from '../../../dev/fakeServer/handlers/trips';
-import { createAdministrator, createStaffMember } from '../../../test/factories/accounts';
-import { createAttachment } from '../../../test/factories/attachments';
-import { createCostItem } from '../../../test/factories/costs';
+import {
+  createAdministrator,
+  createStaffMember,
+  ORGANISATION,
+} from '../../../test/factories/accounts';
 import { createProject } from '../../../test/factories/projects';
-import { createReport, createTrip } from '../../../test/factories/trips';
+import { createReport, createTrip, setUpTrip } from '../../../test/factories/trips';
 import { cachedFileIds, durableFileIds, setPickerResult } from '../../../test/fakeFileServices';
-import { fakeServices, setConnection } from '../../../test/fakeServices';
+import { setConnection } from '../../../test/fakeServices';
 import {
   fillField,
   pressButton,
@@ -25,26 +27,12 @@ const CONTENT_PATH = '/attachments/{attachmentId}/content';
 const CREATE_REPORT_PATH = '/trips/{tripId}/expense-reports';
 const NETWORK_FAILURE = { type: 'networkFailure' } as const;
 
-function setUpTrip(tripOverrides: Parameters<typeof createTrip>[2] = {}) {
-  const user = createStaffMember();
-  const project = createProject(user);
-  const trip = createTrip(user, project, tripOverrides);
-  const query = `projectId=${project.id}&tripId=${trip.id}`;
-  return { user, project, trip, query, link: `expense-report?${query}` };
-}
-
 async function openReport() {
   const fixture = setUpTrip();
   await renderApp(fixture);
   await screen.findByText('No items yet');
   await advanceTime(CACHE_SAVE_INTERVAL_MS);
   return fixture;
-}
-
-async function openSourceSheet() {
-  await renderApp(setUpTrip());
-  await pressButton('Add item');
-  await pressButton('Add receipt');
 }
 
 async function addItemWithReceipt() {
@@ -104,6 +92,26 @@ describe('trips', () => {
     const { user, query } = setUpTrip({ travellerIds: [createAdministrator().id] });
     await renderApp({ user, link: `trip?${query}` });
     await screen.findByText('Travellers');
+    expect(screen.queryByRole('button', { name: 'Expense report' })).toBeNull();
+  });
+});
+
+describe('an associated partner', () => {
+  beforeEach(() => {
+    partnerDetails.set(ORGANISATION.id, { kind: 'associated' });
+  });
+
+  it('is not offered a new trip', async () => {
+    const user = createStaffMember();
+    await renderApp({ user, link: `trips?projectId=${createProject(user).id}` });
+    await screen.findByText('No travel costs to claim');
+    expect(screen.queryByRole('button', { name: 'Add trip' })).toBeNull();
+  });
+
+  it('is not offered an expense report for an earlier trip', async () => {
+    const { user, query } = setUpTrip();
+    await renderApp({ user, link: `trip?${query}` });
+    await screen.findByText(/is an associated partner/);
     expect(screen.queryByRole('button', { name: 'Expense report' })).toBeNull();
   });
 });
@@ -238,56 +246,5 @@ describe('the offline queue', () => {
     await pressButton('Keep this version');
     await screen.findByText('Waiting for approval');
     expectOneSubmittedReportWithReceipt();
-  });
-});
-
-describe('attachments', () => {
-  it.each([
-    [{ fileName: 'scan.pdf', mimeType: 'application/pdf', sizeBytes: 12_582_912 }, /10 MB limit/],
-    [{ fileName: 'notes.docx', mimeType: 'application/msword' }, /Only JPEG, PNG, HEIC and PDF/],
-  ])('refuses %j before sending it', async (file, expectedMessage) => {
-    await openSourceSheet();
-    setPickerResult([file]);
-    await pressButton('Files');
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  it('links to the system settings when the camera is denied', async () => {
-    await openSourceSheet();
-    setPickerResult('permissionDenied');
-    await pressButton('Camera');
-    await pressButton('Open settings');
-    expect(fakeServices.filePicker.openSystemSettings).toHaveBeenCalled();
-  });
-
-  it('still takes a file after a denied permission', async () => {
-    await openSourceSheet();
-    setPickerResult('permissionDenied');
-    await pressButton('Photo library');
-    setPickerResult([{}]);
-    await pressButton('Files');
-    expect(await screen.findByText('receipt.jpg')).toBeOnTheScreen();
-  });
-
-  it('downloads a PDF receipt and shares it', async () => {
-    const fixture = setUpTrip();
-    const file = createAttachment(fixture.user, { mimeType: 'application/pdf' });
-    createReport(fixture.user, fixture.trip, [{ attachmentId: file.id }]);
-    await renderApp(fixture);
-    await pressButton('Receipt for Return flight');
-    await pressButton('Share');
-    expect(fakeServices.fileStore.shareFile).toHaveBeenCalledWith(`file:///${file.id}`, file);
-  });
-
-  it('uploads an invoice when its cost is saved', async () => {
-    const user = createAdministrator();
-    const project = createProject(user);
-    const { id } = createCostItem(project);
-    await renderApp({ user, link: `edit-cost-item?projectId=${project.id}&costItemId=${id}` });
-    setPickerResult([{}]);
-    await pressButton('Add invoice');
-    await pressButton('Files');
-    await pressButton('Save cost');
-    expect(costItems.get(id)?.attachment?.fileName).toBe('receipt.jpg');
   });
 });

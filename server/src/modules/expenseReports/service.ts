@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../../http/context';
 import { ConflictError } from '../../http/errors';
 import { assertAttachable } from '../attachments/service';
+import { assertClaimsCosts } from '../partners/beneficiaryGuard';
 import { lockOpenTrip } from '../trips/tripAccess';
 import * as queries from './queries';
 import { appendReportEvent, assertTraveller, getReport, lockReport } from './reportAccess';
@@ -31,6 +32,7 @@ export async function createReport(
   const { database, user } = context;
   const access = await lockOpenTrip(context, tripId);
   assertTraveller(access);
+  await assertClaimsCosts(context, access.membership);
   const items = itemInputs.map(toItemValues);
   await assertAttachable(context, listAttachmentIds(items));
 

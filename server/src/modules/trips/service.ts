@@ -7,6 +7,7 @@ import { requireProjectRole } from '../access/service';
 import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
 import { selectOwnReports } from '../expenseReports/queries';
 import type { ExpenseReport } from '../expenseReports/schemas';
+import { assertClaimsCosts } from '../partners/beneficiaryGuard';
 import * as queries from './queries';
 import type { Trip, TripFields, TripInput, TripUpdate } from './schemas';
 import {
@@ -95,6 +96,7 @@ export async function createTrip(
   await acquireLocks(database, { sharedProjectIds: [projectId] });
   // The partner may have been removed while this request waited for the lock.
   const membership = await requireProjectRole(context, projectId, 'staff');
+  await assertClaimsCosts(context, membership);
   await assertValidTrip(context, membership, fields);
 
   if (!(await queries.insertTrip(database, membership, tripId, fields))) {
@@ -145,7 +147,9 @@ export async function deleteTrip(context: RequestContext, tripId: string): Promi
   const { trip, membership } = await lockOpenTrip(context, tripId);
   assertCanEditTrip({ trip, membership });
   if (!(await queries.deleteTripWithoutReports(context.database, tripId))) {
-    throw new RuleError('TRIP_HAS_REPORTS', 'A trip with expense reports cannot be deleted.');
+    const message =
+      'A traveller, or someone who was removed from this trip, has an expense report for it, so it cannot be deleted.';
+    throw new RuleError('TRIP_HAS_REPORTS', message);
   }
   await appendTripEvent(context, membership, tripId, {
     action: 'deleted',
