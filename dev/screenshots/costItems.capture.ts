@@ -1,12 +1,21 @@
 import type { Page } from '@playwright/test';
 import { createAdministrator } from '../../e2e/factories/accounts';
+import { createPdf } from '../../e2e/factories/attachments';
 import { createCostItem } from '../../e2e/factories/costs';
 import { createWorkPackage } from '../../e2e/factories/plan';
 import { createProject } from '../../e2e/factories/projects';
 import { getPeriodId, markStatementReady, submitPeriod } from '../../e2e/factories/reports';
-import { fillField, getText, openApp, pressButton, selectOption } from '../../e2e/support/app';
+import {
+  fillField,
+  getText,
+  openApp,
+  pressButton,
+  selectDate,
+  selectOption,
+} from '../../e2e/support/app';
+import { attachFiles } from '../../e2e/support/files';
 import type { Schema } from '../../src/lib/apiContract';
-import { captureState } from './capture';
+import { captureState, failRequests } from './capture';
 
 const COST_ITEMS: Partial<Schema<'CostItemInput'>>[] = [
   {
@@ -28,6 +37,13 @@ const COST_ITEMS: Partial<Schema<'CostItemInput'>>[] = [
   { category: 'travel', date: '2025-06-12', description: 'Ferry charter', amount: '1840.00' },
   { category: 'equipment', date: '2025-02-17', amount: '6450.10', currency: 'CZK', fxRate: '0.05' },
 ];
+
+const EQUIPMENT: Partial<Schema<'CostItemInput'>> = {
+  category: 'equipment',
+  description: 'Battery test bench',
+  amount: '300000.00',
+  depreciation: { startDate: '2025-07-01', usefulLifeMonths: 36, usageShare: '0.5' },
+};
 
 async function openCosts(page: Page, { items = COST_ITEMS, isLocked = false } = {}) {
   const account = await createAdministrator();
@@ -75,15 +91,47 @@ captureState('costs-locked-item', async (page) => {
   await getText(page, 'Exchange rate').waitFor();
 });
 
+async function attachInvoice(page: Page) {
+  await openCosts(page);
+  await pressButton(page, /^Power quality/);
+  await pressButton(page, 'Add invoice');
+  await attachFiles(page, 'Files', [createPdf({ merchant: 'Norr AB' })]);
+  await getText(page, 'norr-ab.pdf').waitFor();
+}
+
+captureState('costs-invoice', async (page) => {
+  await attachInvoice(page);
+  await getText(page, 'norr-ab.pdf').scrollIntoViewIfNeeded();
+});
+
+captureState('costs-invoice-upload-failed', async (page) => {
+  await attachInvoice(page);
+  await failRequests(page, /^\/attachments$/);
+  await pressButton(page, 'Save cost');
+  await getText(page, 'Upload failed').scrollIntoViewIfNeeded();
+});
+
+async function openEquipment(page: Page, isLocked: boolean) {
+  await openCosts(page, { items: [EQUIPMENT], isLocked });
+  await pressButton(page, /^Battery test bench/);
+  await getText(page, 'Claimed in all').waitFor();
+}
+
+async function enterEndOfUse(page: Page) {
+  await page.getByRole('radio', { name: 'Use ends early' }).click();
+  await selectDate(page, 'Last day of use', '2027-03-31');
+}
+
 captureState('costs-depreciation', async (page) => {
-  const account = await createAdministrator();
-  const project = await createProject(account);
-  const { id } = await createCostItem(account, project, {
-    category: 'equipment',
-    amount: '300000.00',
-    depreciation: { startDate: '2025-07-01', usefulLifeMonths: 36, usageShare: '0.5' },
-  });
-  const query = `projectId=${project.id}&periodId=${getPeriodId(project)}&costItemId=${id}`;
-  await openApp(page, { account, link: `edit-cost-item?${query}` });
+  await openEquipment(page, false);
+  await enterEndOfUse(page);
   await getText(page, 'Claimed in all').scrollIntoViewIfNeeded();
+});
+
+captureState('costs-locked-equipment', (page) => openEquipment(page, true));
+
+captureState('costs-end-of-use', async (page) => {
+  await openEquipment(page, true);
+  await pressButton(page, /^End of use/);
+  await enterEndOfUse(page);
 });

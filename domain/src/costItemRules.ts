@@ -48,8 +48,8 @@ export function calculateCostInPeriod(item: DatedCost, period: DateRange): Fract
 }
 
 /**
- * Rounds each category once, as the statement does. `roundingEur` is what the items' rounded
- * values lack to add up to `totalEur`.
+ * Rounds each category once, as the statement does. `roundingEur` is `totalEur` minus the sum of
+ * the rounded items.
  */
 export function sumCostItems<Item extends CurrencyAmount & { category: CostCategory }>(
   items: readonly Item[],

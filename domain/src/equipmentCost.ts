@@ -7,14 +7,14 @@ const MAX_USEFUL_LIFE_MONTHS = 600;
 export interface Depreciation {
   /** Of its use on the project, and of its useful life. */
   startDate: string;
+  /** The last day of its use on the project, if it was sold, broke or left the project. */
+  endDate?: string;
   usefulLifeMonths: number;
   /** The project's share of its use: "0.5". */
   usageShare: string;
 }
 
 export interface Equipment extends Depreciation {
-  /** Of its use on the project. */
-  endDate?: string;
   priceEur: FractionInput;
 }
 
@@ -32,12 +32,21 @@ export function validateUseStart(startDate: string, purchaseDate: string): strin
   return startDate < purchaseDate ? 'Its use cannot start before the date of the cost.' : undefined;
 }
 
-/** Months after the useful life do not count. */
-export function countMonthsUsed(
-  equipment: Omit<Equipment, 'priceEur'>,
-  period: DateRange,
-): Fraction {
-  const { startDate, endDate = ALL_DATES.endDate, usefulLifeMonths } = equipment;
+export function validateUseEnd(endDate: string, startDate: string): string | undefined {
+  return endDate < startDate ? 'Its use cannot end before it starts.' : undefined;
+}
+
+/** The first day that is claimed differently when the end of use changes. Undefined is no end. */
+export function getFirstChangedDate(
+  oldEndDate = ALL_DATES.endDate,
+  newEndDate = ALL_DATES.endDate,
+): string {
+  return shiftDate(oldEndDate < newEndDate ? oldEndDate : newEndDate, 1);
+}
+
+/** Months after the useful life or the end of use do not count. */
+export function countMonthsUsed(depreciation: Depreciation, period: DateRange): Fraction {
+  const { startDate, endDate = ALL_DATES.endDate, usefulLifeMonths } = depreciation;
   const countUntil = (date: string) => {
     const usedRange = intersectRanges({ startDate, endDate }, { startDate, endDate: date });
     return usedRange ? Fraction.min(countMonths(usedRange), usefulLifeMonths) : Fraction.ZERO;

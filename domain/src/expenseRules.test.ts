@@ -1,6 +1,6 @@
 import { sumExpenseItems } from './expenseRules';
 
-it('reports what the rounded items lack to add up to the total', () => {
+it('reports the difference between the total and the sum of the rounded items', () => {
   const item = { amount: '10.00', currency: 'SEK', fxRate: '0.0875' };
   expect(sumExpenseItems([item, item])).toEqual({ totalEur: '1.75', roundingEur: '-0.01' });
 });

@@ -12,7 +12,7 @@ export const EMPTY_REPORT_MESSAGE = 'Add an item before you submit this report.'
 export const NOT_TRAVELLER_MESSAGE =
   'Only the people who travelled on this trip can file an expense report for it.';
 
-/** Rounds once. `roundingEur` is what the items' rounded values lack to add up to `totalEur`. */
+/** Rounds once. `roundingEur` is `totalEur` minus the sum of the rounded items. */
 export function sumExpenseItems(items: readonly CurrencyAmount[]) {
   const values = items.map(calculateEurValue);
   const total = Fraction.sum(values).round(2);

@@ -61,4 +61,3 @@ export async function setUpInvoice() {
   const costItem = await createCostItem(coordinator, project, { attachmentId: invoice.id });
   return { coordinator, project, costItem, path: `/attachments/${invoice.id}` };
 }
-

@@ -1,6 +1,6 @@
 import type { DateRange } from '@consorta/domain/dateRange';
 import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { CurrencyAmountFields } from '../../components/forms/CurrencyAmountFields';
 import { FormChipField } from '../../components/forms/FormChipField';
 import { FormDateField } from '../../components/forms/FormDateField';
@@ -11,7 +11,7 @@ import { useWorkPackages } from '../../hooks/workPackages';
 import type { Schema } from '../../lib/apiContract';
 import { FormAttachmentField } from '../attachments/FormAttachmentField';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
-import { findPeriodOfDate, type CostItemFormOutput, type CostItemFormValues } from './costItemForm';
+import { findPeriodOfDate, type CostItemFormControl } from './costItemForm';
 import { DepreciationFields } from './DepreciationFields';
 
 const CATEGORY_OPTIONS = COST_CATEGORIES.map((value) => ({
@@ -20,7 +20,7 @@ const CATEGORY_OPTIONS = COST_CATEGORIES.map((value) => ({
 }));
 
 type Props = {
-  control: Control<CostItemFormValues, unknown, CostItemFormOutput>;
+  control: CostItemFormControl;
   project: Schema<'Project'>;
   periodId: string;
   selectableDates: DateRange;

@@ -1,5 +1,5 @@
 import { calculateEurValue } from '@consorta/domain/currency';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { currencyAmountFormSchema } from '../../components/forms/currencyAmountForm';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormChipField } from '../../components/forms/FormChipField';
@@ -7,9 +7,10 @@ import { FormDateField } from '../../components/forms/FormDateField';
 import { FormPercentageField } from '../../components/forms/FormPercentageField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import type { Schema } from '../../lib/apiContract';
-import type { CostItemFormOutput, CostItemFormValues } from './costItemForm';
+import type { CostItemFormControl } from './costItemForm';
 import { depreciationFormSchema } from './depreciationForm';
 import { DepreciationSchedule } from './DepreciationSchedule';
+import { EndOfUseFields } from './EndOfUseFields';
 
 const CLAIM_OPTIONS = [
   { value: 'fullAmount', label: 'The full amount' },
@@ -22,7 +23,7 @@ const CLAIM_HINTS = {
 };
 
 type Props = {
-  control: Control<CostItemFormValues, unknown, CostItemFormOutput>;
+  control: CostItemFormControl;
   project: Schema<'Project'>;
 };
 
@@ -67,6 +68,7 @@ export function DepreciationFields({ control, project }: Props) {
             minimumDate={date || project.startDate}
             maximumDate={project.endDate}
           />
+          <EndOfUseFields control={control} project={project} />
         </>
       )}
       {price && depreciation?.startDate ? (

@@ -23,6 +23,7 @@ import { AttachmentRow } from '../attachments/AttachmentRow';
 import { HistoryRow } from '../history/HistoryRow';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { DepreciationSchedule } from './DepreciationSchedule';
+import { EndOfUseRow } from './EndOfUseRow';
 import { LockedCostsNotice } from './LockedCostsNotice';
 
 type CostItem = Schema<'CostItem'>;
@@ -68,6 +69,7 @@ export function LockedCostItemScreen({ project, period, costItem }: Props) {
     <Screen header={header}>
       <ScreenScrollView>
         <LockedCostsNotice period={period} />
+        {costItem?.depreciation && <EndOfUseRow project={project} costItem={costItem} />}
         {costItem && (
           <ListCard>
             {listDetails(costItem, workPackage).map(({ label, text }) => (

@@ -5,6 +5,7 @@ import {
   SUPPLIER_RULE,
 } from '@consorta/domain/costItemRules';
 import { containsDate, type DateRange } from '@consorta/domain/dateRange';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import {
   currencyAmountFormSchema,
@@ -29,8 +30,13 @@ export const costItemFormSchema = z
   .and(currencyAmountFormSchema)
   .and(depreciationFormSchema);
 
-export type CostItemFormValues = z.input<typeof costItemFormSchema>;
-export type CostItemFormOutput = z.output<typeof costItemFormSchema>;
+type CostItemFormValues = z.input<typeof costItemFormSchema>;
+
+export type CostItemFormControl = Control<
+  CostItemFormValues,
+  unknown,
+  z.output<typeof costItemFormSchema>
+>;
 
 export function findPeriodOfDate({ periods }: Schema<'Project'>, date: string) {
   return periods.find((period) => containsDate(period, date));

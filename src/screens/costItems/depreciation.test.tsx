@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { costItems } from '../../../dev/fakeServer/handlers/costItems';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { createCostItem } from '../../../test/factories/costs';
-import { createProject } from '../../../test/factories/projects';
-import { fillField, pressButton, pressControl } from '../../../test/interactions';
+import { createProject, lockPeriod } from '../../../test/factories/projects';
+import { fillField, pressButton, pressControl, selectDate } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
+import { addCalendarDays } from '../../lib/calendar';
 
 describe('Depreciation', () => {
   async function openDepreciationFields() {
@@ -35,9 +36,56 @@ describe('Depreciation', () => {
     });
   });
 
+  it('claims nothing after the end of use', async () => {
+    const item = await openDepreciationFields();
+    await fillField('Useful life', '36');
+    await pressControl('radio', 'Use ends early');
+    await selectDate('Last day of use', addCalendarDays(item.date, 14));
+    expect(screen.getByLabelText('Claimed in all, €50.00')).toBeOnTheScreen();
+  });
+
+  it('asks for the last day of a use that ends early', async () => {
+    await openDepreciationFields();
+    await pressControl('radio', 'Use ends early');
+    await pressButton('Save cost');
+    expect(await screen.findByText('Choose a date.')).toBeOnTheScreen();
+  });
+
   it('asks for the useful life', async () => {
     await openDepreciationFields();
     await pressButton('Save cost');
     expect(await screen.findByText('Enter a whole number.')).toBeOnTheScreen();
+  });
+});
+
+describe('Equipment of a submitted period', () => {
+  async function openLockedEquipment(endDate?: string) {
+    const user = createAdministrator();
+    const project = createProject(user);
+    const depreciation = {
+      startDate: project.startDate,
+      endDate,
+      usefulLifeMonths: 36,
+      usageShare: '1',
+    };
+    const { id } = createCostItem(project, { category: 'equipment', depreciation });
+    lockPeriod(project);
+    await renderApp({ user, link: `edit-cost-item?projectId=${project.id}&costItemId=${id}` });
+    await screen.findByText('End of use');
+    return id;
+  }
+
+  it('takes an end of use in an open period', async () => {
+    const id = await openLockedEquipment();
+    await pressButton(/^End of use/);
+    await pressControl('radio', 'Use ends early');
+    await selectDate('Last day of use', '2028-03-31');
+    await pressButton('Save');
+    expect(costItems.get(id)?.depreciation?.endDate).toBe('2028-03-31');
+  });
+
+  it('keeps an end of use that lies in the submitted period read-only', async () => {
+    await openLockedEquipment('2026-06-30');
+    expect(screen.queryByRole('button', { name: /^End of use/ })).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 import {
   validateUsageShare,
   validateUsefulLife,
+  validateUseEnd,
   validateUseStart,
 } from '@consorta/domain/equipmentCost';
 import { convertToPercentage } from '@consorta/domain/ratio';
@@ -10,6 +11,7 @@ import { applyRule, integerSchema, percentageSchema } from '../../lib/formSchema
 
 const depreciationFieldsSchema = z.object({
   startDate: z.string(),
+  endDate: z.string().min(1, 'Choose a date.').optional(),
   usefulLifeMonths: integerSchema.check(applyRule(validateUsefulLife)),
   usageShare: percentageSchema.check(applyRule(validateUsageShare)),
 });
@@ -20,21 +22,31 @@ export const depreciationFormSchema = z
     category: z.string(),
     date: z.string(),
     equipmentClaim: z.enum(['fullAmount', 'depreciation']),
+    equipmentUse: z.enum(['ongoing', 'ended']),
     depreciation: z.object({
       startDate: z.string(),
+      endDate: z.string(),
       usefulLifeMonths: z.string(),
       usageShare: z.string(),
     }),
   })
-  .transform(({ category, date, equipmentClaim, depreciation }, context) => {
+  .transform(({ category, date, equipmentClaim, equipmentUse, depreciation }, context) => {
     if (category !== 'equipment' || equipmentClaim === 'fullAmount') {
       return { depreciation: null };
     }
     const startDate = depreciation.startDate || date;
-    const { data, error } = depreciationFieldsSchema.safeParse({ ...depreciation, startDate });
-    const startMessage = validateUseStart(startDate, date);
-    const startIssues = startMessage ? [{ path: ['startDate'], message: startMessage }] : [];
-    for (const { path, message } of [...startIssues, ...(error?.issues ?? [])]) {
+    const endDate = equipmentUse === 'ended' ? depreciation.endDate : undefined;
+    const { data, error } = depreciationFieldsSchema.safeParse({
+      ...depreciation,
+      startDate,
+      endDate,
+    });
+    const issues = [
+      { path: ['startDate'], message: validateUseStart(startDate, date) },
+      { path: ['endDate'], message: endDate && validateUseEnd(endDate, startDate) },
+      ...(error?.issues ?? []),
+    ];
+    for (const { path, message } of issues.filter((issue) => issue.message)) {
       context.addIssue({ code: 'custom', path: ['depreciation', ...path], message });
     }
     return { depreciation: data ?? null };
@@ -43,8 +55,10 @@ export const depreciationFormSchema = z
 export function toDepreciationFormValues(depreciation: Schema<'Depreciation'> | null) {
   return {
     equipmentClaim: depreciation ? ('depreciation' as const) : ('fullAmount' as const),
+    equipmentUse: depreciation?.endDate ? ('ended' as const) : ('ongoing' as const),
     depreciation: {
       startDate: depreciation?.startDate ?? '',
+      endDate: depreciation?.endDate ?? '',
       usefulLifeMonths: depreciation?.usefulLifeMonths.toString() ?? '',
       usageShare: convertToPercentage(depreciation?.usageShare ?? '1'),
     },

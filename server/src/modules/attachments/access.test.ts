@@ -1,9 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createMember, deactivateMember, signInUser } from '../../../test/factories/accounts';
-import { createAttachment, createPendingAttachment, JPEG_CONTENT, setUpInvoice, setUpReceipt } from '../../../test/factories/attachments';
+import {
+  createAttachment,
+  createPendingAttachment,
+  JPEG_CONTENT,
+  setUpInvoice,
+  setUpReceipt,
+} from '../../../test/factories/attachments';
 import { buildCostItemInput } from '../../../test/factories/costs';
-import { createPartnerAdministrator, createStaffMember, setUpProject } from '../../../test/factories/projects';
+import {
+  createPartnerAdministrator,
+  createStaffMember,
+  setUpProject,
+} from '../../../test/factories/projects';
 import { markStatementReady } from '../../../test/factories/reports';
 import { createExpenseItem, sendReport, setUpTrip } from '../../../test/factories/trips';
 import { anonymousClient } from '../../../test/testServer';
@@ -102,4 +112,3 @@ describe("a cost item's invoice", () => {
     expect((await client.get(path)).status).toBe(403);
   });
 });
-

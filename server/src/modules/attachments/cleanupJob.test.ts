@@ -1,7 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { signInUser } from '../../../test/factories/accounts';
-import { createAttachment, readAttachmentRow, setUpInvoice, setUpReceipt } from '../../../test/factories/attachments';
+import {
+  createAttachment,
+  readAttachmentRow,
+  setUpInvoice,
+  setUpReceipt,
+} from '../../../test/factories/attachments';
 import { markStatementReady } from '../../../test/factories/reports';
 import { dependencies, setTime } from '../../../test/testServer';
 import { deleteUnusedAttachmentsJob } from './cleanupJob';

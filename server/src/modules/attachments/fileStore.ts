@@ -63,7 +63,7 @@ async function detectMimeType(path: string): Promise<AttachmentMimeType> {
   return mimeType;
 }
 
-/** Stores `content` under a new random key, or throws and leaves nothing behind. */
+/** Stores `content` under a new random key, or throws and keeps no partial file. */
 export async function storeFile(
   directory: string,
   content: AsyncIterable<Buffer>,
@@ -100,7 +100,7 @@ export function deleteStoredFile(directory: string, storageKey: string): Promise
   return rm(join(directory, storageKey), { force: true });
 }
 
-/** Removes what a server process left behind when it was killed during an upload. */
+/** Deletes the partial files of uploads whose server process was killed. */
 export async function deletePartialFiles(directory: string, modifiedBefore: Date): Promise<void> {
   const incomingDirectory = await createIncomingDirectory(directory);
   for (const fileName of await readdir(incomingDirectory)) {

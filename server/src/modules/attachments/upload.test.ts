@@ -5,7 +5,14 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { signInUser, type TestUser } from '../../../test/factories/accounts';
-import { createAttachment, createPdfContent, createPendingAttachment, JPEG_CONTENT, readAttachmentRow, sendContent } from '../../../test/factories/attachments';
+import {
+  createAttachment,
+  createPdfContent,
+  createPendingAttachment,
+  JPEG_CONTENT,
+  readAttachmentRow,
+  sendContent,
+} from '../../../test/factories/attachments';
 import { dependencies } from '../../../test/testServer';
 import type { Attachment } from './schemas';
 
@@ -131,4 +138,3 @@ describe('uploading', () => {
     expect((await sendContent(await signInUser(), attachment)).status).toBe(403);
   });
 });
-

@@ -14,9 +14,9 @@ export type CostItemRow = Omit<CostItem, 'amountEur'>;
 type PartnerKey = Pick<CostItem, 'projectId' | 'orgId'>;
 
 /** Selects a Depreciation, or null, from cost_items. */
-export const DEPRECIATION_COLUMN = `CASE WHEN use_start_date IS NOT NULL THEN json_build_object(
-    'startDate', use_start_date, 'usefulLifeMonths', useful_life_months,
-    'usageShare', trim_scale(usage_share)::text
+export const DEPRECIATION_COLUMN = `CASE WHEN use_start_date IS NOT NULL THEN json_strip_nulls(
+    json_build_object('startDate', use_start_date, 'endDate', use_end_date,
+      'usefulLifeMonths', useful_life_months, 'usageShare', trim_scale(usage_share)::text)
   ) END AS depreciation`;
 
 const COST_ITEM_COLUMNS = `id, project_id AS "projectId", org_id AS "orgId", category, date,
@@ -26,8 +26,8 @@ const COST_ITEM_COLUMNS = `id, project_id AS "projectId", org_id AS "orgId", cat
   ${DEPRECIATION_COLUMN}`;
 
 const VALUE_COLUMNS = `category, date, description, amount, currency, fx_rate, supplier,
-  accounting_reference, work_package_id, attachment_id, use_start_date, useful_life_months,
-  usage_share`;
+  accounting_reference, work_package_id, attachment_id, use_start_date, use_end_date,
+  useful_life_months, usage_share`;
 
 /** In the order of VALUE_COLUMNS. */
 function toParameters(values: CostItemValues): unknown[] {
@@ -43,6 +43,7 @@ function toParameters(values: CostItemValues): unknown[] {
     values.workPackageId,
     values.attachmentId,
     values.depreciation?.startDate,
+    values.depreciation?.endDate,
     values.depreciation?.usefulLifeMonths,
     values.depreciation?.usageShare,
   ];
@@ -103,7 +104,7 @@ export function insertCostItem(
   return queryRow<CostItemRow>(
     database,
     `INSERT INTO cost_items (project_id, org_id, ${VALUE_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
      RETURNING ${COST_ITEM_COLUMNS}`,
     [projectId, orgId, ...toParameters(values)],
   );
@@ -113,7 +114,7 @@ export function updateCostItem(database: Queryable, costItemId: string, values: 
   return queryRow<CostItemRow>(
     database,
     `UPDATE cost_items
-     SET (${VALUE_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14),
+     SET (${VALUE_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15),
        version = version + 1
      WHERE id = $1 RETURNING ${COST_ITEM_COLUMNS}`,
     [costItemId, ...toParameters(values)],

@@ -25,6 +25,9 @@ const costCategorySchema = z.enum(COST_CATEGORIES, 'Choose a category.');
 export const depreciationSchema = z
   .object({
     startDate: calendarDateSchema.describe('The start of use, on or after the date of the cost'),
+    endDate: calendarDateSchema
+      .optional()
+      .describe("The last day of use. It can change after the cost's own period is submitted"),
     usefulLifeMonths: z.int('Enter a whole number.').check(applyRule(validateUsefulLife)),
     usageShare: createDecimalSchema(1, RATIO_DECIMAL_PLACES)
       .check(applyRule(validateUsageShare))

@@ -1,19 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import { summariseCostItems } from '@consorta/domain/costItemRules';
 import { calculateEurValue, normaliseCurrencyAmount } from '@consorta/domain/currency';
-import { ALL_DATES, type DateRange } from '@consorta/domain/dateRange';
-import { validateUseStart } from '@consorta/domain/equipmentCost';
+import { ALL_DATES } from '@consorta/domain/dateRange';
+import { getFirstChangedDate } from '@consorta/domain/equipmentCost';
 import { Fraction } from '@consorta/domain/fraction';
 import { RATIO_DECIMAL_PLACES } from '@consorta/domain/ratio';
-import { formatCalendarDate, getProjectMonth } from '../../calendar';
 import { acquireLocks } from '../../database/locks';
 import type { RequestContext } from '../../http/context';
-import { assertCurrentVersion, NotFoundError, RuleError } from '../../http/errors';
+import { assertCurrentVersion, NotFoundError } from '../../http/errors';
 import { requireAdministrator, requireProjectRole } from '../access/service';
 import { assertAttachable } from '../attachments/service';
 import { appendAuditEvent, type AuditEvent } from '../audit/auditLog';
+import { assertClaimsCosts } from '../partners/beneficiaryGuard';
 import { assertPeriodOpen, invalidateStatements } from '../periodLock/service';
-import { findPeriod, findProjectCalendar } from '../projects/queries';
+import { findPeriod } from '../projects/queries';
+import {
+  assertValidDepreciation,
+  assertValidInProject,
+  requireProjectDates,
+} from './costItemChecks';
 import * as queries from './queries';
 import type {
   CostItem,
@@ -49,50 +54,8 @@ function toCostItemValues(input: CostItemInput): CostItemValues {
   };
 }
 
-function assertValidDepreciation({ category, date, depreciation }: CostItemValues): void {
-  if (!depreciation) {
-    return;
-  }
-  if (category !== 'equipment') {
-    throw new RuleError('INVALID_INPUT', 'Only equipment is depreciated.', 'category');
-  }
-  const message = validateUseStart(depreciation.startDate, date);
-  if (message) {
-    throw new RuleError('INVALID_INPUT', message, 'depreciation.startDate');
-  }
-}
-
-async function requireProjectDates(
-  { database }: RequestContext,
-  projectId: string,
-): Promise<DateRange> {
-  const project = await findProjectCalendar(database, projectId);
-  if (!project) {
-    throw new NotFoundError('project');
-  }
-  const { endDate } = getProjectMonth(project.startDate, project.durationMonths);
-  return { startDate: project.startDate, endDate };
-}
-
-async function assertValidInProject(
-  context: RequestContext,
-  projectId: string,
-  values: CostItemValues,
-): Promise<void> {
-  const { date, workPackageId } = values;
-  assertValidDepreciation(values);
-  const { startDate, endDate } = await requireProjectDates(context, projectId);
-  if (date < startDate || date > endDate) {
-    const range = `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`;
-    throw new RuleError('DATE_OUTSIDE_PROJECT', `Choose a date in the project: ${range}.`, 'date');
-  }
-  await assertPeriodOpen(context, projectId, date);
-  if (
-    workPackageId &&
-    !(await queries.hasWorkPackage(context.database, projectId, workPackageId))
-  ) {
-    throw new RuleError('INVALID_INPUT', 'Choose a work package of this project.', 'workPackageId');
-  }
+function omitEndOfUse({ depreciation, ...values }: CostItemValues): CostItemValues {
+  return { ...values, depreciation: depreciation && { ...depreciation, endDate: undefined } };
 }
 
 function auditCostItem(
@@ -138,15 +101,44 @@ export async function getCostItem(context: RequestContext, costItemId: string): 
 }
 
 /** Authorises the user, takes the locks, and returns the item as it is under them. */
-async function lockEditableItem(context: RequestContext, costItemId: string) {
+async function lockCostItem(context: RequestContext, costItemId: string) {
   const { projectId } = await getCostItem(context, costItemId);
   await acquireLocks(context.database, { sharedProjectIds: [projectId] });
   const row = await queries.findCostItemForUpdate(context.database, costItemId);
   if (!row) {
     throw new NotFoundError('cost');
   }
-  await assertPeriodOpen(context, projectId, row.date);
   return row;
+}
+
+/** It affects only the days after it, so the period of the item's own date may be submitted. */
+async function updateEndOfUse(
+  context: RequestContext,
+  oldRow: queries.CostItemRow,
+  newValues: CostItemValues,
+): Promise<queries.CostItemRow> {
+  const { id, projectId, orgId, depreciation } = oldRow;
+  assertValidDepreciation(newValues);
+  const startDate = getFirstChangedDate(depreciation?.endDate, newValues.depreciation?.endDate);
+  await assertPeriodOpen(context, projectId, startDate);
+  const scope = { projectId, orgId, startDate, endDate: ALL_DATES.endDate };
+  await invalidateStatements(context, scope, 'The end of use of equipment was changed.');
+  return queries.updateCostItem(context.database, id, newValues);
+}
+
+async function updateAllValues(
+  context: RequestContext,
+  oldRow: queries.CostItemRow,
+  newValues: CostItemValues,
+): Promise<queries.CostItemRow> {
+  await assertPeriodOpen(context, oldRow.projectId, oldRow.date);
+  await assertValidInProject(context, oldRow.projectId, newValues);
+  await assertAttachable(context, [newValues.attachmentId], [oldRow.attachmentId]);
+  const newRow = await queries.updateCostItem(context.database, oldRow.id, newValues);
+  // A new date can move the cost to another period.
+  await invalidateStatementOfItem(context, oldRow, 'A cost was changed.');
+  await invalidateStatementOfItem(context, newRow, 'A cost was changed.');
+  return newRow;
 }
 
 export async function createCostItem(
@@ -158,6 +150,7 @@ export async function createCostItem(
   await acquireLocks(context.database, { sharedProjectIds: [projectId] });
   // The partner may have been removed while this request waited for the lock.
   const membership = await requireProjectRole(context, projectId, 'partnerAdmin');
+  await assertClaimsCosts(context, membership);
 
   const newValues = toCostItemValues(input);
   await assertValidInProject(context, projectId, newValues);
@@ -173,7 +166,7 @@ export async function updateCostItem(
   costItemId: string,
   input: CostItemUpdate,
 ): Promise<CostItem> {
-  const oldRow = await lockEditableItem(context, costItemId);
+  const oldRow = await lockCostItem(context, costItemId);
   assertCurrentVersion('cost', oldRow.version, input.version);
   const oldValues = toCostItemValues(oldRow);
   const newValues = toCostItemValues(input);
@@ -181,18 +174,16 @@ export async function updateCostItem(
     return toCostItem(oldRow);
   }
 
-  await assertValidInProject(context, oldRow.projectId, newValues);
-  await assertAttachable(context, [newValues.attachmentId], [oldValues.attachmentId]);
-  const newRow = await queries.updateCostItem(context.database, costItemId, newValues);
+  const newRow = isDeepStrictEqual(omitEndOfUse(oldValues), omitEndOfUse(newValues))
+    ? await updateEndOfUse(context, oldRow, newValues)
+    : await updateAllValues(context, oldRow, newValues);
   await auditCostItem(context, newRow, { action: 'updated', oldValues, newValues });
-  // A new date can move the cost to another period.
-  await invalidateStatementOfItem(context, oldRow, 'A cost was changed.');
-  await invalidateStatementOfItem(context, newRow, 'A cost was changed.');
   return toCostItem(newRow);
 }
 
 export async function deleteCostItem(context: RequestContext, costItemId: string): Promise<void> {
-  const row = await lockEditableItem(context, costItemId);
+  const row = await lockCostItem(context, costItemId);
+  await assertPeriodOpen(context, row.projectId, row.date);
   await queries.deleteCostItem(context.database, costItemId);
   await auditCostItem(context, row, { action: 'deleted', oldValues: toCostItemValues(row) });
   await invalidateStatementOfItem(context, row, 'A cost was deleted.');

@@ -50,7 +50,9 @@ export function toCostItemRow({
     ...item,
     amountEur: costEur.toFixed(2),
     depreciation: depreciation && {
-      ...depreciation,
+      startDate: depreciation.startDate,
+      usefulLifeMonths: depreciation.usefulLifeMonths,
+      usageShare: depreciation.usageShare,
       priceEur: calculateEurValue(item).toFixed(2),
       monthsUsed: countMonthsUsed(depreciation, period).toDecimalString(MONTH_DECIMAL_PLACES),
     },

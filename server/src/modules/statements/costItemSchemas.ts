@@ -17,7 +17,11 @@ export const costItemRowSchema = z
     attachmentIds: z.array(idSchema).describe('The invoice, if it has one'),
     amountEur: decimalSchema.describe('What counts in this period'),
     depreciation: z
-      .object({ ...depreciationSchema.shape, priceEur: decimalSchema, monthsUsed: decimalSchema })
+      .object({
+        ...depreciationSchema.omit({ endDate: true }).shape,
+        priceEur: decimalSchema,
+        monthsUsed: decimalSchema,
+      })
       .nullable()
       .describe('amountEur = priceEur x monthsUsed / usefulLifeMonths x usageShare'),
   })

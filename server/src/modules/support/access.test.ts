@@ -1,8 +1,18 @@
 import { beforeAll, beforeEach, describe, it } from 'vitest';
-import { createAdministrator, createMember, signInUser, type TestUser } from '../../../test/factories/accounts';
+import {
+  createAdministrator,
+  createMember,
+  signInUser,
+  type TestUser,
+} from '../../../test/factories/accounts';
 import { createAttachment } from '../../../test/factories/attachments';
 import { createProject } from '../../../test/factories/projects';
-import { createSupportAgent, createSupportRequest, postSupportMessage, postSupportRequest } from '../../../test/factories/support';
+import {
+  createSupportAgent,
+  createSupportRequest,
+  postSupportMessage,
+  postSupportRequest,
+} from '../../../test/factories/support';
 
 let agent: TestUser;
 let user: TestUser;
@@ -89,7 +99,7 @@ describe('access', () => {
 });
 
 describe('an agent', () => {
-  it("cannot read a project", async () => {
+  it('cannot read a project', async () => {
     const project = await createProject(await createAdministrator());
     await agent.client.get(`/projects/${project.id}`).expect(403);
   });
@@ -99,4 +109,3 @@ describe('an agent', () => {
     await agent.client.get(`/organisations/${orgId}/personnel-rates?year=2026`).expect(403);
   });
 });
-

@@ -1,6 +1,11 @@
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { signInUser, type TestUser } from '../../../test/factories/accounts';
-import { createResolvedRequest, createSupportAgent, createSupportRequest, postSupportMessage } from '../../../test/factories/support';
+import {
+  createResolvedRequest,
+  createSupportAgent,
+  createSupportRequest,
+  postSupportMessage,
+} from '../../../test/factories/support';
 import { dependencies, listEnqueuedEmails, pool } from '../../../test/testServer';
 
 let agent: TestUser;
@@ -65,4 +70,3 @@ describe('email to the user', () => {
     expect(await listSubjects()).toHaveLength(1);
   });
 });
-

@@ -96,7 +96,9 @@ describe('the queue', () => {
   });
 
   it('pages through closed requests without gaps or repeats', async () => {
-    const requests = await Promise.all(Array.from({ length: 26 }, () => createSupportRequest(user)));
+    const requests = await Promise.all(
+      Array.from({ length: 26 }, () => createSupportRequest(user)),
+    );
     await Promise.all(requests.map(({ path }) => agent.client.post(`${path}/close`)));
     const firstPage = await readQueue({ status: 'closed' });
     const lastPage = await readQueue({ status: 'closed', cursor: firstPage.nextCursor ?? '' });
@@ -167,4 +169,3 @@ describe('the search', () => {
     expect(await listSubjects({ search })).toEqual([]);
   });
 });
-

@@ -1,4 +1,8 @@
-import { ACTIVE_STATUSES, FINISHED_STATUSES, SUPPORT_STATUSES } from '@consorta/domain/supportStatus';
+import {
+  ACTIVE_STATUSES,
+  FINISHED_STATUSES,
+  SUPPORT_STATUSES,
+} from '@consorta/domain/supportStatus';
 import type { RequestContext } from '../../http/context';
 import { ForbiddenError } from '../../http/errors';
 import { countQueueItems, selectQueueItems } from './queueQueries';
@@ -18,7 +22,8 @@ export async function getQueuePage(
   const rows = await selectQueueItems(database, scope, {
     statuses: status === 'active' ? ACTIVE_STATUSES : [status],
     // Nobody waits for a finished request, so the recent ones matter most.
-    ordering: status !== 'active' && FINISHED_STATUSES.includes(status) ? 'newestFirst' : 'oldestFirst',
+    ordering:
+      status !== 'active' && FINISHED_STATUSES.includes(status) ? 'newestFirst' : 'oldestFirst',
     cursor,
     // The extra row shows whether another page follows.
     limit: PAGE_SIZE + 1,
@@ -26,6 +31,10 @@ export async function getQueuePage(
   const items = rows.slice(0, PAGE_SIZE);
   const nextCursor = rows.length > PAGE_SIZE ? items.at(-1)?.cursor : undefined;
   // Closed requests accumulate without bound, so only a search counts them.
-  const counts = await countQueueItems(database, scope, search ? SUPPORT_STATUSES : UNCLOSED_STATUSES);
+  const counts = await countQueueItems(
+    database,
+    scope,
+    search ? SUPPORT_STATUSES : UNCLOSED_STATUSES,
+  );
   return { items, nextCursor: nextCursor ?? null, counts };
 }

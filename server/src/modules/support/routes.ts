@@ -88,7 +88,7 @@ export const supportRoutes = [
     method: 'post',
     path: '/support-requests/{requestId}/close',
     operationId: 'closeSupportRequest',
-    summary: 'Closes a request for good (agent)',
+    summary: 'Closes a request permanently (agent)',
     params: supportRequestParamsSchema,
     response: supportRequestSchema,
     handle: (context, { params }) => finishSupportRequest(context, params.requestId, 'close'),

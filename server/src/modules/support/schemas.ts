@@ -110,7 +110,9 @@ export const queueFilterSchema = z.object({
     .describe('`active` is open or in progress'),
   search: createTextSchema({ maxLength: MAX_SEARCH_LENGTH, isRequired: false })
     .optional()
-    .describe("Words of the subject, one message, the requester's name and email, or their organisation"),
+    .describe(
+      "Words of the subject, one message, the requester's name and email, or their organisation",
+    ),
   cursor: z.string().regex(CURSOR_PATTERN, 'This is not a valid page.').optional(),
 });
 export type QueueFilter = z.infer<typeof queueFilterSchema>;

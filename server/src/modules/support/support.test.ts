@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import {
-  signInUser,
-  type TestUser,
-} from '../../../test/factories/accounts';
+import { signInUser, type TestUser } from '../../../test/factories/accounts';
 import { createAttachment, createPendingAttachment } from '../../../test/factories/attachments';
 import {
   createResolvedRequest,
@@ -185,4 +182,3 @@ describe('deleting', () => {
     await agent.client.delete((await createSupportRequest(user)).path).expect(403);
   });
 });
-

@@ -17,7 +17,12 @@ async function createEquipmentInput({ people, workPackage }: Consortium) {
     accountingReference: 'INV-204',
     workPackageId: workPackage.id,
     attachmentId: (await createAttachment(people.administrator)).id,
-    depreciation: { startDate: '2026-03-10', usefulLifeMonths: 36, usageShare: '0.5' },
+    depreciation: {
+      startDate: '2026-03-10',
+      endDate: '2028-06-30',
+      usefulLifeMonths: 36,
+      usageShare: '0.5',
+    },
   });
 }
 
