@@ -15,6 +15,7 @@ type Props = {
   subject: string;
   messages: readonly ThreadMessage[];
   header?: ReactElement;
+  footer?: ReactElement;
 };
 
 function formatDayHeading(message: ThreadMessage | undefined): string | undefined {
@@ -22,7 +23,7 @@ function formatDayHeading(message: ThreadMessage | undefined): string | undefine
 }
 
 /** Shows the latest message on opening, when one is added, and when the keyboard takes space. */
-export function MessageThread({ subject, messages, header }: Props) {
+export function MessageThread({ subject, messages, header, footer }: Props) {
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const refreshControl = usePullToRefresh();
   const showLatestMessage = () => void listRef.current?.scrollToEnd({ animated: false });
@@ -54,6 +55,7 @@ export function MessageThread({ subject, messages, header }: Props) {
             {header && <View style={styles.item}>{header}</View>}
           </>
         }
+        ListFooterComponent={footer}
         onLoad={showLatestMessage}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -102,7 +102,7 @@ export function NewRequestScreen({ route }: Props) {
       <ScreenScrollView isForm>
         <TextField
           label="Subject"
-          placeholder="What do you need help with?"
+          placeholder="In a few words"
           characterLimit={MAX_SUBJECT_LENGTH}
           value={draft.subject}
           errorMessage={errors.subject}

@@ -111,7 +111,7 @@ export function QueueScreen() {
         <TextField
           isLabelHidden
           label="Search requests"
-          placeholder="Subject, message or person"
+          placeholder="Text or person"
           icon="search"
           returnKeyType="search"
           autoCorrect={false}

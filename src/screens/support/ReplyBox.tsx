@@ -98,7 +98,7 @@ export function ReplyBox({ request, isAgentView }: Props) {
             scrollEnabled
             isLabelHidden
             label="Message"
-            placeholder={isClosed ? 'Request closed' : openPlaceholder}
+            placeholder={isClosed ? 'Closed' : openPlaceholder}
             editable={!isClosed}
             value={isClosed ? '' : body}
             style={[styles.input, (isClosed || body === '') && styles.emptyInput]}

@@ -1,11 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
 import { discardRecord } from '../../offline/recordActions';
+import { SPACING } from '../../theme/metrics';
 import { DiscardMessageSheet } from './DiscardMessageSheet';
 import { MessageThread } from './MessageThread';
 import { ReplyBox } from './ReplyBox';
@@ -33,6 +36,8 @@ export function SentRequestView({ request, errorMessage }: Props) {
   const [discardedRecordKey, setDiscardedRecordKey] = useState<string>();
   const messages = useThreadMessages(request, setDiscardedRecordKey);
   const actions = listRequestActions(request, isAgentView);
+  // A fixed banner would leave a small screen no room for the thread, so there it follows the last message.
+  const isNarrow = useIsNarrowWindow();
   const resolveAction = { label: 'Resolve', onPress: () => setPendingAction('resolve') };
 
   const header = (
@@ -52,18 +57,23 @@ export function SentRequestView({ request, errorMessage }: Props) {
     />
   );
 
+  const banner = (
+    <StatusBanner
+      request={request}
+      isAgentView={isAgentView}
+      errorMessage={errorMessage}
+      action={actions.includes('resolve') ? resolveAction : undefined}
+    />
+  );
+
   return (
     <Screen header={header} footer={<ReplyBox request={request} isAgentView={isAgentView} />}>
-      <StatusBanner
-        request={request}
-        isAgentView={isAgentView}
-        errorMessage={errorMessage}
-        action={actions.includes('resolve') ? resolveAction : undefined}
-      />
+      {!isNarrow && <View style={styles.fixedBanner}>{banner}</View>}
       <MessageThread
         subject={request.subject}
         messages={messages}
         header={isAgentView ? <RequesterCard request={request} /> : undefined}
+        footer={isNarrow ? banner : undefined}
       />
       {isMenuOpen && (
         <MenuSheet
@@ -94,3 +104,7 @@ export function SentRequestView({ request, errorMessage }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fixedBanner: { paddingHorizontal: SPACING.lg },
+});

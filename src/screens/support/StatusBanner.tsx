@@ -59,5 +59,5 @@ export function StatusBanner({ request, isAgentView, errorMessage, action }: Pro
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  banner: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

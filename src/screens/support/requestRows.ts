@@ -26,7 +26,7 @@ export function toQueuedRow({ draft, status }: QueuedMessage<RequestDraft>): Req
   };
 }
 
-/** A reply that failed or waits on the phone takes the place of the request's own status. */
+/** A reply that failed or waits on the phone replaces the request's own status. */
 export function getRequestStatus(
   request: Schema<'SupportRequest'>,
   replies: readonly QueuedMessage<ReplyDraft>[],
