@@ -15,6 +15,7 @@ import { useOfflinePrefetch } from './hooks/useOfflinePrefetch';
 import { queryClient } from './lib/queryClient';
 import { RootNavigation } from './navigation/RootNavigation';
 import { restorePreferences, usePreferencesStore } from './store/preferencesStore';
+import { usePhotoRecovery } from './store/recoveredPhotoStore';
 import { restoreSession, useSessionStore } from './store/sessionStore';
 import { DARK_THEME, LIGHT_THEME } from './theme/theme';
 import { FONT_FILES } from './theme/typography';
@@ -34,6 +35,7 @@ function AppContent() {
   useAppLifecycle(userId);
   useProfileRefresh(userId);
   useOfflinePrefetch(userId);
+  usePhotoRecovery(userId);
   useEffect(() => hideSplashScreen(), []);
 
   return (

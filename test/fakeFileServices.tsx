@@ -6,15 +6,22 @@ import type { FileServices, PickedFile, Transfer } from '../src/services/fileTyp
 export const cachedFileIds = new Set<string>();
 export const durableFileIds = new Set<string>();
 
+export const PICKED_PHOTO: PickedFile = {
+  uri: 'file:///picked',
+  fileName: 'receipt.jpg',
+  mimeType: 'image/jpeg',
+  sizeBytes: 245_760,
+};
+
+/** The photos that the picker returned while the app was not running. */
+export const pendingPhotos: PickedFile[] = [];
+
 let nextPick: PickedFile[] | 'permissionDenied' = [];
 
 /** Sets what the pickers return from now on. Each file is by default a small JPEG. */
 export function setPickerResult(result: Partial<PickedFile>[] | 'permissionDenied'): void {
-  const photo = { uri: 'file:///picked', fileName: 'receipt.jpg', mimeType: 'image/jpeg' };
   nextPick =
-    result === 'permissionDenied'
-      ? result
-      : result.map((file) => ({ ...photo, sizeBytes: 245_760, ...file }));
+    result === 'permissionDenied' ? result : result.map((file) => ({ ...PICKED_PHOTO, ...file }));
 }
 
 async function sendTransfer(method: string, { url, headers, signal }: Transfer, body?: string) {
@@ -39,6 +46,7 @@ async function sendTransfer(method: string, { url, headers, signal }: Transfer, 
 export const fakeFileServices: FileServices = {
   filePicker: {
     pickFiles: async () => nextPick,
+    recoverPhotos: async () => pendingPhotos.splice(0),
     pickSpreadsheet: async () => (nextPick === 'permissionDenied' ? undefined : nextPick[0]),
     openSystemSettings: jest.fn(async () => {}),
   },
@@ -81,4 +89,5 @@ export function resetFakeFileServices(): void {
   cachedFileIds.clear();
   durableFileIds.clear();
   nextPick = [];
+  pendingPhotos.length = 0;
 }

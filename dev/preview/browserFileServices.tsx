@@ -68,6 +68,7 @@ const filePicker: FilePicker = {
       maxCount,
     );
   },
+  recoverPhotos: async () => [],
   pickSpreadsheet: async () => (await openFileDialog('.csv,.tsv,.txt,.xlsx,.xls', 1))[0],
   openSystemSettings: async () => localStorage.removeItem(DENIED_PERMISSIONS_STORAGE_KEY),
 };

@@ -21,6 +21,8 @@ export interface PickedFile {
 export interface FilePicker {
   /** Asks for the permission that `source` needs. Resolves to no files when the user cancels. */
   pickFiles(source: FileSource, maxCount: number): Promise<PickedFile[] | 'permissionDenied'>;
+  /** Returns, once, the photos that arrived after Android ended the app behind the picker. */
+  recoverPhotos(): Promise<PickedFile[]>;
   /** Resolves to undefined when the user cancels. */
   pickSpreadsheet(): Promise<PickedFile | undefined>;
   openSystemSettings(): Promise<void>;

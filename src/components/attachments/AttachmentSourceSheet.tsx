@@ -6,6 +6,7 @@ import { ApiError } from '../../lib/apiError';
 import { importPickedFile, type AttachedFile } from '../../lib/attachedFile';
 import type { FileSource, PickedFile } from '../../services/fileTypes';
 import { getServices } from '../../services/registry';
+import { clearRecoveredPhotos, useRecoveredPhotoStore } from '../../store/recoveredPhotoStore';
 import { showFailure } from '../../store/snackbarStore';
 import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
@@ -77,13 +78,9 @@ export function AttachmentSourceSheet({ title, maxCount, onAttach, onClose }: Pr
   const palette = usePalette();
   const [problem, setProblem] = useState<Problem>();
   const [isPicking, setIsPicking] = useState(false);
+  const recoveredPhotos = useRecoveredPhotoStore((state) => state.photos);
 
-  async function pickFiles(source: FileSource) {
-    const pickedFiles = await getServices().filePicker.pickFiles(source, maxCount);
-    if (pickedFiles === 'permissionDenied') {
-      setProblem({ deniedSource: source });
-      return;
-    }
+  async function attachFiles(pickedFiles: readonly PickedFile[]) {
     const { files, problem: importProblem } = await importFiles(pickedFiles, maxCount);
     setProblem(importProblem);
     if (files.length > 0) {
@@ -92,6 +89,20 @@ export function AttachmentSourceSheet({ title, maxCount, onAttach, onClose }: Pr
     if (files.length > 0 && !importProblem) {
       onClose();
     }
+  }
+
+  async function pickFiles(source: FileSource) {
+    const pickedFiles = await getServices().filePicker.pickFiles(source, maxCount);
+    if (pickedFiles === 'permissionDenied') {
+      setProblem({ deniedSource: source });
+    } else {
+      await attachFiles(pickedFiles);
+    }
+  }
+
+  function attachRecoveredPhotos() {
+    clearRecoveredPhotos();
+    void attachFiles(recoveredPhotos);
   }
 
   function selectSource(source: FileSource) {
@@ -104,6 +115,14 @@ export function AttachmentSourceSheet({ title, maxCount, onAttach, onClose }: Pr
   const isDisabled = isPicking || maxCount === 0;
   return (
     <AppSheet title={title} onClose={onClose}>
+      {recoveredPhotos.length > 0 && !isDisabled && (
+        <Notice
+          tone="info"
+          icon="image"
+          title={`${formatCount(recoveredPhotos.length, 'photo')} from before the app closed`}
+          action={{ label: 'Attach', onPress: attachRecoveredPhotos }}
+        />
+      )}
       <View style={[styles.sources, isDisabled && styles.disabled]}>
         {SOURCES.map(({ source, label, icon, tone }) => (
           <Touchable

@@ -13,7 +13,7 @@ import { useOpenAttachment } from './useOpenAttachment';
 
 type Props = {
   file: AttachedFile;
-  /** In place of "Open receipt.jpg". */
+  /** Defaults to "Open receipt.jpg". */
   label?: string;
   /** Another size than the default square, such as the width of a message. */
   style?: StyleProp<ViewStyle>;

@@ -35,14 +35,22 @@ function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[]
   }));
 }
 
+/** Android names a new photo after its temporary file. */
+function toCameraPhotos(result: ImagePicker.ImagePickerResult): PickedFile[] {
+  return toPickedPhotos(result).map((photo) => ({ ...photo, fileName: 'Photo' }));
+}
+
 async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) {
     return 'permissionDenied';
   }
-  const photos = toPickedPhotos(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
-  // Android names a new photo after its temporary file.
-  return photos.map((photo) => ({ ...photo, fileName: 'Photo' }));
+  return toCameraPhotos(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
+}
+
+async function recoverPhotos(): Promise<PickedFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? toCameraPhotos(result) : [];
 }
 
 async function pickPhotos(maxCount: number) {
@@ -78,6 +86,7 @@ const PICKERS = { camera: takePhoto, photoLibrary: pickPhotos, documents: pickDo
 
 export const nativeFilePicker: FilePicker = {
   pickFiles: (source, maxCount) => PICKERS[source](maxCount),
+  recoverPhotos,
   pickSpreadsheet: async () => (await openDocumentPicker({ type: SPREADSHEET_MIME_TYPES }))[0],
   openSystemSettings: () => Linking.openSettings(),
 };

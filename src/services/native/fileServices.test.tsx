@@ -75,6 +75,21 @@ describe('the pickers', () => {
     ]);
   });
 
+  it('recover the photo that was taken while Android ended the app', async () => {
+    const uri = writePickedFile('camera.jpeg');
+    jest
+      .mocked(ImagePicker.getPendingResultAsync)
+      .mockResolvedValue({ canceled: false, assets: [{ uri, width: 1, height: 1 }] });
+    expect(await nativeFilePicker.recoverPhotos()).toEqual([
+      { uri, fileName: 'Photo', mimeType: 'image/jpeg', sizeBytes: 5 },
+    ]);
+  });
+
+  it('recover nothing after an ordinary start', async () => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(null);
+    expect(await nativeFilePicker.recoverPhotos()).toEqual([]);
+  });
+
   it('read the size of a document that the provider reports none for', async () => {
     const asset = { uri: writePickedFile('copy.pdf'), name: 'invoice.pdf', lastModified: 0 };
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
