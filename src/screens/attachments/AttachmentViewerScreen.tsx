@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { useAttachmentUri } from '../../hooks/attachments';
 import { attachedFileSchema, describeFile, type AttachedFile } from '../../lib/attachedFile';
 import { FileViewer } from './FileViewer';
@@ -26,13 +24,12 @@ export function AttachmentViewerScreen({ route: { params } }: Props) {
   });
   if (!file) {
     return (
-      <Screen header={<ScreenHeader title="File" />}>
-        <EmptyState
-          icon="link"
-          title="This link is not valid"
-          message="Open the file from the record that it belongs to."
-        />
-      </Screen>
+      <EmptyStateScreen
+        screenTitle="File"
+        icon="link"
+        title="This link is not valid"
+        message="Open the file from the record that it belongs to."
+      />
     );
   }
   return <AttachmentViewer file={file} />;

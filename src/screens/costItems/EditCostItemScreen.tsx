@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { useCostItem } from '../../hooks/costItems';
 import { useProject } from '../../hooks/projects';
@@ -33,13 +31,12 @@ export function EditCostItemScreen({ route }: Props) {
     : project.periods.find(({ id }) => id === periodId);
   if (!period) {
     return (
-      <Screen header={<ScreenHeader title="Cost" />}>
-        <EmptyState
-          icon="calendar"
-          title="This period no longer exists"
-          message="The project’s periods were changed. Go back and choose one again."
-        />
-      </Screen>
+      <EmptyStateScreen
+        screenTitle="Cost"
+        icon="calendar"
+        title="This period no longer exists"
+        message="The project’s periods were changed. Go back and choose one again."
+      />
     );
   }
 
