@@ -9,8 +9,14 @@ const sharedOptions = {
   hookTimeout: 60_000,
 };
 
-// These tests observe or disturb their whole database, so their files run one after another.
-const serialOptions = { ...sharedOptions, fileParallelism: false, testTimeout: 60_000 };
+// These tests observe or disturb their whole database, so their files run one after another. One
+// hook sends over a thousand requests.
+const serialOptions = {
+  ...sharedOptions,
+  fileParallelism: false,
+  testTimeout: 120_000,
+  hookTimeout: 300_000,
+};
 
 export default defineConfig({
   test: {

@@ -79,6 +79,8 @@ export async function setUpProject(overrides: Partial<ProjectInput> = {}) {
   return { coordinator, project, workPackage };
 }
 
+export type ProjectSetup = Awaited<ReturnType<typeof setUpProject>>;
+
 /** Sets the lock directly, for tests that are not about submitting. */
 export async function lockPeriod(project: Project, periodIndex = 1): Promise<void> {
   await pool.query(

@@ -1,14 +1,23 @@
 import { inspect } from 'node:util';
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
+import { createEmailAddress } from '../factories/accounts';
+import { anonymousClient, getLatestSignInCode } from '../testServer';
 import { isId, listBadValues, listRandomValues } from './badValues';
 import { createConsortium } from './consortium';
-import { createSampleRequest, SAMPLED_OPERATIONS, setUpOperations } from './operations';
-import { listFields, replaceField } from './requestFields';
+import {
+  createSampleRequest,
+  SAMPLED_OPERATIONS,
+  setUpOperations,
+  type SampledOperation,
+} from './operations';
+import { listFields, replaceField, type Field } from './requestFields';
+import type { SampleRequest } from './sample';
 
 const SEED = 20_260_301;
+const LONE_SURROGATE_PATTERN = /\p{Surrogate}/u;
 
 // A refused request still counts as an attempt, and a refused upload marks its attachment as failed.
-const TABLES_WRITTEN_ON_REFUSAL = {
+const TABLES_WRITTEN_ON_REFUSAL: Record<string, string[]> = {
   verifySignInCode: ['sign_in_codes'],
   uploadAttachment: ['attachments'],
 };
@@ -25,7 +34,7 @@ const BAD_FILES = [
 const { consortium, sendRequest } = await setUpOperations();
 const foreignConsortium = await createConsortium();
 
-function listFieldChanges(validRequest, seed) {
+function listFieldChanges(validRequest: SampleRequest, seed: number): Field[] {
   return listFields(validRequest).flatMap(({ path, value }, index) => {
     const values = listBadValues(value);
     if (path[0] === 'body') {
@@ -33,34 +42,41 @@ function listFieldChanges(validRequest, seed) {
       return [undefined, ...values, ...randomValues].map((value) => ({ path, value }));
     }
     // A URL cannot hold a lone surrogate.
-    return values.filter((value) => String(value).isWellFormed()).map((value) => ({ path, value }));
+    return values
+      .filter((value) => !LONE_SURROGATE_PATTERN.test(String(value)))
+      .map((value) => ({ path, value }));
   });
 }
 
-function listBodyChanges({ body }) {
+function listBodyChanges({ body }: SampleRequest): Field[] {
   const badBodies = Buffer.isBuffer(body) ? BAD_FILES : BAD_JSON_BODIES;
   return body === undefined ? [] : badBodies.map((value) => ({ path: ['body'], value }));
 }
 
 /** Each ID of an existing record, replaced by that of the same record in another consortium. */
-function listForeignIdChanges(foreignRequest) {
+function listForeignIdChanges(foreignRequest: SampleRequest): Field[] {
   return listFields(foreignRequest).filter(
     ({ path, value }) => isId(value) && path.at(-1) !== 'id',
   );
 }
 
 /** Sends the valid request once per change, and describes the responses that are not acceptable. */
-async function listFailures(operation, validRequest, changes, isExpectedStatus) {
+async function listFailures(
+  operation: SampledOperation,
+  validRequest: SampleRequest,
+  changes: Field[],
+  isExpectedStatus: (status: number) => boolean,
+) {
   const [actor] = operation.sample.allowedActors;
   const writableTables = TABLES_WRITTEN_ON_REFUSAL[operation.operationId] ?? [];
   const failures = [];
-  for (const { path, value } of changes) {
-    const badRequest = replaceField(validRequest, path, value);
+  for (const change of changes) {
+    const badRequest = replaceField(validRequest, change);
     const { response, changedTables } = await sendRequest(operation, actor, badRequest);
     const partialWrites = changedTables.filter((name) => !writableTables.includes(name));
     if (!isExpectedStatus(response.status) || partialWrites.length > 0) {
-      const input = `${path.join('.')}=${inspect(value).slice(0, 60)}`;
-      failures.push(`${input}: status=${response.status} partialWrites=[${partialWrites}]`);
+      const input = `${change.path.join('.')}=${inspect(change.value).slice(0, 60)}`;
+      failures.push(`${input}: status=${response.status} partialWrites=[${partialWrites.join()}]`);
     }
   }
   return failures;
@@ -71,7 +87,7 @@ describe('bad input causes no server error and no partial write', () => {
     const validRequest = await createSampleRequest(operation, consortium);
     const seed = SEED + SAMPLED_OPERATIONS.indexOf(operation) * 100;
     const changes = [...listFieldChanges(validRequest, seed), ...listBodyChanges(validRequest)];
-    const isHandled = (status) => status < 500;
+    const isHandled = (status: number) => status < 500;
     expect(await listFailures(operation, validRequest, changes, isHandled)).toEqual([]);
   });
 });
@@ -83,16 +99,18 @@ describe("the ID of another consortium's record is refused", () => {
   it.each(operations)('$operationId', async (operation) => {
     const validRequest = await createSampleRequest(operation, consortium);
     const changes = listForeignIdChanges(await createSampleRequest(operation, foreignConsortium));
-    const isRefusal = (status) => status >= 400 && status < 500;
+    const isRefusal = (status: number) => status >= 400 && status < 500;
     expect(await listFailures(operation, validRequest, changes, isRefusal)).toEqual([]);
   });
 });
 
 it('detects what a refused request wrote', async () => {
   const operation = SAMPLED_OPERATIONS.find(({ path }) => path === '/auth/verify');
-  const { body } = await createSampleRequest(operation, consortium);
-  const wrongCode = body.code === '00000000' ? '11111111' : '00000000';
-  const request = { body: { ...body, code: wrongCode } };
+  assert(operation);
+  const email = createEmailAddress();
+  await anonymousClient.post('/auth/session').send({ email }).expect(204);
+  const wrongCode = getLatestSignInCode(email) === '00000000' ? '11111111' : '00000000';
+  const request = { body: { email, code: wrongCode } };
   const { changedTables } = await sendRequest(operation, 'anonymous', request);
   expect(changedTables).toEqual(['sign_in_codes']);
 });

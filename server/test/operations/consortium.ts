@@ -1,11 +1,11 @@
-import type { CostAdjustment } from '../../src/modules/adjustments/schemas';
 import type { Project } from '../../src/modules/projects/schemas';
+import { createAdjustment } from '../factories/adjustments';
 import { createAttachment } from '../factories/attachments';
 import { createCostItem, setAnnualCost } from '../factories/costs';
 import { createPartnerInvite, createStaffInvite } from '../factories/invites';
 import { createDeliverable } from '../factories/plan';
 import { createProject, createWorkPackage, setUpProject } from '../factories/projects';
-import { getPeriodPath, markStatementReady, submitPeriod } from '../factories/reports';
+import { markStatementReady, submitPeriod } from '../factories/reports';
 import { createSupportRequest } from '../factories/support';
 import {
   createApprovedTimesheet,
@@ -70,15 +70,13 @@ async function createTrips({ project, people: { staff } }: ProjectContext) {
   };
 }
 
-async function createCosts({ project, people }: ProjectContext, adjustedPeriodId: string) {
+async function createCosts({ project, people }: ProjectContext) {
   const { administrator, staff } = people;
   await setAnnualCost(administrator, staff, { annualCostEur: PAY.annualCostEur });
-  const adjustmentResponse = await administrator.client
-    .post(`${getPeriodPath(project, 2)}/adjustments`)
-    .send({ adjustedPeriodId, amounts: { travel: '50' }, explanation: `${PRIVATE_TEXT} invoice` })
-    .expect(201);
   return {
-    adjustment: adjustmentResponse.body as CostAdjustment,
+    adjustment: await createAdjustment(project, administrator, {
+      explanation: `${PRIVATE_TEXT} invoice`,
+    }),
     costItem: await createCostItem(administrator, project, { description: `${PRIVATE_TEXT} part` }),
   };
 }
@@ -96,7 +94,7 @@ export async function createConsortium() {
   const records = {
     ...(await createTimesheets(context)),
     ...(await createTrips(context)),
-    ...(await createCosts(context, submittedPeriod.id)),
+    ...(await createCosts(context)),
     emptyProject: await createProject(coordinator, { acronym: 'EMPTY', grantNumber: '101000001' }),
     unusedWorkPackage: await createWorkPackage(project, { number: 2 }),
     deliverable: await createDeliverable(coordinator, project, { leadOrgId: staff.orgId }),

@@ -6,7 +6,7 @@ import openApiDocument from '../../openapi.json';
 import type { Actor } from './actors';
 import { createConsortium, type Consortium } from './consortium';
 import { startRollbackServer } from './rollbackServer';
-import type { Sample, SampleRequest } from './sample';
+import type { SampleRequest } from './sample';
 import { SAMPLES } from './samples';
 
 const pathItemSchema = z.partialRecord(
@@ -28,12 +28,13 @@ export const SAMPLED_OPERATIONS = OPERATIONS.flatMap((operation) => {
 });
 
 type Operation = (typeof OPERATIONS)[number];
+export type SampledOperation = (typeof SAMPLED_OPERATIONS)[number];
 
 const PATH_PARAMETER_PATTERN = /\{(\w+)\}/g;
 
 /** The sample's request, with exactly the parameters that the path has. */
 export async function createSampleRequest(
-  { path, sample }: Operation & { sample: Sample },
+  { path, sample }: SampledOperation,
   consortium: Consortium,
 ): Promise<SampleRequest> {
   const { params, ...parts } = (await sample.createRequest?.(consortium)) ?? {};

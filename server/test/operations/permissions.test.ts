@@ -1,10 +1,11 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { ACTORS, PARTNER_MEMBERS } from './actors';
+import { ACTORS, PARTNER_MEMBERS, type Actor } from './actors';
 import { PAY, PRIVATE_TEXT } from './consortium';
 import { createSampleRequest, SAMPLED_OPERATIONS, setUpOperations } from './operations';
 import { STAFF_NAME } from './people';
+import type { Sample } from './sample';
 
-const OUTCOMES_BY_STATUS = {
+const OUTCOMES_BY_STATUS: Record<number, string> = {
   200: 'allowed',
   201: 'allowed',
   204: 'allowed',
@@ -17,7 +18,9 @@ const OUTCOMES_BY_STATUS = {
 
 const { consortium, sendRequest } = await setUpOperations();
 
-function getExpectedOutcome({ allowedActors, rejectedActors = [] }, actor) {
+type Result = Awaited<ReturnType<typeof sendRequest>> & { operationId: string; actor: Actor };
+
+function getExpectedOutcome({ allowedActors, rejectedActors = [] }: Sample, actor: Actor) {
   if (allowedActors.includes(actor)) {
     return 'allowed';
   }
@@ -28,7 +31,7 @@ function getExpectedOutcome({ allowedActors, rejectedActors = [] }, actor) {
 }
 
 describe('every operation, sent by every actor', () => {
-  const results = [];
+  const results: Result[] = [];
 
   beforeAll(async () => {
     for (const operation of SAMPLED_OPERATIONS) {
@@ -41,7 +44,7 @@ describe('every operation, sent by every actor', () => {
   });
 
   /** The responses that contain one of `texts`, to actors other than `permittedActors`. */
-  function listDisclosures(texts, permittedActors = []) {
+  function listDisclosures(texts: string[], permittedActors: readonly Actor[] = []) {
     return results
       .filter(({ actor }) => !permittedActors.includes(actor))
       .filter(({ response }) => texts.some((text) => response.text?.includes(text)))

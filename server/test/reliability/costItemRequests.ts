@@ -3,13 +3,13 @@ import type { Project } from '../../src/modules/projects/schemas';
 import type { TestMember } from '../factories/accounts';
 import { buildCostItemInput } from '../factories/costs';
 
-/** Starts the request at once. Resolves with the error if the connection breaks. */
+/** Starts the request at once. Resolves with undefined if the connection breaks. */
 export function sendCostItem({ client }: TestMember, project: Project, idempotencyKey: string) {
   return client
     .post(`/projects/${project.id}/cost-items`)
     .set('Idempotency-Key', idempotencyKey)
     .send(buildCostItemInput({ description: idempotencyKey }))
-    .catch((error: unknown) => error);
+    .catch(() => undefined);
 }
 
 /** The idempotency keys of the stored cost items, sorted. */

@@ -3,8 +3,8 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { afterAll, inject, onTestFinished } from 'vitest';
 import { pool } from '../testServer';
+import { waitUntil } from '../waitUntil';
 import type { ServerProcess } from './serverProcess';
-import { waitUntil } from './waitUntil';
 
 const DEFAULT_POSTGRESQL_PORT = 5432;
 

@@ -5,6 +5,7 @@ import { createEmailAddress, signInUser } from '../factories/accounts';
 import { createPendingAttachment, JPEG_CONTENT, sendContent } from '../factories/attachments';
 import { setUpProject } from '../factories/projects';
 import { dependencies, pool } from '../testServer';
+import { waitUntil } from '../waitUntil';
 import { startCluster } from './cluster';
 import { listStoredKeys, sendCostItem } from './costItemRequests';
 import {
@@ -13,7 +14,6 @@ import {
   terminateConnections,
   waitForBlockedConnections,
 } from './databaseFaults';
-import { waitUntil } from './waitUntil';
 
 const UNAVAILABLE = { status: 503, body: { code: 'UNAVAILABLE' } };
 
@@ -26,7 +26,7 @@ const { sink, getProcess } = await startCluster(1, {
 // One process meets every fault of this file, and is never restarted.
 const server = getProcess(0);
 
-function enqueueEmail(to) {
+function enqueueEmail(to: string) {
   return dependencies.emailQueue.enqueueEmails(pool, [
     { to, subject: 'Reminder', text: 'Log hours.' },
   ]);
@@ -67,12 +67,14 @@ describe('when PostgreSQL terminates the connections', () => {
         AS 'BEGIN PERFORM pg_terminate_backend(pg_backend_pid()); RETURN NEW; END';
       CREATE TRIGGER terminate_on_completion BEFORE UPDATE ON pgboss.job FOR EACH ROW
         WHEN (NEW.state = 'completed') EXECUTE FUNCTION terminate_connection()`);
-    onTestFinished(() => pool.query('DROP FUNCTION terminate_connection CASCADE'));
+    onTestFinished(async () => {
+      await pool.query('DROP FUNCTION terminate_connection CASCADE');
+    });
 
     await enqueueEmail(createEmailAddress());
     await waitUntil(() => server.getLog().includes('terminating connection', logOffset));
 
-    await waitUntilHealthy();
+    await expect(waitUntilHealthy()).resolves.toBe(true);
   });
 });
 
@@ -90,16 +92,24 @@ describe('when the database is unreachable', () => {
     expect(responses).toMatchObject([UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]);
   });
 
-  it('requests and jobs resume once it is back', async () => {
+  it('requests resume once it is back', async () => {
     proxy.stop();
-    const address = createEmailAddress();
-    await enqueueEmail(address);
     await server.anonymousClient.get('/health').expect(503);
 
     await proxy.resume();
 
-    await waitUntilHealthy();
-    await waitUntil(() => sink.listSubjects(address).length === 1);
+    await expect(waitUntilHealthy()).resolves.toBe(true);
+  });
+
+  it('jobs resume once it is back', async () => {
+    proxy.stop();
+    const address = createEmailAddress();
+    await enqueueEmail(address);
+
+    await proxy.resume();
+    await waitUntil(() => sink.listSubjects(address).length > 0);
+
+    expect(sink.listSubjects(address)).toEqual(['Reminder']);
   });
 });
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import type { ScheduledJob } from '../../src/jobs/jobQueue';
 import { sendWeeklyDigestsJob } from '../../src/modules/notifications/digestJob';
 import { createEmailAddress } from '../factories/accounts';
 import {
@@ -7,13 +8,13 @@ import {
   setUpTimesheet,
 } from '../factories/timesheets';
 import { dependencies, listEnqueuedEmails, pool } from '../testServer';
+import { WAIT_OPTIONS, waitUntil } from '../waitUntil';
 import { startCluster } from './cluster';
 import { blockTable, waitForBlockedConnections } from './databaseFaults';
-import { waitUntil } from './waitUntil';
 
 const { sink, getProcess } = await startCluster(2);
 
-async function waitForEmailJobs(address, state) {
+async function waitForEmailJobs(address: string, state: 'retry' | 'completed') {
   await waitUntil(async () => {
     const { rows } = await pool.query(
       `SELECT bool_and(state = $2) AS "isReached" FROM pgboss.job WHERE data ->> 'to' = $1`,
@@ -23,11 +24,11 @@ async function waitForEmailJobs(address, state) {
   });
 }
 
-async function enqueueScheduledJob({ name }) {
+async function enqueueScheduledJob({ name }: ScheduledJob) {
   await pool.query('INSERT INTO pgboss.job (name) VALUES ($1)', [name]);
 }
 
-async function waitForScheduledJobs({ name }) {
+async function waitForScheduledJobs({ name }: ScheduledJob) {
   await waitUntil(async () => {
     const { rowCount } = await pool.query(
       `SELECT FROM pgboss.job WHERE name = $1 AND state <> 'completed'`,
@@ -65,7 +66,7 @@ describe('jobs in two processes', () => {
 });
 
 describe('during an SMTP outage', () => {
-  const requestCode = (email) =>
+  const requestCode = (email: string) =>
     getProcess(0).anonymousClient.post('/auth/session').send({ email });
 
   async function returnTimesheet() {
@@ -112,7 +113,7 @@ describe('during an SMTP outage', () => {
     sink.isAvailable = false;
     await returnTimesheet();
     await expect
-      .poll(() => getProcess(0).getLog() + getProcess(1).getLog())
+      .poll(() => getProcess(0).getLog() + getProcess(1).getLog(), WAIT_OPTIONS)
       .toContain('"queueName":"send-email","msg":"Job failed"');
   });
 });

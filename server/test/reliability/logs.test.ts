@@ -4,8 +4,8 @@ import { createAdministrator, createEmailAddress } from '../factories/accounts';
 import { setAnnualCost } from '../factories/costs';
 import { acceptInvite, createStaffInvite } from '../factories/invites';
 import { pool } from '../testServer';
+import { waitUntil } from '../waitUntil';
 import { startCluster } from './cluster';
-import { waitUntil } from './waitUntil';
 
 const ANNUAL_COST_EUR = '71234.56';
 
@@ -35,7 +35,9 @@ async function sendRejectedAnnualCost() {
   await pool.query(
     'ALTER TABLE personnel_cost_entries ADD CONSTRAINT fault CHECK (false) NOT VALID',
   );
-  onTestFinished(() => pool.query('ALTER TABLE personnel_cost_entries DROP CONSTRAINT fault'));
+  onTestFinished(async () => {
+    await pool.query('ALTER TABLE personnel_cost_entries DROP CONSTRAINT fault');
+  });
   await client
     .put(`/organisations/${orgId}/personnel-rates/${id}/2026`)
     .send({ annualCostEur: ANNUAL_COST_EUR })

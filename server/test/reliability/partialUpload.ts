@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { inject } from 'vitest';
 import type { TestUser } from '../factories/accounts';
 import { createPdfContent, createPendingAttachment } from '../factories/attachments';
+import { waitUntil } from '../waitUntil';
 import type { ServerProcess } from './serverProcess';
-import { waitUntil } from './waitUntil';
 
 const FILE_SIZE_BYTES = 200_000;
 

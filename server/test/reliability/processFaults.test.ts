@@ -3,11 +3,12 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { signInUser } from '../factories/accounts';
 import { createAttachment, JPEG_CONTENT, sendContent } from '../factories/attachments';
 import { setUpProject } from '../factories/projects';
+import { waitUntil } from '../waitUntil';
 import { startCluster } from './cluster';
 import { listStoredKeys, sendCostItem } from './costItemRequests';
 import { blockAuditedWrites, waitForBlockedConnections } from './databaseFaults';
 import { startPartialUpload } from './partialUpload';
-import { waitUntil } from './waitUntil';
+import type { ServerProcess } from './serverProcess';
 
 const { getProcess, addProcess } = await startCluster(1);
 const survivingServer = getProcess(0);
@@ -59,7 +60,7 @@ describe('after SIGKILL', () => {
 });
 
 describe('after SIGTERM', () => {
-  async function beginShutdown(server) {
+  async function beginShutdown(server: ServerProcess) {
     const exitCode = server.stop('SIGTERM');
     await waitUntil(() => server.getLog().includes('Shutting down'));
     return { exitCode };
@@ -74,7 +75,7 @@ describe('after SIGTERM', () => {
     const { exitCode } = await beginShutdown(server);
     await unblockWrites();
 
-    expect([(await response).status, await exitCode]).toEqual([201, 0]);
+    expect([(await response)?.status, await exitCode]).toEqual([201, 0]);
   });
 
   it('an upload in progress completes before the process exits with 0', async () => {

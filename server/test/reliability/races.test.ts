@@ -14,11 +14,15 @@ import {
 import { countOutcomes, startCluster } from './cluster';
 import { listStoredKeys, sendCostItem } from './costItemRequests';
 import { blockAuditedWrites, waitForBlockedConnections } from './databaseFaults';
+import type { ServerProcess } from './serverProcess';
 
 const { sink, getProcess } = await startCluster(2);
 
 /** The first request stops just before its commit, until the second one waits for it too. */
-async function sendOverlapping(sendFirst, sendSecond) {
+async function sendOverlapping<First, Second>(
+  sendFirst: (server: ServerProcess) => PromiseLike<First>,
+  sendSecond: (server: ServerProcess) => PromiseLike<Second>,
+) {
   const unblockWrites = await blockAuditedWrites();
   const firstResponse = Promise.resolve(sendFirst(getProcess(0)));
   await waitForBlockedConnections(1);
@@ -55,7 +59,7 @@ describe('a period submit', () => {
   /** A statement that is ready at 750.00, and the requests that can race its submission. */
   async function setUpSubmission() {
     const { project, coordinator, workPackage } = await setUpProject();
-    const buildTimesheet = (startDate, member = coordinator) => ({
+    const buildTimesheet = (startDate: string, member = coordinator) => ({
       project,
       member,
       entries: createEntries(workPackage, startDate, 16),
@@ -66,22 +70,25 @@ describe('a period submit', () => {
     await markStatementReady(project, coordinator);
 
     const requests = {
-      submit: (server) =>
+      submit: (server: ServerProcess) =>
         server
           .connectUser(coordinator)
           .client.post(`${getPeriodPath(project)}/submit`)
           .send({ expectedTotalEur: '750.00' }),
-      save: (server) =>
+      save: (server: ServerProcess) =>
         sendTimesheet(buildTimesheet('2026-05-04', server.connectUser(coordinator))),
-      approval: (server) =>
+      approval: (server: ServerProcess) =>
         sendTimesheetAction(server.connectUser(coordinator), pendingTimesheet, 'approve'),
-      rateChange: (server) =>
-        setAnnualCost(server.connectUser(coordinator), coordinator, { annualCostEur: '86000.00' }),
+      rateChange: (server: ServerProcess) =>
+        server
+          .connectUser(coordinator)
+          .client.put(`/organisations/${coordinator.orgId}/personnel-rates/${coordinator.id}/2026`)
+          .send({ annualCostEur: '86000.00' }),
     };
     return { requests, readStatement: () => getStatement(project, coordinator) };
   }
 
-  it.each(['save', 'approval', 'rateChange'])(
+  it.each(['save', 'approval', 'rateChange'] as const)(
     'keeps its snapshot when the %s arrives before it commits',
     async (requestName) => {
       const { requests, readStatement } = await setUpSubmission();
@@ -94,7 +101,7 @@ describe('a period submit', () => {
     },
   );
 
-  it.each(['approval', 'rateChange'])(
+  it.each(['approval', 'rateChange'] as const)(
     'is refused when it arrives before the %s commits',
     async (requestName) => {
       const { requests } = await setUpSubmission();
@@ -107,7 +114,8 @@ describe('a period submit', () => {
 describe('an idempotency key', () => {
   it('creates one record when both processes receive it', async () => {
     const { project, coordinator } = await setUpProject();
-    const send = (server) => sendCostItem(server.connectUser(coordinator), project, 'key');
+    const send = (server: ServerProcess) =>
+      sendCostItem(server.connectUser(coordinator), project, 'key');
     await sendOverlapping(send, send);
     expect(await listStoredKeys(coordinator, project)).toEqual(['key']);
   });
@@ -119,8 +127,7 @@ describe('an idempotency key', () => {
         sendCostItem(getProcess(index).connectUser(coordinator), project, 'key'),
       ),
     );
-    const [{ body }] = responses;
-    expect(responses).toMatchObject(Array(20).fill({ status: 201, body }));
+    expect(responses).toMatchObject(Array(20).fill({ status: 201, body: responses[0]?.body }));
   });
 });
 

@@ -1,22 +1,27 @@
+import type { Response } from 'supertest';
 import { expect, it } from 'vitest';
 import { createAdministrator, createEmailAddress, signInUser } from '../factories/accounts';
 import { acceptInvite, createStaffInvite } from '../factories/invites';
 import { countOutcomes, startCluster } from './cluster';
+import type { ServerProcess } from './serverProcess';
 
 // Documentation addresses (RFC 5737), which appear only in the X-Forwarded-For header.
 const OFFICE_ADDRESS = '192.0.2.1';
-const getClientAddress = (index) => `198.51.100.${index}`;
+const getClientAddress = (index: number) => `198.51.100.${index}`;
 
 const { sink, getProcess, addProcess } = await startCluster(2, { TRUSTED_PROXIES: 'loopback' });
 
-function requestCode(server, email, forwardedFor) {
+function requestCode(server: ServerProcess, email: string, forwardedFor: string) {
   return server.anonymousClient
     .post('/auth/session')
     .set('X-Forwarded-For', forwardedFor)
     .send({ email });
 }
 
-async function countConcurrentOutcomes(requestCount, sendRequest) {
+async function countConcurrentOutcomes(
+  requestCount: number,
+  sendRequest: (index: number) => Promise<Response>,
+) {
   const requests = Array.from({ length: requestCount }, (_, index) => sendRequest(index));
   return countOutcomes(await Promise.all(requests));
 }
@@ -64,7 +69,7 @@ it('shares the limit of 20 invite code attempts between processes', async () => 
 
 it('lets 200 colleagues behind one address sign in and join', async () => {
   const invite = await createStaffInvite(await createAdministrator());
-  async function signInAndJoin(index) {
+  async function signInAndJoin(index: number) {
     const email = createEmailAddress();
     await requestCode(getProcess(index), email, OFFICE_ADDRESS).expect(204);
     const { body: session } = await getProcess(index + 1)

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import request from 'supertest';
 import { inject } from 'vitest';
 import type { TestUser } from '../factories/accounts';
+import { waitUntil } from '../waitUntil';
 import type { SmtpSink } from './smtpSink';
-import { waitUntil } from './waitUntil';
 
 /** Starts the built server on a free loopback port, with this run's database and files. */
 export async function startServerProcess(sink: SmtpSink, settings: NodeJS.ProcessEnv = {}) {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { countQueries } from '../../../test/countQueries';
 import { createAdministrator } from '../../../test/factories/accounts';
+import { createAdjustment } from '../../../test/factories/adjustments';
 import { getBudget, saveBudgetPlan } from '../../../test/factories/budgets';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
 import { updatePartner } from '../../../test/factories/partners';
@@ -9,12 +10,7 @@ import {
   createStaffMember,
   setUpProject,
 } from '../../../test/factories/projects';
-import {
-  getPeriodPath,
-  getStatement,
-  markStatementReady,
-  submitPeriod,
-} from '../../../test/factories/reports';
+import { getStatement, markStatementReady, submitPeriod } from '../../../test/factories/reports';
 import { createApprovedTimesheet, createEntries } from '../../../test/factories/timesheets';
 
 /** The coordinator has 43 approved days, which are 2.4 person-months and cost 12,900.00. */
@@ -62,11 +58,8 @@ describe("a partner's budget", () => {
   it('counts an adjustment in the period that claims it', async () => {
     const { coordinator, project } = await setUpApprovedHours();
     await markStatementReady(project, coordinator);
-    const { id: adjustedPeriodId } = await submitPeriod(project, coordinator);
-    await coordinator.client
-      .post(`${getPeriodPath(project, 2)}/adjustments`)
-      .send({ adjustedPeriodId, amounts: { personnel: '-900.00' }, explanation: 'Payroll error' })
-      .expect(201);
+    await submitPeriod(project, coordinator);
+    await createAdjustment(project, coordinator, { amounts: { personnel: '-900.00' } });
     expect(await getBudget(coordinator, project, coordinator.orgId)).toMatchObject({
       actual: { personnelEur: '12000.00', totalEur: '15000.00' },
       periods: [{ actualEur: '16125.00' }, { actualEur: '-1125.00' }, { actualEur: '0.00' }],

@@ -1,3 +1,4 @@
+import type { CheckCode } from '@consorta/domain/complianceChecks';
 import { describe, expect, it } from 'vitest';
 import { createAttachment } from '../../../test/factories/attachments';
 import { saveBudgetPlan } from '../../../test/factories/budgets';
@@ -30,7 +31,7 @@ async function setUpChecks(projectOverrides = {}) {
     approveHours: (startDate = '2026-03-02', hours = 16) =>
       createApprovedTimesheet({ ...setup, entries: createEntries(workPackage, startDate, hours) }),
     addCost: (overrides = {}) => createCostItem(coordinator, project, overrides),
-    findCheck: async (code, periodIndex = 1) =>
+    findCheck: async (code: CheckCode, periodIndex = 1) =>
       (await getStatement(project, coordinator, periodIndex)).checks.find(
         (check) => check.code === code,
       ),
@@ -69,7 +70,7 @@ it('finds nothing in a clean statement', async () => {
 describe('blocking checks', () => {
   it('find approved hours outside the employment', async () => {
     const { member, findCheck } = await setUpUncoveredHours();
-    expect((await findCheck('uncoveredHours')).findings).toEqual([
+    expect((await findCheck('uncoveredHours'))?.findings).toEqual([
       {
         title: 'Jonas Weber',
         detail: '16 h approved in 2026, outside their employment',
@@ -80,12 +81,12 @@ describe('blocking checks', () => {
 
   it('find a cost entry that crosses the period', async () => {
     const { findCheck } = await setUpEntryToSplit();
-    expect((await findCheck('costEntryToSplit')).title).toBe('1 cost entry must be split');
+    expect((await findCheck('costEntryToSplit'))?.title).toBe('1 cost entry must be split');
   });
 
   it('find a person above their annual cap', async () => {
     const { findCheck } = await setUpExceededCap();
-    expect((await findCheck('annualCapExceeded')).summary).toBe('Jonas Weber, 3.5 days too many');
+    expect((await findCheck('annualCapExceeded'))?.summary).toBe('Jonas Weber, 3.5 days too many');
   });
 
   it.each([
@@ -106,7 +107,7 @@ describe('warnings', () => {
   it('value a timesheet that is not approved', async () => {
     const setup = await setUpChecks();
     await createSubmittedTimesheet(setup);
-    expect(await setup.findCheck('unapprovedItems')).toMatchObject({
+    expect(await setup.findCheck('unapprovedItems'))?.toMatchObject({
       title: '1 timesheet is not approved',
       summary: '€600.00 not in the total',
       findings: [{ target: { type: 'timesheet', month: '2026-03' } }],
@@ -117,7 +118,7 @@ describe('warnings', () => {
     const { approveHours, findCheck } = await setUpChecks();
     await approveHours('2026-01-05');
     await approveHours('2026-04-06');
-    expect((await findCheck('missingMonths')).findings).toMatchObject([
+    expect((await findCheck('missingMonths'))?.findings).toMatchObject([
       { detail: 'No timesheet for 2 months from February 2026' },
     ]);
   });
@@ -125,7 +126,7 @@ describe('warnings', () => {
   it("find days above the period's maximum", async () => {
     const { approveHours, findCheck } = await setUpChecks({ periodEndMonths: [1, 36] });
     await approveHours('2026-01-01', 160);
-    expect((await findCheck('periodDaysExceeded')).findings).toMatchObject([
+    expect((await findCheck('periodDaysExceeded'))?.findings).toMatchObject([
       { detail: '20 days approved, and the maximum is 18' },
     ]);
   });
@@ -133,13 +134,13 @@ describe('warnings', () => {
   it('find a self-approved timesheet', async () => {
     const setup = await setUpChecks();
     await createApprovedTimesheet({ ...setup, member: setup.coordinator });
-    expect((await setup.findCheck('selfApproved')).title).toBe('1 timesheet is self-approved');
+    expect((await setup.findCheck('selfApproved'))?.title).toBe('1 timesheet is self-approved');
   });
 
   it('count the hours after the day of the signature', async () => {
     const { approveHours, findCheck } = await setUpChecks();
     await approveHours('2026-10-11', 32);
-    expect((await findCheck('signedEarly')).findings).toMatchObject([
+    expect((await findCheck('signedEarly'))?.findings).toMatchObject([
       { detail: 'Signed on 12 Oct 2026, with 16 h on later days' },
     ]);
   });
@@ -147,7 +148,7 @@ describe('warnings', () => {
   it('accept a month that was signed on its last day with hours', async () => {
     const { approveHours, findCheck } = await setUpChecks();
     await approveHours('2026-10-11', 16);
-    expect(await findCheck('signedEarly')).toBeUndefined();
+    expect(await findCheck('signedEarly'))?.toBeUndefined();
   });
 
   it('find a missing receipt, unless the item is subsistence', async () => {
@@ -158,20 +159,20 @@ describe('warnings', () => {
       createExpenseItem({ amount: '60', category: 'subsistence' }),
       createExpenseItem({ amount: '200', attachmentId: receipt.id }),
     ]);
-    expect((await findCheck('missingReceipts')).summary).toBe('€148.20 without evidence');
+    expect((await findCheck('missingReceipts'))?.summary).toBe('€148.20 without evidence');
   });
 
   it('accept an accounting reference in place of an invoice', async () => {
     const { addCost, findCheck } = await setUpChecks();
     await addCost({ accountingReference: 'INV-1' });
-    expect(await findCheck('missingReceipts')).toBeUndefined();
+    expect(await findCheck('missingReceipts'))?.toBeUndefined();
   });
 
   it('find an expense that is also a cost item', async () => {
     const { project, coordinator, member, addCost, findCheck } = await setUpChecks();
     await createApprovedReport(await createTrip(project, member), member, coordinator);
     await addCost({ category: 'travel', date: '2026-10-05', amount: '100' });
-    expect((await findCheck('likelyDuplicates')).title).toBe('1 cost may be claimed twice');
+    expect((await findCheck('likelyDuplicates'))?.title).toBe('1 cost may be claimed twice');
   });
 
   it('accept the same fare from two colleagues', async () => {
@@ -180,7 +181,7 @@ describe('warnings', () => {
     const trip = await createTrip(project, member, { travellerIds: [member.id, colleague.id] });
     await createApprovedReport(trip, member, coordinator);
     await createApprovedReport(trip, colleague, coordinator);
-    expect(await findCheck('likelyDuplicates')).toBeUndefined();
+    expect(await findCheck('likelyDuplicates'))?.toBeUndefined();
   });
 });
 
@@ -191,7 +192,7 @@ describe('notes', () => {
     await addCost({ description: 'Cables', amount: '90' });
     await addCost({ description: 'Sensors', amount: '500' });
     await addCost({ description: 'Survey', amount: '9000', category: 'subcontracting' });
-    expect(await findCheck('purchaseCosts')).toMatchObject({
+    expect(await findCheck('purchaseCosts'))?.toMatchObject({
       summary: '€500.00 to explain in the report',
       findings: [{ title: 'Sensors' }],
     });
@@ -203,15 +204,15 @@ describe('notes', () => {
     await markStatementReady(project, coordinator);
     await submitPeriod(project, coordinator);
     await addCost({ category: 'subcontracting', amount: '0.01', date: '2027-02-01' });
-    expect(await findCheck('certificateRequired', 1)).toBeUndefined();
-    expect((await findCheck('certificateRequired', 2)).severity).toBe('note');
+    expect(await findCheck('certificateRequired', 1))?.toBeUndefined();
+    expect((await findCheck('certificateRequired', 2))?.severity).toBe('note');
   });
 
   it('say how far the costs are above the budget', async () => {
     const { project, coordinator, addCost, findCheck } = await setUpChecks();
     await saveBudgetPlan(coordinator, project, { costsEur: { otherGoods: '800' } });
     await addCost();
-    expect((await findCheck('overBudget')).summary).toBe('€250.00 more than planned');
+    expect((await findCheck('overBudget'))?.summary).toBe('€250.00 more than planned');
   });
 });
 
@@ -221,16 +222,29 @@ it('keeps the checks of the snapshot once the period is submitted', async () => 
   await markStatementReady(project, coordinator);
   await submitPeriod(project, coordinator);
   await saveBudgetPlan(coordinator, project, { costsEur: { otherGoods: '800' } });
-  expect(await findCheck('overBudget')).toBeUndefined();
+  expect(await findCheck('overBudget'))?.toBeUndefined();
 });
 
-it('gives the coordinator counts by severity, and no names', async () => {
-  const setup = await setUpChecks();
-  const { project, coordinator } = setup;
-  const partner = await createPartnerAdministrator(project);
-  await createApprovedTimesheet({ ...setup, member: partner, approver: partner });
-  const report = await getPeriodReport(project, coordinator);
-  const statement = await coordinator.client.get(getStatementPath(project, partner.orgId));
-  expect(report.statements[1].checkCounts).toEqual({ blocking: 1, warning: 1, note: 0 });
-  expect(JSON.stringify([report, statement.body])).not.toContain('Piet Smit');
+describe("the coordinator's view of another partner's checks", () => {
+  /** Piet Smit approved his own hours, and has no rate. */
+  async function setUpPartnerFindings() {
+    const setup = await setUpChecks();
+    const partner = await createPartnerAdministrator(setup.project);
+    await createApprovedTimesheet({ ...setup, member: partner, approver: partner });
+    return { ...setup, partner };
+  }
+
+  it('has the counts by severity', async () => {
+    const { project, coordinator } = await setUpPartnerFindings();
+    const { statements } = await getPeriodReport(project, coordinator);
+    expect(statements[1]?.checkCounts).toEqual({ blocking: 1, warning: 1, note: 0 });
+  });
+
+  it('has no names', async () => {
+    const { project, coordinator, partner } = await setUpPartnerFindings();
+    const report = await getPeriodReport(project, coordinator);
+    const statementPath = getStatementPath(project, partner.orgId);
+    const statement = await coordinator.client.get(statementPath).expect(200);
+    expect(JSON.stringify([report, statement.body])).not.toContain('Piet Smit');
+  });
 });

@@ -1,4 +1,5 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import type { Test } from 'supertest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { buildCostItemInput, setAnnualCost } from '../../../test/factories/costs';
 import { setUpProject } from '../../../test/factories/projects';
 import { getPeriodPath, getStatement, markStatementReady } from '../../../test/factories/reports';
@@ -10,13 +11,15 @@ import {
   sendTimesheetAction,
 } from '../../../test/factories/timesheets';
 import { pool } from '../../../test/testServer';
+import { waitUntil } from '../../../test/waitUntil';
 import { acquireLocks } from '../../database/locks';
+import type { Project } from '../projects/schemas';
 
 /** A statement that is ready at 750.00, and the writes that can race its period's submission. */
 async function setUpRace() {
   const { project, coordinator, workPackage } = await setUpProject();
   const { client } = coordinator;
-  const getTimesheetOptions = (startDate) => ({
+  const getTimesheetOptions = (startDate: string) => ({
     project,
     member: coordinator,
     entries: createEntries(workPackage, startDate, 16),
@@ -40,7 +43,7 @@ async function setUpRace() {
   return { project, coordinator, requests };
 }
 
-async function countLockWaiters(projectId) {
+async function countLockWaiters(projectId: string) {
   const { rowCount } = await pool.query(
     `SELECT FROM pg_locks WHERE locktype = 'advisory' AND NOT granted
        AND (classid::bigint << 32 | objid::bigint) = uuid_hash_extended($1, 0)`,
@@ -50,7 +53,7 @@ async function countLockWaiters(projectId) {
 }
 
 /** Holds the project's lock until every request waits for it, so that all are in flight at once. */
-async function sendConcurrently(project, sendRequests) {
+async function sendConcurrently(project: Project, sendRequests: (() => Test)[]) {
   const lockHolder = await pool.connect();
   onTestFinished(() => lockHolder.release(true));
   await lockHolder.query('BEGIN');
@@ -58,20 +61,24 @@ async function sendConcurrently(project, sendRequests) {
   const responses = [];
   for (const sendRequest of sendRequests) {
     responses.push(Promise.resolve(sendRequest()));
-    await vi.waitUntil(async () => (await countLockWaiters(project.id)) === responses.length, {
-      timeout: 8000,
-    });
+    await waitUntil(async () => (await countLockWaiters(project.id)) === responses.length);
   }
   await lockHolder.query('COMMIT');
   return Promise.all(responses);
 }
 
 describe('when the submission gets the lock first', () => {
-  it.each(['saveTimesheet', 'approveTimesheet', 'saveCostItem'])('refuses %s', async (name) => {
-    const { project, requests } = await setUpRace();
-    const [submission, write] = await sendConcurrently(project, [requests.submit, requests[name]]);
-    expect([submission.status, write.body.code]).toEqual([200, 'PERIOD_LOCKED']);
-  });
+  it.each(['saveTimesheet', 'approveTimesheet', 'saveCostItem'] as const)(
+    'refuses %s',
+    async (name) => {
+      const { project, requests } = await setUpRace();
+      const [submission, write] = await sendConcurrently(project, [
+        requests.submit,
+        requests[name],
+      ]);
+      expect([submission?.status, write?.body.code]).toEqual([200, 'PERIOD_LOCKED']);
+    },
+  );
 
   it('keeps the submitted figures through changeRate', async () => {
     const { project, coordinator, requests } = await setUpRace();
@@ -85,12 +92,12 @@ describe('when the submission gets the lock first', () => {
 });
 
 describe('when the write gets the lock first', () => {
-  it.each(['approveTimesheet', 'saveCostItem', 'changeRate'])(
+  it.each(['approveTimesheet', 'saveCostItem', 'changeRate'] as const)(
     'refuses the submission after %s',
     async (name) => {
       const { project, requests } = await setUpRace();
       const [, submission] = await sendConcurrently(project, [requests[name], requests.submit]);
-      expect(submission.body.code).toBe('STATEMENT_NOT_READY');
+      expect(submission?.body.code).toBe('STATEMENT_NOT_READY');
     },
   );
 

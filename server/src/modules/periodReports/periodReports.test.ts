@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { countQueries } from '../../../test/countQueries';
-import { createAdministrator } from '../../../test/factories/accounts';
+import { createAdministrator, type TestMember } from '../../../test/factories/accounts';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
+import { createDeliverable } from '../../../test/factories/plan';
 import {
   createPartnerAdministrator,
   createStaffMember,
@@ -32,19 +33,18 @@ async function setUpReport() {
   await createApprovedTimesheet({ project, member: coordinator, approver: coordinator, entries });
   await markStatementReady(project, coordinator);
   await createCostItem(partner, project);
-  const sendSubmit = (body, periodIndex = 1) =>
+  const sendSubmit = (body: object, periodIndex = 1) =>
     coordinator.client.post(`${getPeriodPath(project, periodIndex)}/submit`).send(body);
   return { project, coordinator, partner, workPackage, sendSubmit };
 }
 
-function createDeliverable({ project, coordinator }, number, dueMonth) {
-  return coordinator.client
-    .post(`/projects/${project.id}/deliverables`)
-    .send({ kind: 'milestone', number, title: 'Pilot', leadOrgId: coordinator.orgId, dueMonth })
-    .expect(201);
+type ReportSetup = Awaited<ReturnType<typeof setUpReport>>;
+
+function addDeliverable({ project, coordinator }: ReportSetup, number: string, dueMonth: number) {
+  return createDeliverable(coordinator, project, { number, dueMonth });
 }
 
-async function listDeliverableNumbers({ project, coordinator }) {
+async function listDeliverableNumbers({ project, coordinator }: ReportSetup) {
   return (await getPeriodReport(project, coordinator)).deliverables.map(({ number }) => number);
 }
 
@@ -71,9 +71,9 @@ describe('the period report', () => {
 
   it('lists only the deliverables that are due in the period', async () => {
     const setup = await setUpReport();
-    await createDeliverable(setup, 'MS1', 12);
-    await createDeliverable(setup, 'MS2', 13);
-    expect(await listDeliverableNumbers(setup)).toEqual(['MS1']);
+    await addDeliverable(setup, 'D1.1', 12);
+    await addDeliverable(setup, 'D1.2', 13);
+    expect(await listDeliverableNumbers(setup)).toEqual(['D1.1']);
   });
 
   it('takes no more queries with more partners', async () => {
@@ -84,7 +84,7 @@ describe('the period report', () => {
     expect(await countReportQueries()).toBe(initialQueryCount);
   });
 
-  it.each([
+  it.each<[string, (setup: ReportSetup) => TestMember | Promise<TestMember>]>([
     ['a partner', ({ partner }) => partner],
     [
       "the coordinator's supervisor",
@@ -177,10 +177,10 @@ describe('a submitted period', () => {
 
   it('keeps the deliverables that it was submitted with', async () => {
     const setup = await setUpReport();
-    await createDeliverable(setup, 'MS1', 6);
+    await addDeliverable(setup, 'D1.1', 6);
     await submitPeriod(setup.project, setup.coordinator);
-    await createDeliverable(setup, 'MS2', 7);
-    expect(await listDeliverableNumbers(setup)).toEqual(['MS1']);
+    await addDeliverable(setup, 'D1.2', 7);
+    expect(await listDeliverableNumbers(setup)).toEqual(['D1.1']);
   });
 
   it('has no statement for a partner that joins later', async () => {

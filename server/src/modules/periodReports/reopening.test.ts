@@ -63,6 +63,12 @@ describe('reopening a period', () => {
     await createAdjustment(project, coordinator);
     await reopenPeriod(project, coordinator);
     expect((await listAdjustments(project, coordinator)).items).toMatchObject([{ isVoid: true }]);
+  });
+
+  it("takes the adjustments to it out of the later statement's total", async () => {
+    const { project, coordinator } = await setUpSubmittedPeriod();
+    await createAdjustment(project, coordinator);
+    await reopenPeriod(project, coordinator);
     expect((await getStatement(project, coordinator, 2)).totalEur).toBe('0.00');
   });
 

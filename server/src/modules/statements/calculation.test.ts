@@ -1,6 +1,7 @@
+import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
 import { describe, expect, it } from 'vitest';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
-import { setUpProject } from '../../../test/factories/projects';
+import { setUpProject, type ProjectSetup } from '../../../test/factories/projects';
 import { getStatement } from '../../../test/factories/reports';
 import {
   createApprovedTimesheet,
@@ -16,7 +17,11 @@ import {
   setUpTrip,
 } from '../../../test/factories/trips';
 
-function approveHours({ project, coordinator, workPackage }, startDate, hours) {
+function approveHours(
+  { project, coordinator, workPackage }: ProjectSetup,
+  startDate: string,
+  hours: number,
+) {
   const entries = createEntries(workPackage, startDate, hours);
   return createApprovedTimesheet({ project, member: coordinator, approver: coordinator, entries });
 }
@@ -82,8 +87,8 @@ describe('cost items', () => {
       otherGoods: '500.00',
       otherCategory: '70.00',
     };
-    for (const [category, amount] of Object.entries(amounts)) {
-      await createCostItem(coordinator, project, { category, amount });
+    for (const category of COST_CATEGORIES) {
+      await createCostItem(coordinator, project, { category, amount: amounts[category] });
     }
     expect(await getStatement(project, coordinator)).toMatchObject({
       subcontractingEur: '2000.00',

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
 import { updatePartner } from '../../../test/factories/partners';
+import { listTasks } from '../../../test/factories/plan';
 import {
   createPartnerAdministrator,
   createWorkPackage,
@@ -16,8 +17,9 @@ import {
 } from '../../../test/factories/reports';
 import { createApprovedTimesheet, createEntries } from '../../../test/factories/timesheets';
 import { setTime } from '../../../test/testServer';
+import type { PartnerChanges } from '../partners/schemas';
 
-async function setUpPartner(changes) {
+async function setUpPartner(changes: PartnerChanges) {
   const { project, coordinator, workPackage } = await setUpProject();
   const partner = await createPartnerAdministrator(project);
   await updatePartner(project, coordinator, changes, partner.orgId);
@@ -66,7 +68,7 @@ describe('an associated partner', () => {
     });
   });
 
-  it('does not hold up the submission', async () => {
+  it('does not block the submission', async () => {
     const { project, coordinator } = await setUpPartner({ kind: 'associated' });
     await markStatementReady(project, coordinator);
     const path = `${getPeriodPath(project)}/submit`;
@@ -76,8 +78,7 @@ describe('an associated partner', () => {
   it('gets no statement task', async () => {
     setTime('2027-01-05T09:00:00.000Z');
     const { partner } = await setUpPartner({ kind: 'associated' });
-    const response = await partner.client.get('/tasks').expect(200);
-    expect(response.body.items.map(({ target }) => target.type)).not.toContain('statement');
+    expect(await listTasks(partner, 'statement')).toEqual([]);
   });
 });
 

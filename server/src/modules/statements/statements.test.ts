@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createAdministrator } from '../../../test/factories/accounts';
+import { createAdministrator, type TestMember } from '../../../test/factories/accounts';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
 import {
   createPartnerAdministrator,
@@ -28,6 +28,8 @@ async function setUpStatement({ hasRate = true } = {}) {
   await createApprovedTimesheet({ project, member: partner, approver: partner, entries });
   return { project, coordinator, partner, path: getStatementPath(project, partner.orgId) };
 }
+
+type StatementSetup = Awaited<ReturnType<typeof setUpStatement>>;
 
 async function setUpReadyStatement() {
   const setup = await setUpStatement();
@@ -96,7 +98,7 @@ describe('marking a statement ready', () => {
   it('stores the next snapshot number each time', async () => {
     const { project, partner } = await setUpReadyStatement();
     await createCostItem(partner, project);
-    expect((await markStatementReady(project, partner)).signature.snapshotNumber).toBe(2);
+    expect((await markStatementReady(project, partner)).signature?.snapshotNumber).toBe(2);
   });
 });
 
@@ -157,7 +159,7 @@ describe('access', () => {
     expect(JSON.stringify(bodies)).not.toMatch(/64500\.|300\.00|breakdown/);
   });
 
-  it.each([
+  it.each<[string, (setup: StatementSetup) => Promise<TestMember>]>([
     ['staff', ({ project, partner }) => createStaffMember(project, partner)],
     [
       'a supervisor',

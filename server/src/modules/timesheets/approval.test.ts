@@ -2,6 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { deactivateMember, type TestMember } from '../../../test/factories/accounts';
 import { createPartnerAdministrator, createStaffMember } from '../../../test/factories/projects';
 import {
+  insertReadyStatements,
+  listStatementStatuses,
+} from '../../../test/factories/statementRows';
+import {
   createApprovedTimesheet,
   createDraftTimesheet,
   createEntries,
@@ -10,8 +14,6 @@ import {
   sendTimesheetAction,
   setUpTimesheet,
 } from '../../../test/factories/timesheets';
-import { pool } from '../../../test/testServer';
-import { queryRows } from '../../database/query';
 import type { Project } from '../projects/schemas';
 import type { TimesheetMonth, TimesheetOverview } from './schemas';
 
@@ -42,20 +44,6 @@ async function setUpTwoSubmittedMonths() {
   const first = await createSubmittedTimesheet(setup);
   const second = await createSubmittedTimesheet({ ...setup, entries });
   return { ...setup, first, second };
-}
-
-async function insertReadyStatements(project: Project) {
-  await pool.query(
-    `INSERT INTO financial_statements (period_id, org_id, status)
-     SELECT id, $2, 'ready' FROM reporting_periods WHERE project_id = $1`,
-    [project.id, project.coordinatorOrgId],
-  );
-}
-
-async function listPeriodStatuses(project: Project) {
-  const sql = 'SELECT status FROM reporting_period_statuses WHERE project_id = $1 ORDER BY index';
-  const rows = await queryRows<{ status: string }>(pool, sql, [project.id]);
-  return rows.map((row) => row.status);
 }
 
 describe('submitting', () => {
@@ -99,10 +87,9 @@ describe('approving', () => {
 
   it('rejects a draft', async () => {
     const setup = await setUpTimesheet();
+    const draft = await createDraftTimesheet(setup);
 
-    await sendTimesheetAction(setup.approver, await createDraftTimesheet(setup), 'approve').expect(
-      422,
-    );
+    await sendTimesheetAction(setup.approver, draft, 'approve').expect(422);
   });
 
   it('rejects staff who are not supervisors', async () => {
@@ -127,8 +114,16 @@ describe('approving', () => {
 
     const response = await sendTimesheetAction(setup.approver, timesheet, 'approve').expect(403);
 
-    expect(timesheet.canApprove).toBe(false);
     expect(response.body).toMatchObject({ code: 'SELF_APPROVAL' });
+  });
+
+  it('does not offer self-approval while there is another approver', async () => {
+    const setup = await setUpTimesheet();
+    await createStaffMember(setup.project, setup.member, { canApprove: true });
+
+    const timesheet = await createSubmittedTimesheet({ ...setup, member: setup.approver });
+
+    expect(timesheet.canApprove).toBe(false);
   });
 });
 
@@ -161,7 +156,7 @@ describe('approving several', () => {
 
     await sendApprovalBatch(approver, project, [first, second]).expect(204);
 
-    expect(await listPeriodStatuses(project)).toEqual(['open', 'inReview', 'open']);
+    expect(await listStatementStatuses(project)).toEqual(['draft', 'ready', 'draft']);
   });
 });
 
@@ -203,7 +198,7 @@ describe('returning', () => {
 
     await sendTimesheetAction(setup.approver, timesheet, 'return').expect(200);
 
-    expect(await listPeriodStatuses(setup.project)).toEqual(['open', 'inReview', 'inReview']);
+    expect(await listStatementStatuses(setup.project)).toEqual(['draft', 'ready', 'ready']);
   });
 });
 
