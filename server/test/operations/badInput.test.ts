@@ -13,6 +13,11 @@ import {
 import { listFields, replaceField, type Field } from './requestFields';
 import type { SampleRequest } from './sample';
 
+interface TestCase extends SampledOperation {
+  validRequest: SampleRequest;
+  changes: Field[];
+}
+
 const SEED = 20_260_301;
 const LONE_SURROGATE_PATTERN = /\p{Surrogate}/u;
 
@@ -60,11 +65,30 @@ function listForeignIdChanges(foreignRequest: SampleRequest): Field[] {
   );
 }
 
+const badValueCases: TestCase[] = [];
+const foreignIdCases: TestCase[] = [];
+for (const [index, operation] of SAMPLED_OPERATIONS.entries()) {
+  const validRequest = await createSampleRequest(operation, consortium);
+  const fieldChanges = listFieldChanges(validRequest, SEED + index * 100);
+  const changes = [...fieldChanges, ...listBodyChanges(validRequest)];
+  badValueCases.push({ ...operation, validRequest, changes });
+
+  // A support agent works for every consortium.
+  if (operation.sample.allowedActors[0] !== 'agent') {
+    const foreignRequest = await createSampleRequest(operation, foreignConsortium);
+    foreignIdCases.push({
+      ...operation,
+      validRequest,
+      changes: listForeignIdChanges(foreignRequest),
+    });
+  }
+}
+
+const hasChanges = ({ changes }: TestCase) => changes.length > 0;
+
 /** Sends the valid request once per change, and describes the responses that are not acceptable. */
 async function listFailures(
-  operation: SampledOperation,
-  validRequest: SampleRequest,
-  changes: Field[],
+  { validRequest, changes, ...operation }: TestCase,
   isExpectedStatus: (status: number) => boolean,
 ) {
   const [actor] = operation.sample.allowedActors;
@@ -83,24 +107,14 @@ async function listFailures(
 }
 
 describe('bad input causes no server error and no partial write', () => {
-  it.each(SAMPLED_OPERATIONS)('$operationId', async (operation) => {
-    const validRequest = await createSampleRequest(operation, consortium);
-    const seed = SEED + SAMPLED_OPERATIONS.indexOf(operation) * 100;
-    const changes = [...listFieldChanges(validRequest, seed), ...listBodyChanges(validRequest)];
-    const isHandled = (status: number) => status < 500;
-    expect(await listFailures(operation, validRequest, changes, isHandled)).toEqual([]);
+  it.each(badValueCases.filter(hasChanges))('$operationId', async (testCase) => {
+    expect(await listFailures(testCase, (status) => status < 500)).toEqual([]);
   });
 });
 
 describe("the ID of another consortium's record is refused", () => {
-  // A support agent works for every consortium.
-  const operations = SAMPLED_OPERATIONS.filter(({ sample }) => sample.allowedActors[0] !== 'agent');
-
-  it.each(operations)('$operationId', async (operation) => {
-    const validRequest = await createSampleRequest(operation, consortium);
-    const changes = listForeignIdChanges(await createSampleRequest(operation, foreignConsortium));
-    const isRefusal = (status: number) => status >= 400 && status < 500;
-    expect(await listFailures(operation, validRequest, changes, isRefusal)).toEqual([]);
+  it.each(foreignIdCases.filter(hasChanges))('$operationId', async (testCase) => {
+    expect(await listFailures(testCase, (status) => status >= 400 && status < 500)).toEqual([]);
   });
 });
 
