@@ -36,6 +36,15 @@ describe('Fraction', () => {
     expect(() => Fraction.from(1).divide(0)).toThrow('Division by zero');
   });
 
+  it('sums terms with different denominators exactly', () => {
+    const terms = [Fraction.from(1).divide(3), Fraction.from(1).divide(6), '0.25', -2];
+    expect(Fraction.sum(terms).toDecimalString(20)).toBe('-1.25');
+  });
+
+  it('keeps the sign when dividing by a negative number', () => {
+    expect(Fraction.from(1).divide(-4).isLessThan(0)).toBe(true);
+  });
+
   it('restores an amount after dividing and multiplying by the same integer', () => {
     fc.assert(
       fc.property(amountArbitrary, fc.integer({ min: 1, max: 10_000 }), (amount, divisor) => {

@@ -13,7 +13,7 @@ function createEntry(hours: string | number, date = DATE, wpId = 'wp-1'): Timesh
   return { date, wpId, hours: String(hours) };
 }
 
-function checkLimits(
+function findViolation(
   entries: TimesheetEntry[],
   {
     previousEntries = [] as TimesheetEntry[],
@@ -34,29 +34,31 @@ function checkLimits(
 
 describe('findLimitViolation', () => {
   it('accepts exactly 24 hours in a day', () => {
-    expect(checkLimits([createEntry(16)], { dateHours: 8 })).toBeUndefined();
+    expect(findViolation([createEntry(16)], { dateHours: 8 })).toBeUndefined();
   });
 
   it("sums a day's work packages", () => {
     const entries = [createEntry(12), createEntry('12.01', DATE, 'wp-2')];
-    expect(checkLimits(entries)?.code).toBe('DAILY_LIMIT_EXCEEDED');
+    expect(findViolation(entries)?.code).toBe('DAILY_LIMIT_EXCEEDED');
   });
 
   it('applies the given day cap', () => {
-    expect(checkLimits([createEntry(8)], { dayCap: '107.5', yearHours: 856 })?.message).toBe(
+    expect(findViolation([createEntry(8)], { dayCap: '107.5', yearHours: 856 })?.message).toBe(
       'The 107.5-day cap for 2026 is exceeded. You have 0.5 days (4 hours) left, counting all your projects.',
     );
   });
 
   it("counts days at the employment's hours per day", () => {
     expect(
-      checkLimits([createEntry(8)], { yearHours: 1712, hoursPerDay: '7.5' })?.message,
+      findViolation([createEntry(8)], { yearHours: 1712, hoursPerDay: '7.5' })?.message,
     ).toContain('1 day (7.5 hours) left');
   });
 
   it("counts the timesheet's previous hours as used", () => {
     const options = { previousEntries: [createEntry(8)], yearHours: 1712 };
-    expect(checkLimits([createEntry('8.01')], options)?.message).toContain('0 days (0 hours) left');
+    expect(findViolation([createEntry('8.01')], options)?.message).toContain(
+      '0 days (0 hours) left',
+    );
   });
 
   it('never rejects an edit that lowers the hours', () => {
@@ -65,7 +67,7 @@ describe('findLimitViolation', () => {
       fc.property(hours, hours, hours, hours, (newHours, removedHours, yearHours, dateHours) => {
         const previousEntries = [createEntry(newHours + removedHours)];
         const options = { previousEntries, yearHours, dateHours };
-        expect(checkLimits([createEntry(newHours)], options)).toBeUndefined();
+        expect(findViolation([createEntry(newHours)], options)).toBeUndefined();
       }),
       { seed: 1 },
     );
