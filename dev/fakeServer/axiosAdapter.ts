@@ -3,7 +3,7 @@ import { fakeServer } from './fakeServer';
 
 /** Sends axios requests to the fake server instead of the network. */
 export const fakeServerAdapter: AxiosAdapter = async (config) => {
-  const answer = await fakeServer.handleRequest(
+  const fakeResponse = await fakeServer.handleRequest(
     {
       method: config.method ?? 'get',
       url: config.url ?? '',
@@ -14,17 +14,17 @@ export const fakeServerAdapter: AxiosAdapter = async (config) => {
     },
     config.timeout,
   );
-  if (!answer) {
+  if (!fakeResponse) {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   }
   const response = {
-    status: answer.status,
+    status: fakeResponse.status,
     statusText: '',
-    data: answer.body,
+    data: fakeResponse.body,
     headers: {},
     config,
   };
-  if (answer.status >= 400) {
+  if (fakeResponse.status >= 400) {
     throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, null, response);
   }
   return response;

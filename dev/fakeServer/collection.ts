@@ -1,4 +1,4 @@
-import { FakeHttpError } from './handler';
+import { FakeNotFoundError } from './handler';
 
 const collections: { clear(): void }[] = [];
 
@@ -13,11 +13,10 @@ export class Collection<Item> extends Map<string, Item> {
     return [...this.values()];
   }
 
-  /** Answers 404 when there is no such item. */
   requireItem(key = ''): Item {
     const item = this.get(key);
     if (item === undefined) {
-      throw new FakeHttpError(404, { code: 'NOT_FOUND', message: 'This record does not exist.' });
+      throw new FakeNotFoundError();
     }
     return item;
   }

@@ -8,11 +8,11 @@ export type Fault =
   | { type: 'delay'; durationMs: number }
   /** The request never arrives. */
   | { type: 'networkFailure' }
-  /** The server applies the request, and its answer never arrives. */
+  /** The server applies the request, and its response never arrives. */
   | { type: 'droppedResponse' }
   | ({ type: 'errorResponse'; status: number } & Schema<'ErrorResponse'>);
 
-export interface IncomingRequest {
+interface IncomingRequest {
   method: string;
   url: string;
   query?: Record<string, string>;
@@ -21,7 +21,7 @@ export interface IncomingRequest {
   idempotencyKey?: string;
 }
 
-export interface FakeResponse {
+interface FakeResponse {
   status: number;
   body: unknown;
 }
@@ -40,7 +40,7 @@ function matchRequest(
   return method === request.method && match ? { ...match.groups } : undefined;
 }
 
-function takeFault(request: IncomingRequest): Fault | undefined {
+function consumeFault(request: IncomingRequest): Fault | undefined {
   const entry = faults.find((item) => item.remainingCount > 0 && matchRequest(item, request));
   if (entry) {
     entry.remainingCount -= 1;
@@ -97,13 +97,15 @@ function createResponse(request: IncomingRequest): FakeResponse {
 export const fakeServer = {
   isReachable: true,
 
-  /** Resolves to undefined when no answer reaches the client within `timeoutMs`. */
+  /** Resolves to undefined when no response reaches the client within `timeoutMs`. */
   async handleRequest(
     request: IncomingRequest,
     timeoutMs = Infinity,
   ): Promise<FakeResponse | undefined> {
     requestLog.push(request);
-    const fault = fakeServer.isReachable ? takeFault(request) : { type: 'networkFailure' as const };
+    const fault = fakeServer.isReachable
+      ? consumeFault(request)
+      : { type: 'networkFailure' as const };
     switch (fault?.type) {
       case 'networkFailure':
         return undefined;
@@ -136,7 +138,7 @@ export const fakeServer = {
     faults = [];
   },
 
-  /** Answers the operation with `body`, in place of its handler. */
+  /** Responds to the operation with `body`, instead of running its handler. */
   setResponse<Method extends HttpMethod, Path extends ApiPath<Method>>(
     method: Method,
     path: Path,

@@ -19,13 +19,19 @@ export interface Handler {
   handle(request: FakeRequest): unknown;
 }
 
-/** Thrown by a handler to answer with an error. */
+/** Thrown by a handler to respond with an error. */
 export class FakeHttpError extends Error {
   constructor(
     readonly status: number,
     readonly body: Schema<'ErrorResponse'>,
   ) {
     super(body.message);
+  }
+}
+
+export class FakeNotFoundError extends FakeHttpError {
+  constructor() {
+    super(404, { code: 'NOT_FOUND', message: 'This record does not exist.' });
   }
 }
 

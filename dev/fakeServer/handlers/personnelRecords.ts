@@ -5,7 +5,7 @@ import { calculateYearRate } from '@consorta/domain/personnelRates';
 import { calculateAnnualDayCap } from '@consorta/domain/workingTime';
 import type { Schema } from '../../../src/lib/apiContract';
 import { Collection } from '../collection';
-import { assertVersion, defineHandler } from '../handler';
+import { assertVersion, defineHandler, FakeNotFoundError } from '../handler';
 import { users } from './accounts';
 
 type PersonnelYear = Schema<'PersonnelYear'>;
@@ -21,6 +21,7 @@ interface PersonnelRecord extends Pick<
 
 const RATE_PATH = '/organisations/{orgId}/personnel-rates/{userId}/{year}';
 const YEAR_PATH = '/organisations/{orgId}/personnel-years/{userId}/{year}';
+const EMPLOYMENTS_PATH = '/organisations/{orgId}/employments/{userId}';
 
 /** By user ID. */
 const records = new Collection<PersonnelRecord>();
@@ -109,6 +110,13 @@ export const personnelRecordHandlers = [
         };
       }),
   })),
+  defineHandler('get', RATE_PATH, ({ params }) => {
+    const { rate } = readPersonnelYear(params);
+    if (!rate) {
+      throw new FakeNotFoundError();
+    }
+    return rate;
+  }),
   defineHandler('put', RATE_PATH, ({ params, body }) =>
     savePersonnelRate(users.requireItem(params.userId), Number(params.year), body.annualCostEur),
   ),
@@ -127,7 +135,11 @@ export const personnelRecordHandlers = [
     });
     return readPersonnelYear(params);
   }),
-  defineHandler('put', '/organisations/{orgId}/employments/{userId}', ({ params, body }) => {
+  defineHandler('get', EMPLOYMENTS_PATH, ({ params }) => {
+    const { workingTime, version } = getPersonnelRecord(params.userId);
+    return { items: workingTime.employments, parentalLeaves: workingTime.parentalLeaves, version };
+  }),
+  defineHandler('put', EMPLOYMENTS_PATH, ({ params, body }) => {
     assertRecordVersion(params, body.version);
     const items = body.items.map((item) => ({
       ...item,
