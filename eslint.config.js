@@ -12,6 +12,20 @@ const NATIVE_SERVICES = {
   regex: 'services/native',
   message: 'Only index.ts imports the native services. Use getServices().',
 };
+const PAPER_COMPONENTS = {
+  regex: '^react-native-paper$',
+  allowImportNames: [
+    'Divider',
+    'MD3DarkTheme',
+    'MD3LightTheme',
+    'MD3Theme',
+    'Switch',
+    'Text',
+    'ThemeProvider',
+    'useTheme',
+  ],
+  message: "Paper's other components add its 1.3 MB icon font to the app.",
+};
 
 function restrictImports(files, ...patterns) {
   return {
@@ -22,7 +36,13 @@ function restrictImports(files, ...patterns) {
 }
 
 function restrictAppImports(directory, ...patterns) {
-  return restrictImports([`${directory}/**`], DEVELOPMENT_CODE, NATIVE_SERVICES, ...patterns);
+  return restrictImports(
+    [`${directory}/**`],
+    DEVELOPMENT_CODE,
+    NATIVE_SERVICES,
+    PAPER_COMPONENTS,
+    ...patterns,
+  );
 }
 
 module.exports = defineConfig(
