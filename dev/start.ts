@@ -9,6 +9,8 @@ import { executeQuery, getDevelopmentDatabaseUrl } from './stack/database';
 import { EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from './stack/preview';
 
 const PREVIEW_URL = `http://localhost:${DEV_PORTS.preview}`;
+const ALL_INTERFACES = '0.0.0.0';
+const HOST = process.env.HOST ?? ALL_INTERFACES;
 
 /** A phone reaches this computer by its address on the local network. */
 function getLanAddress(): string {
@@ -56,7 +58,7 @@ async function startDevelopment(): Promise<void> {
   const { backend, stopBackend } = await startBackend({
     databaseUrl: getDevelopmentDatabaseUrl(),
     dataDirectory: path.join(ROOT_DIRECTORY, '.data'),
-    host: process.env.HOST ?? '0.0.0.0',
+    host: HOST,
     apiPort: DEV_PORTS.api,
     smtpPort: DEV_PORTS.smtp,
     corsOrigins: [PREVIEW_URL, `http://127.0.0.1:${DEV_PORTS.preview}`],
@@ -79,8 +81,8 @@ async function startDevelopment(): Promise<void> {
     isLoadingDemoData = false;
   }
 
-  const phoneApiUrl =
-    process.env.EXPO_PUBLIC_API_URL ?? `http://${getLanAddress()}:${DEV_PORTS.api}`;
+  const apiHost = HOST === ALL_INTERFACES ? getLanAddress() : HOST;
+  const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${apiHost}:${DEV_PORTS.api}`;
   printSummary(phoneApiUrl);
   await runMetroServers(phoneApiUrl);
   await stopBackend();
