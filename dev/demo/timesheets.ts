@@ -34,9 +34,12 @@ function createEntries(project: DemoProject, { monthNumber, dayCount }: MonthDet
     (date) => getWeekday(date) <= FRIDAY,
   );
   return weekdays.slice(0, dayCount).flatMap((date, dayIndex) => {
-    const [first = 0, second = 0, third = 0] = DAY_PATTERNS[dayIndex % DAY_PATTERNS.length] ?? [];
+    const [wp1Hours = 0, wp2Hours = 0, wp3Hours = 0] =
+      DAY_PATTERNS[dayIndex % DAY_PATTERNS.length] ?? [];
     const pattern =
-      activeWorkPackages.length > 2 ? [first, second, third] : [first, second + third];
+      activeWorkPackages.length > 2
+        ? [wp1Hours, wp2Hours, wp3Hours]
+        : [wp1Hours, wp2Hours + wp3Hours];
     return pattern.map((hours, index) => ({
       date,
       wpId: getNumberedItem(activeWorkPackages, index + 1).id,

@@ -34,12 +34,12 @@ const TABLE_COLORS: Rgb[] = [
 ];
 
 function listLines({ merchant, date, description, amount, currency }: Receipt): string[] {
-  const center = (text: string) => text.padStart((COLUMN_COUNT + text.length) / 2);
+  const centerText = (text: string) => text.padStart((COLUMN_COUNT + text.length) / 2);
   const addAmount = (text: string) => text + amount.padStart(COLUMN_COUNT - text.length);
   const rule = '-'.repeat(COLUMN_COUNT);
   return [
-    center(merchant),
-    center(date),
+    centerText(merchant),
+    centerText(date),
     rule,
     description,
     addAmount('1 x'),
@@ -47,8 +47,8 @@ function listLines({ merchant, date, description, amount, currency }: Receipt): 
     addAmount(`Total ${currency}`),
     'Paid by card',
     '',
-    center('Thank you'),
-    center('Sample receipt'),
+    centerText('Thank you'),
+    centerText('Sample receipt'),
   ].map((line) => line.toUpperCase().slice(0, COLUMN_COUNT));
 }
 

@@ -47,21 +47,21 @@ export async function startDatabaseProxy() {
     sockets.add(socket);
     pipeline(socket, connect(target), socket, () => sockets.delete(socket));
   });
-  const listen = (port: number) => once(server.listen(port, '127.0.0.1'), 'listening');
+  const listenOnPort = (port: number) => once(server.listen(port, '127.0.0.1'), 'listening');
 
   function stop(): void {
     server.close();
     sockets.forEach((socket) => socket.destroy());
   }
 
-  await listen(0);
+  await listenOnPort(0);
   afterAll(stop);
   const { port } = server.address() as AddressInfo;
   url.host = `127.0.0.1:${port}`;
 
   async function resume(): Promise<void> {
     if (!server.listening) {
-      await listen(port);
+      await listenOnPort(port);
     }
   }
   return { databaseUrl: url.href, stop, resume };

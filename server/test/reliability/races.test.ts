@@ -114,9 +114,9 @@ describe('a period submit', () => {
 describe('an idempotency key', () => {
   it('creates one record when both processes receive it', async () => {
     const { project, coordinator } = await setUpProject();
-    const send = (server: ServerProcess) =>
+    const sendRequest = (server: ServerProcess) =>
       sendCostItem(server.connectUser(coordinator), project, 'key');
-    await sendOverlapping(send, send);
+    await sendOverlapping(sendRequest, sendRequest);
     expect(await listStoredKeys(coordinator, project)).toEqual(['key']);
   });
 
