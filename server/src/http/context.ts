@@ -1,5 +1,6 @@
 import type { Queryable } from '../database/query';
 import type { Email } from '../dependencies';
+import type { ProjectMembership } from '../modules/access/queries';
 
 export interface AuthenticatedUser {
   id: string;
@@ -8,6 +9,8 @@ export interface AuthenticatedUser {
   isAdministrator: boolean;
   isSupportAgent: boolean;
   tokenHash: Buffer;
+  /** In the project that a read's path names. It comes with the token, which saves a query. */
+  pathMembership?: ProjectMembership | null;
 }
 
 /** What a service receives. In a write, `database` is the request's one transaction. */

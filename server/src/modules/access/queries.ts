@@ -9,16 +9,20 @@ export interface ProjectMembership {
   canApprove: boolean;
 }
 
+/** Selects a `ProjectMembership`, or null. */
+export function buildMembershipSql(projectIdSql: string, userIdSql: string): string {
+  return `(
+    SELECT json_build_object('projectId', project_id, 'orgId', org_id, 'userId', user_id,
+      'role', role, 'canApprove', can_approve)
+    FROM project_memberships WHERE project_id = ${projectIdSql} AND user_id = ${userIdSql}
+  )`;
+}
+
 /** Undefined when the project does not exist; `membership` is null when the user is not in it. */
 export function findProjectMembership(database: Queryable, projectId: string, userId: string) {
   return queryOptionalRow<{ membership: ProjectMembership | null }>(
     database,
-    `SELECT (
-       SELECT json_build_object('projectId', project_id, 'orgId', org_id, 'userId', user_id,
-         'role', role, 'canApprove', can_approve)
-       FROM project_memberships WHERE project_id = $1 AND user_id = $2
-     ) AS membership
-     FROM projects WHERE id = $1`,
+    `SELECT ${buildMembershipSql('$1', '$2')} AS membership FROM projects WHERE id = $1`,
     [projectId, userId],
   );
 }

@@ -19,11 +19,13 @@ export function requireAdministrator(context: RequestContext, expectedOrgId?: st
   return orgId;
 }
 
-export async function requireProjectRole(
+async function requireProjectMember(
   { database, user }: RequestContext,
   projectId: string,
-  minimumRole: ProjectRole,
 ): Promise<ProjectMembership> {
+  if (user.pathMembership?.projectId === projectId) {
+    return user.pathMembership;
+  }
   const row = await findProjectMembership(database, projectId, user.id);
   if (!row) {
     throw new NotFoundError('project');
@@ -31,14 +33,23 @@ export async function requireProjectRole(
   if (!row.membership) {
     throw new ForbiddenError('You are not a member of this project.');
   }
-  if (!hasProjectRole(row.membership.role, minimumRole)) {
+  return row.membership;
+}
+
+export async function requireProjectRole(
+  context: RequestContext,
+  projectId: string,
+  minimumRole: ProjectRole,
+): Promise<ProjectMembership> {
+  const membership = await requireProjectMember(context, projectId);
+  if (!hasProjectRole(membership.role, minimumRole)) {
     throw new ForbiddenError(
       minimumRole === 'coordinator'
         ? 'Only the coordinator can do this.'
         : 'Only an administrator of your organisation can do this.',
     );
   }
-  return row.membership;
+  return membership;
 }
 
 export async function requireApprover(

@@ -9,7 +9,11 @@ import type { TimesheetRow } from './queries';
 
 /** Days at another employer count towards 215, so they first fill what the pro-rata cap leaves. */
 function countOtherEmployerDays(timesheet: TimesheetRow, year: number): Fraction {
-  const days = calculateDayEquivalents(timesheet.otherEmployerHoursByYear[year] ?? 0);
+  const hours = timesheet.otherEmployerHoursByYear[year];
+  if (hours === undefined) {
+    return Fraction.ZERO;
+  }
+  const days = calculateDayEquivalents(hours);
   const dayCap = calculateAnnualDayCap(timesheet.personnel.workingTime, year);
   return days.subtract(Fraction.min(days, Fraction.from(DAYS_PER_YEAR).subtract(dayCap)));
 }
