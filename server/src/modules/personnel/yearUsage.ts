@@ -16,31 +16,36 @@ export interface YearUsage {
 
 /**
  * The hours in the given years of the person joined as `records`, as a JSON array of `DatedHours`.
- * Dates can differ in the length of a working day, so a timesheet within which an employment starts
- * or ends is read by its entries. Any other is read by its totals.
+ * Employments can differ in the length of a day, so there is one sum for each year and each stretch
+ * between their boundaries. Only a timesheet that crosses a boundary is read by its entries.
  */
 export function buildYearHoursSql(firstYearSql: string, lastYearSql: string): string {
   return `(
-    SELECT coalesce(json_agg(json_build_object('date', date, 'hours', hours::text)), '[]')
-    FROM (
-      SELECT id, start_date, EXISTS (
-        SELECT FROM employments
-        WHERE (org_id, user_id) = (records.org_id, records.user_id) AND (
-          start_date BETWEEN sheets.start_date + 1 AND sheets.end_date
-          OR end_date BETWEEN sheets.start_date AND sheets.end_date - 1
-        )
-      ) AS is_split
-      FROM timesheets sheets
-      WHERE (org_id, user_id) = (records.org_id, records.user_id) AND start_date
-        BETWEEN make_date(${firstYearSql} - 1, 12, 2) AND make_date(${lastYearSql}, 12, 31)
-      OFFSET 0
-    ) sheets
-    CROSS JOIN LATERAL (
-      SELECT greatest(sheets.start_date, make_date(year, 1, 1)) AS date, sum(hours) AS hours
-      FROM timesheet_totals WHERE NOT is_split AND timesheet_id = sheets.id GROUP BY year
-      UNION ALL
-      SELECT date, hours FROM timesheet_entries WHERE is_split AND timesheet_id = sheets.id
-    ) recorded
+    WITH employment AS MATERIALIZED (
+      SELECT ARRAY(
+        SELECT boundary FROM employments, unnest(ARRAY[start_date, end_date + 1]) AS boundary
+        WHERE (org_id, user_id) = (records.org_id, records.user_id) AND boundary IS NOT NULL
+        ORDER BY boundary
+      ) AS boundaries
+    ), sums AS (
+      SELECT min(date) AS date, sum(hours)::text AS hours
+      FROM employment
+      CROSS JOIN LATERAL (
+        SELECT id, start_date,
+          width_bucket(start_date, boundaries) <> width_bucket(end_date, boundaries) AS is_split
+        FROM timesheets
+        WHERE (org_id, user_id) = (records.org_id, records.user_id) AND start_date
+          BETWEEN make_date(${firstYearSql} - 1, 12, 2) AND make_date(${lastYearSql}, 12, 31)
+      ) sheets
+      CROSS JOIN LATERAL (
+        SELECT greatest(sheets.start_date, make_date(year, 1, 1)) AS date, hours
+        FROM timesheet_totals WHERE NOT is_split AND timesheet_id = sheets.id
+        UNION ALL
+        SELECT date, hours FROM timesheet_entries WHERE is_split AND timesheet_id = sheets.id
+      ) recorded
+      GROUP BY date_part('year', date), width_bucket(date, boundaries)
+    )
+    SELECT coalesce(json_agg(sums), '[]') FROM sums
   )`;
 }
 
