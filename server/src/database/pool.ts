@@ -10,17 +10,21 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  // Without this listener on the pool and its clients, a dropped connection would end the process.
+  const logConnectionError = (error: Error) => logger.warn(`Connection lost: ${error.message}`);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    lock_timeout: LOCK_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it.
+    async onConnect(client) {
+      client.on('error', logConnectionError);
+      // Compiling a report's queries takes longer than running them.
+      await client.query(`SET lock_timeout = ${LOCK_TIMEOUT_MS}; SET jit = off`);
+    },
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Detects a database host that disappeared without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
-  // Without these listeners, a dropped connection would end the process.
-  const logConnectionError = (error: Error) => logger.warn(`Connection lost: ${error.message}`);
   pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
 }

@@ -11,7 +11,9 @@ export const TOKEN_LIFETIME_DAYS = 90;
 
 /** Only of a read: a write can change the membership, so it reads it in its transaction. */
 function findPathProjectId({ method, params }: Request): string | undefined {
-  return method === 'GET' && params.projectId ? idSchema.safeParse(params.projectId).data : undefined;
+  return method === 'GET' && params.projectId
+    ? idSchema.safeParse(params.projectId).data
+    : undefined;
 }
 
 export async function authenticateRequest(

@@ -17,7 +17,7 @@ async function assertBudgetAccess(context: RequestContext, key: BudgetKey): Prom
 }
 
 async function requireBudgetPlan(database: Queryable, key: BudgetKey): Promise<BudgetPlan> {
-  const [plan] = await selectBudgetPlans(database, key.projectId, key.orgId);
+  const [plan] = await selectBudgetPlans(database, key.projectId, [key.orgId]);
   if (!plan) {
     const message = 'This organisation is not a beneficiary of the project, so it has no budget.';
     throw new HttpError(404, 'NOT_A_BENEFICIARY', message);

@@ -3,8 +3,12 @@ import { STATEMENT_CATEGORIES } from '@consorta/domain/statementFigures';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import type { BudgetKey, BudgetPlan, BudgetPlanInput } from './schemas';
 
-/** Every beneficiary's plan, or only that of `orgId`. A plan that was never saved is all zeros. */
-export function selectBudgetPlans(database: Queryable, projectId: string, orgId?: string) {
+/** Every beneficiary's plan, or only those of `orgIds`. An unsaved plan is all zeros. */
+export function selectBudgetPlans(
+  database: Queryable,
+  projectId: string,
+  orgIds?: readonly string[],
+) {
   return queryRows<BudgetPlan>(
     database,
     `SELECT project_id AS "projectId", org_id AS "orgId", short_name AS "orgShortName",
@@ -27,9 +31,9 @@ export function selectBudgetPlans(database: Queryable, projectId: string, orgId?
      FROM partners
      LEFT JOIN budget_plans plans USING (project_id, org_id)
      JOIN organisations ON organisations.id = org_id
-     WHERE project_id = $1 AND kind = 'beneficiary' AND ($2::uuid IS NULL OR org_id = $2)
+     WHERE project_id = $1 AND kind = 'beneficiary' AND ($2::uuid[] IS NULL OR org_id = ANY($2))
      ORDER BY partners.number`,
-    [projectId, orgId],
+    [projectId, orgIds],
   );
 }
 
@@ -37,8 +41,9 @@ export function selectBudgetPlans(database: Queryable, projectId: string, orgId?
 export async function selectPlannedTotals(
   database: Queryable,
   projectId: string,
+  orgIds: readonly string[],
 ): Promise<Map<string, string>> {
-  const plans = await selectBudgetPlans(database, projectId);
+  const plans = await selectBudgetPlans(database, projectId, orgIds);
   return new Map(
     plans
       .filter(({ costsEur }) => hasPlannedCosts(costsEur))

@@ -61,7 +61,7 @@ export async function loadPeriodInputs(
     timesheetGaps: await selectTimesheetGaps(database, period, orgIds),
     payments: await selectPayments(database, period, orgIds),
     earlierClaims: await selectEarlierClaims(database, period, orgIds),
-    plannedTotals: await selectPlannedTotals(database, period.projectId),
+    plannedTotals: await selectPlannedTotals(database, period.projectId, orgIds),
   };
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Queryable } from '../../database/query';
 import type { ReportingPeriod } from '../projects/schemas';
 import { calculateStatement, type Calculation } from './calculation';
@@ -21,11 +22,15 @@ export async function calculateStatements<Content extends ClaimSummary>(
 ): Promise<Statement<Content>[]> {
   const orgIds = states.map((state) => state.orgId);
   const inputs = await loadPeriodInputs(database, period, orgIds);
-  return states.map(({ terms, ...state }) => {
+  const statements: Statement<Content>[] = [];
+  for (const { terms, ...state } of states) {
     const calculation = calculateStatement(terms, pickPartnerInputs(inputs, state.orgId));
     const { unapproved } = calculation;
-    return { ...state, ...UNSUBMITTED_FIELDS, claim: getClaim(calculation), unapproved };
-  });
+    statements.push({ ...state, ...UNSUBMITTED_FIELDS, claim: getClaim(calculation), unapproved });
+    // Lets other requests run while a large consortium is calculated.
+    await setImmediate();
+  }
+  return statements;
 }
 
 /** Of every beneficiary, or only of `orgId`. From today's records, even in a submitted period. */

@@ -1,4 +1,4 @@
-import type { CheckCode } from '@consorta/domain/complianceChecks';
+import { BLOCKING_ERROR_CODES } from '@consorta/domain/complianceChecks';
 import { canMarkStatementReady, canReturnStatement } from '@consorta/domain/statementRules';
 import type { RequestContext } from '../../http/context';
 import { ForbiddenError, HttpError, RuleError } from '../../http/errors';
@@ -17,12 +17,6 @@ import { toFinancialStatement, toStatementSummary } from './responses';
 import type { FinancialStatement, StatementKey, StatementResponse } from './schemas';
 import { insertSnapshot, loadSubmittedStatements, selectSubmissions } from './snapshots';
 import type { Statement } from './types';
-
-const BLOCKING_ERROR_CODES: Partial<Record<CheckCode, string>> = {
-  uncoveredHours: 'PERSONNEL_RATE_MISSING',
-  costEntryToSplit: 'COST_ENTRY_SPLIT_REQUIRED',
-  annualCapExceeded: 'DAY_CAP_EXCEEDED',
-};
 
 async function requireStatement(
   context: RequestContext,

@@ -6,7 +6,7 @@ import {
   type TimesheetEntry,
 } from '@consorta/domain/timesheetRules';
 import { randomUUID } from 'node:crypto';
-import { formatCalendarDate } from '../../calendar';
+import { formatCalendarDate, formatDateRange } from '../../calendar';
 import type { RequestContext } from '../../http/context';
 import { ForbiddenError, RuleError } from '../../http/errors';
 import type { ProjectMembership } from '../access/queries';
@@ -57,10 +57,9 @@ function normaliseEntries(entries: readonly TimesheetEntry[]): TimesheetEntry[] 
 function assertValidEntries(entries: readonly TimesheetEntry[], record: TimesheetWithLimits): void {
   const outsideEntry = entries.find(({ date }) => date < record.startDate || date > record.endDate);
   if (outsideEntry) {
-    const range = `${formatCalendarDate(record.startDate)} to ${formatCalendarDate(record.endDate)}`;
     throw new RuleError(
       'DATE_OUTSIDE_MONTH',
-      `${formatCalendarDate(outsideEntry.date)} is not in this timesheet, which runs from ${range}.`,
+      `${formatCalendarDate(outsideEntry.date)} is not in this timesheet, which runs from ${formatDateRange(record)}.`,
       'entries',
     );
   }
