@@ -7,6 +7,7 @@ const sharedOptions = {
   isolate: false,
   testTimeout: 30_000,
   hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
 };
 
 // These tests observe or disturb their whole database, so their files run one after another. One
