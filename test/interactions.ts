@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { FAKE_SIGN_IN_CODE } from '../dev/fakeServer/handlers/accounts';
 import { advanceTime } from './renderApp';
 
 type TextMatch = string | RegExp;
@@ -32,4 +33,12 @@ export async function selectOption(fieldLabel: string, optionLabel: TextMatch): 
 export async function selectDate(fieldLabel: string, date: string): Promise<void> {
   await pressButton(new RegExp(`^${fieldLabel}, `));
   await fillField('Chosen date', date);
+}
+
+/** From the Sign-in screen. */
+export async function signInWithCode(email: string, code = FAKE_SIGN_IN_CODE): Promise<void> {
+  await fillField('Work email', email);
+  await pressButton('Sign in');
+  await fillField('Sign-in code', code);
+  await pressButton('Continue');
 }

@@ -1,28 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../dev/fakeServer/fakeServer';
-import { FAKE_SIGN_IN_CODE } from '../../dev/fakeServer/handlers/accounts';
 import { createAdministrator } from '../../test/factories/accounts';
-import { fillField, pressButton, pressSheetButton } from '../../test/interactions';
+import { fillField, pressButton, pressSheetButton, signInWithCode } from '../../test/interactions';
 import { receiveLink, renderApp } from '../../test/renderApp';
-
-async function signIn(email: string): Promise<void> {
-  await fillField('Work email', email);
-  await pressButton('Sign in');
-  await fillField('Sign-in code', FAKE_SIGN_IN_CODE);
-  await pressButton('Continue');
-}
 
 describe('while signed out', () => {
   it('opens the link that started the app after sign-in', async () => {
     await renderApp({ link: 'staff' });
-    await signIn(createAdministrator().email);
+    await signInWithCode(createAdministrator().email);
     expect(await screen.findByRole('heading', { name: 'Staff' })).toBeOnTheScreen();
   });
 
   it('opens a link that arrived later with Projects under it', async () => {
     await renderApp();
     await receiveLink('staff');
-    await signIn(createAdministrator().email);
+    await signInWithCode(createAdministrator().email);
     await pressButton('Back');
     expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   });
@@ -30,17 +22,17 @@ describe('while signed out', () => {
   it('opens a link only once', async () => {
     await renderApp({ link: 'settings' });
     const { email } = createAdministrator();
-    await signIn(email);
+    await signInWithCode(email);
     await pressButton('Sign out');
     await pressSheetButton('Sign out');
-    await signIn(email);
+    await signInWithCode(email);
     expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   });
 
   it("hands an invite link to a new user's Onboarding", async () => {
     await renderApp();
     await receiveLink('enter-invite-code?code=K7QM4XR2');
-    await signIn('new@nordvik.example');
+    await signInWithCode('new@nordvik.example');
     await fillField('Your name', 'Jonas Weber');
     await pressButton('Continue');
     expect(await screen.findByDisplayValue(/K7QM.?4XR2/)).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
-import { accessTokens, FAKE_SIGN_IN_CODE } from '../../../dev/fakeServer/handlers/accounts';
+import { accessTokens } from '../../../dev/fakeServer/handlers/accounts';
 import { writeTimesheet } from '../../../dev/fakeServer/handlers/timesheets';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { lockPeriod } from '../../../test/factories/projects';
 import { setConnection } from '../../../test/fakeServices';
-import { fillField, pressButton, pressSheetButton } from '../../../test/interactions';
+import { pressButton, pressSheetButton, signInWithCode } from '../../../test/interactions';
 import { advanceTime, renderApp, restartApp } from '../../../test/renderApp';
 import {
   createTimesheetScenario,
@@ -38,14 +38,6 @@ async function submitOffline() {
 
 async function reconnect() {
   setConnection(true);
-  await advanceTime(SETTLE_TIME_MS);
-}
-
-async function signIn(email: string) {
-  await fillField('Work email', email);
-  await pressButton('Sign in');
-  await fillField('Sign-in code', FAKE_SIGN_IN_CODE);
-  await pressButton('Continue');
   await advanceTime(SETTLE_TIME_MS);
 }
 
@@ -171,28 +163,33 @@ describe('when the token expires while a submission waits', () => {
   });
 
   it('sends it once after the same account signs in', async () => {
-    await signIn(scenario.user.email);
+    await signInWithCode(scenario.user.email);
+    await advanceTime(SETTLE_TIME_MS);
     expectSubmittedOnce();
   });
 
   it('does not send it for another account', async () => {
     const requestCount = fakeServer.listRequests('put', TIMESHEET_PATH).length;
-    await signIn(createAdministrator().email);
+    await signInWithCode(createAdministrator().email);
+    await advanceTime(SETTLE_TIME_MS);
     expect(fakeServer.listRequests('put', TIMESHEET_PATH)).toHaveLength(requestCount);
   });
 
   it('does not show it to another account', async () => {
-    await signIn(createAdministrator().email);
+    await signInWithCode(createAdministrator().email);
+    await advanceTime(SETTLE_TIME_MS);
     await restartApp('offline-queue');
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 
   it('keeps it while another account signs in and out', async () => {
-    await signIn(createAdministrator().email);
+    await signInWithCode(createAdministrator().email);
+    await advanceTime(SETTLE_TIME_MS);
     await restartApp('settings');
     await pressButton('Sign out');
     await pressSheetButton('Sign out');
-    await signIn(scenario.user.email);
+    await signInWithCode(scenario.user.email);
+    await advanceTime(SETTLE_TIME_MS);
     expectSubmittedOnce();
   });
 });
