@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { showFailure } from '../../store/snackbarStore';
 import { AppButton, type ButtonVariant } from '../AppButton';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
@@ -30,13 +31,27 @@ export function ConfirmationSheet({
   onClose,
   children,
 }: Props) {
+  const isDismissedRef = useRef(false);
   const confirmation = useAsyncAction(async () => {
-    await onConfirm();
+    try {
+      await onConfirm();
+    } catch (error) {
+      // The user may have closed the sheet that would show the error.
+      if (isDismissedRef.current) {
+        showFailure(error);
+      }
+      throw error;
+    }
     onClose();
   });
 
+  function dismissSheet() {
+    isDismissedRef.current = true;
+    onClose();
+  }
+
   return (
-    <AppSheet title={title} onClose={onClose}>
+    <AppSheet title={title} onClose={dismissSheet}>
       <AppText tone="secondary">{message}</AppText>
       {children}
       {confirmation.errorMessage ? (
@@ -49,7 +64,7 @@ export function ConfirmationSheet({
         isLoading={confirmation.isRunning}
         onPress={confirmation.run}
       />
-      <AppButton label={cancelLabel} variant="text" onPress={onClose} />
+      <AppButton label={cancelLabel} variant="text" onPress={dismissSheet} />
     </AppSheet>
   );
 }
