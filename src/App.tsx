@@ -7,7 +7,6 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppErrorBoundary } from './components/AppErrorBoundary';
 import { AppSnackbar } from './components/AppSnackbar';
 import { useProfileRefresh } from './hooks/session';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
@@ -41,9 +40,7 @@ function AppContent() {
   return (
     <ThemeProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <AppErrorBoundary>
-        <RootNavigation />
-      </AppErrorBoundary>
+      <RootNavigation />
       <AppSnackbar />
     </ThemeProvider>
   );

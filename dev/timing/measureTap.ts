@@ -7,8 +7,10 @@ const IDLE_DURATION_MS = 400;
 interface Observations {
   /** From the finger going down to the frame that shows the pressed state. */
   pressMs?: number;
-  /** From the finger lifting to the next frame, which shows the new screen or sheet. */
+  /** From the finger lifting to the next frame, which shows the new screen's header or the sheet. */
   releaseMs?: number;
+  /** From the finger lifting to the frame after the last element was added, off-screen rows included. */
+  completeMs?: number;
   hasShownSpinner?: boolean;
 }
 
@@ -34,7 +36,12 @@ export async function startObserving(page: Page): Promise<void> {
         window.observations.releaseMs = duration;
       }
     }).observe(eventOptions);
+    let releaseTime = 0;
+    addEventListener('pointerup', ({ timeStamp }) => (releaseTime = timeStamp), { capture: true });
     new MutationObserver(() => {
+      requestAnimationFrame(() => {
+        window.observations.completeMs = Math.round(performance.now() - releaseTime);
+      });
       window.observations.hasShownSpinner ||= !!document.querySelector('[role="progressbar"]');
     }).observe(document.body, { childList: true, subtree: true });
   });

@@ -57,6 +57,7 @@ test('times the first and second visit of each main screen', async ({ page }) =>
         'press ms': firstVisit.pressMs,
         'first visit ms': firstVisit.releaseMs,
         'second visit ms': secondVisit.releaseMs,
+        'second visit complete ms': secondVisit.completeMs,
         'sequential requests': firstVisit.sequentialRequestCount,
         'spinner on second visit': secondVisit.hasShownSpinner,
       });

@@ -1,6 +1,8 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppErrorBoundary } from '../components/AppErrorBoundary';
+import { IsContentMountedContext } from '../components/screen/Screen';
 import { CurrentUserContext } from '../hooks/session';
 import { useSessionStore } from '../store/sessionStore';
 
@@ -8,7 +10,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Gives each screen its user, and its own layer for bottom sheets. */
+/** Gives each screen its user, its error boundary and its layer for bottom sheets, and defers its content. */
 export function ScreenProviders({ children }: Props) {
   const user = useSessionStore((state) => state.session?.user);
   // After sign-out a screen renders once more, while it leaves, and still needs its user.
@@ -17,12 +19,16 @@ export function ScreenProviders({ children }: Props) {
     setLastUser(user);
   }
 
+  const isContentMounted = useDeferredValue(true, false);
+
   return (
     <CurrentUserContext value={lastUser}>
       <PortalProvider>
         {/* Not flattened, so that a zIndex inside the screen cannot rise above a sheet. */}
         <View collapsable={false} style={styles.screen}>
-          {children}
+          <IsContentMountedContext value={isContentMounted}>
+            <AppErrorBoundary>{children}</AppErrorBoundary>
+          </IsContentMountedContext>
         </View>
       </PortalProvider>
     </CurrentUserContext>

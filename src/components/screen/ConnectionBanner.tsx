@@ -1,6 +1,5 @@
 import { formatCount } from '@consorta/domain/numberFormat';
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { use } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useRecordStore } from '../../offline/recordStore';
 import { useConnectionStatus } from '../../store/connectionStore';
@@ -44,14 +43,14 @@ function Banner({ icon, tone, message, onPress }: BannerProps) {
   );
 }
 
-/** Undefined where the queue's screen cannot be opened: on itself, in onboarding, after a crash. */
+/** Undefined where the queue's screen cannot be opened: on itself, and before onboarding ends. */
 function useOpenOfflineQueue(): (() => void) | undefined {
-  const navigation = use(NavigationContext);
-  const routeName = use(NavigationRouteContext)?.name;
+  const navigation = useNavigation();
+  const routeName = useRoute().name;
   const user = useSessionStore((state) => state.session?.user);
   const hasRecords = useRecordStore((state) => state.records.length > 0);
   const hasQueueScreen = Boolean(user?.orgId ?? user?.isSupportAgent);
-  return navigation && hasQueueScreen && hasRecords && routeName !== 'OfflineQueue'
+  return hasQueueScreen && hasRecords && routeName !== 'OfflineQueue'
     ? () => navigation.navigate('OfflineQueue')
     : undefined;
 }

@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Gradient } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { ConnectionBanner } from './ConnectionBanner';
+
+/** False in a route's first render, so that its transition starts before its content is mounted. */
+export const IsContentMountedContext = createContext(true);
 
 type Props = {
   /** A ScreenHeader. It stays in place while the content scrolls. */
@@ -22,6 +25,7 @@ export function Screen({ header, footer, background, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isContentMounted = use(IsContentMountedContext);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
@@ -36,7 +40,7 @@ export function Screen({ header, footer, background, children }: Props) {
           <ConnectionBanner />
           {header}
         </View>
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>{isContentMounted && children}</View>
         <View
           style={[{ paddingBottom: bottomInset }, !!footer && { backgroundColor: palette.tabBar }]}
         >
