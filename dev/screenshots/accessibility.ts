@@ -4,9 +4,10 @@ import axe from 'axe-core';
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 const DISABLED_RULES = [
-  // A phone has no keyboard focus to scroll with.
+  // It asks for a tabindex on the browser's scrolling element, which a native scroll view replaces.
   'scrollable-region-focusable',
-  // Rows and day cells are read as one sentence, which rewords their abbreviated visible text.
+  // Some labels differ from the visible text on purpose: a day cell's spells out its date and hours,
+  // a row's omits its monogram, and a button's "Needs a connection" is its hint.
   'label-content-name-mismatch',
 ];
 

@@ -56,8 +56,16 @@ export async function stallRequests(page: Page, pathPattern: RegExp): Promise<vo
   await page.route(matchApiPath(pathPattern), () => {});
 }
 
+export async function replaceResponses(
+  page: Page,
+  pathPattern: RegExp,
+  response: { status?: number; json: object },
+): Promise<void> {
+  await page.route(matchApiPath(pathPattern), (route) => route.fulfill(response));
+}
+
 /** Answers the matching requests with 500, for an error state. */
 export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
   const json = { code: 'INTERNAL_ERROR', message: 'Something went wrong on our side. Try again.' };
-  await page.route(matchApiPath(pathPattern), (route) => route.fulfill({ status: 500, json }));
+  await replaceResponses(page, pathPattern, { status: 500, json });
 }
