@@ -1,8 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppErrorBoundary } from '../components/AppErrorBoundary';
 import { IsContentMountedContext } from '../components/screen/Screen';
+import { SheetHost } from '../components/sheets/SheetHost';
 import { CurrentUserContext } from '../hooks/session';
 import { useSessionStore } from '../store/sessionStore';
 
@@ -23,18 +22,11 @@ export function ScreenProviders({ children }: Props) {
 
   return (
     <CurrentUserContext value={lastUser}>
-      <PortalProvider>
-        {/* Not flattened, so that a zIndex inside the screen cannot rise above a sheet. */}
-        <View collapsable={false} style={styles.screen}>
-          <IsContentMountedContext value={isContentMounted}>
-            <AppErrorBoundary>{children}</AppErrorBoundary>
-          </IsContentMountedContext>
-        </View>
-      </PortalProvider>
+      <SheetHost>
+        <IsContentMountedContext value={isContentMounted}>
+          <AppErrorBoundary>{children}</AppErrorBoundary>
+        </IsContentMountedContext>
+      </SheetHost>
     </CurrentUserContext>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

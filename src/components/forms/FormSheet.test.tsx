@@ -14,6 +14,10 @@ beforeEach(async () => {
   await pressButton(/^Marta Lind/);
 });
 
+it('hides the screen under it from screen readers', () => {
+  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+});
+
 it('lets a deep link open while nothing is typed', async () => {
   await receiveLink('staff');
   expect(await screen.findByRole('heading', { name: 'Staff' })).toBeOnTheScreen();

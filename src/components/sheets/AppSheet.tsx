@@ -15,6 +15,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useHideScreenUnderSheet } from './SheetHost';
 
 const EXIT_ANIMATION = FadeOut.duration(150);
 
@@ -64,6 +65,7 @@ export function AppSheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - SPACING.xxxl;
 
+  useHideScreenUnderSheet();
   useEffect(() => Keyboard.dismiss(), []);
   // The latest subscriber receives the back button, so a render must not subscribe again.
   const closeSheet = useEffectEvent(onClose);
@@ -75,47 +77,46 @@ export function AppSheet({
 
   return (
     <Portal>
-      <View key={sheetKey} collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          exiting={EXIT_ANIMATION}
-          style={StyleSheet.absoluteFill}
+      <Animated.View
+        key={sheetKey}
+        role="dialog"
+        onAccessibilityEscape={onClose}
+        aria-label={title}
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          // Otherwise iOS reads the whole sheet as one element.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={!isContentDragDisabled}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? [maxHeight] : undefined}
+          maxDynamicContentSize={maxHeight}
+          topInset={insets.top}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
-          <BottomSheet
-            // Otherwise iOS reads the whole sheet as one element.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableContentPanningGesture={!isContentDragDisabled}
-            enableDynamicSizing={!isFullHeight}
-            snapPoints={isFullHeight ? [maxHeight] : undefined}
-            maxDynamicContentSize={maxHeight}
-            topInset={insets.top}
-            keyboardBlurBehavior="restore"
-            onClose={onClose}
-            backdropComponent={Backdrop}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                {!isTitleHidden && (
-                  <View style={styles.titleRow}>
-                    <AppText variant="title" role="heading" style={styles.title}>
-                      {title}
-                    </AppText>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
-                  </View>
-                )}
-                <IsInSheetContext value>{children}</IsInSheetContext>
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </Animated.View>
-      </View>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              {!isTitleHidden && (
+                <View style={styles.titleRow}>
+                  <AppText variant="title" role="heading" style={styles.title}>
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
+                </View>
+              )}
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
     </Portal>
   );
 }

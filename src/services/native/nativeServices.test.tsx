@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { NavigationContainer } from '@react-navigation/native';
@@ -6,6 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
+import { SheetHost } from '../../components/sheets/SheetHost';
 import { DARK_THEME } from '../../theme/theme';
 import { nativeServices } from '.';
 
@@ -20,14 +20,14 @@ function renderDatePicker(range: { minimumDate?: string; maximumDate?: string } 
   render(
     <ThemeProvider theme={DARK_THEME}>
       <NavigationContainer>
-        <PortalProvider>
+        <SheetHost>
           <nativeServices.DatePicker
             value="2026-03-01"
             {...range}
             onSelect={onSelect}
             onDismiss={jest.fn()}
           />
-        </PortalProvider>
+        </SheetHost>
       </NavigationContainer>
     </ThemeProvider>,
   );
