@@ -5,7 +5,7 @@ import type { RequestContext } from '../../http/context';
 import type { ProjectMembership } from '../access/queries';
 import { selectDeliverables } from '../deliverables/queries';
 import type { Project } from '../projects/schemas';
-import { listLateTeamMonths } from '../tasks/families/timesheets';
+import { listLateTeamMonths } from '../tasks/sources/timesheets';
 import type { ReminderParams } from './schemas';
 
 interface LateItem {

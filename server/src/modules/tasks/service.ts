@@ -1,15 +1,15 @@
 import { getToday } from '../../calendar';
 import type { AuthenticatedUser, RequestContext } from '../../http/context';
 import { listProjects } from '../projects/service';
-import { listExpenseApprovalTasks, listTimesheetApprovalTasks } from './families/approvals';
-import { listDeliverableTasks } from './families/deliverables';
-import { listMissingRateTasks } from './families/rates';
-import { listReportingTasks } from './families/reporting';
-import { listSetUpTasks } from './families/setUp';
-import { listTimesheetTasks } from './families/timesheets';
-import { listTripTasks } from './families/trips';
+import { listExpenseApprovalTasks, listTimesheetApprovalTasks } from './sources/approvals';
+import { listDeliverableTasks } from './sources/deliverables';
+import { listMissingRateTasks } from './sources/rates';
+import { listReportingTasks } from './sources/reporting';
+import { listSetUpTasks } from './sources/setUp';
+import { listTimesheetTasks } from './sources/timesheets';
+import { listTripTasks } from './sources/trips';
 import { TASK_URGENCIES, type Task } from './schemas';
-import type { DerivedTask, TaskFamily } from './taskFamily';
+import type { DerivedTask, TaskSource } from './taskSource';
 
 /** The digest job has a user, but no request. */
 type TaskContext = Pick<RequestContext, 'database' | 'now'> & {
@@ -17,7 +17,7 @@ type TaskContext = Pick<RequestContext, 'database' | 'now'> & {
 };
 
 /** Tasks of equal urgency are listed in this order. */
-const TASK_FAMILIES: TaskFamily[] = [
+const TASK_SOURCES: TaskSource[] = [
   listSetUpTasks,
   listReportingTasks,
   listTimesheetTasks,
@@ -38,8 +38,8 @@ export async function listTasks(context: TaskContext): Promise<Task[]> {
   const scope = { database, userId: user.id, orgId: user.orgId, today: getToday(now), projects };
   const tasks: DerivedTask[] = [];
   // One after another, so that a request holds one connection of the pool at a time.
-  for (const listFamilyTasks of TASK_FAMILIES) {
-    tasks.push(...(await listFamilyTasks(scope)));
+  for (const listSourceTasks of TASK_SOURCES) {
+    tasks.push(...(await listSourceTasks(scope)));
   }
   return TASK_URGENCIES.flatMap((urgency) => tasks.filter((task) => task.urgency === urgency)).map(
     (task) => ({

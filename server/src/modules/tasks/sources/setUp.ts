@@ -1,7 +1,7 @@
 import { queryRows } from '../../../database/query';
 import type { Project } from '../../projects/schemas';
 import type { Task } from '../schemas';
-import type { DerivedTask, TaskScope } from '../taskFamily';
+import type { DerivedTask, TaskScope } from '../taskSource';
 
 interface SetUpState {
   projectId: string;

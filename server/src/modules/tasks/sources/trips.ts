@@ -1,5 +1,5 @@
 import { queryRows } from '../../../database/query';
-import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskFamily';
+import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskSource';
 
 interface UnreportedTrip {
   projectId: string;

@@ -18,8 +18,8 @@ export interface TaskScope {
 /** Without its ID, which follows from the project and the target. */
 export type DerivedTask = Omit<Task, 'id'>;
 
-/** Derives one family of tasks for all of the user's projects, in a fixed number of queries. */
-export type TaskFamily = (scope: TaskScope) => Promise<DerivedTask[]>;
+/** Derives one kind of task for all of the user's projects, in a fixed number of queries. */
+export type TaskSource = (scope: TaskScope) => Promise<DerivedTask[]>;
 
 export function listAdministeredProjects({ projects }: TaskScope): Project[] {
   return projects.filter(({ role }) => hasProjectRole(role, 'partnerAdmin'));

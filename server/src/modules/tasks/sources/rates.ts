@@ -1,6 +1,6 @@
 import { formatCount } from '@consorta/domain/numberFormat';
 import { queryRows } from '../../../database/query';
-import { listAdministeredProjects, type DerivedTask, type TaskScope } from '../taskFamily';
+import { listAdministeredProjects, type DerivedTask, type TaskScope } from '../taskSource';
 
 /** For administrators: people who have hours in an open period, on dates that no cost entry covers. */
 export async function listMissingRateTasks(scope: TaskScope): Promise<DerivedTask[]> {

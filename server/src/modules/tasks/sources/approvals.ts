@@ -1,6 +1,6 @@
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { queryRows } from '../../../database/query';
-import type { DerivedTask, TaskScope } from '../taskFamily';
+import type { DerivedTask, TaskScope } from '../taskSource';
 
 const MAX_NAMED_PEOPLE = 2;
 

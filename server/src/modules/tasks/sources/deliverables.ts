@@ -6,7 +6,7 @@ import {
   listAdministeredProjects,
   type DerivedTask,
   type TaskScope,
-} from '../taskFamily';
+} from '../taskSource';
 
 const NOTICE_DAYS = 30;
 

@@ -4,7 +4,7 @@ import type { ProjectMonth } from '../../../calendar';
 import { queryRows, type Queryable } from '../../../database/query';
 import { groupBy } from '../../../groupBy';
 import type { Project } from '../../projects/schemas';
-import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskFamily';
+import { formatTaskDate, type DerivedTask, type TaskScope } from '../taskSource';
 
 /** A month without hours stops being a task after this long: the person may have had none. */
 const EMPTY_MONTH_REMINDER_MONTHS = 2;
