@@ -22,7 +22,7 @@ function DeleteWorkPackageButton({ workPackage }: { workPackage: WorkPackage }) 
   return (
     <DeleteButton
       name={`WP${workPackage.number}`}
-      message="It is removed from the plan for every partner. This is possible only while no hours, costs, trips or deliverables belong to it."
+      message="It is removed from the plan for every partner. This is possible only while no hours, costs, trips, deliverables or planned person-months belong to it."
       onDelete={deletion.mutateAsync}
     />
   );

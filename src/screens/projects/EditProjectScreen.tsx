@@ -28,6 +28,7 @@ function ProjectForm({ latest }: { latest: Project }) {
     },
   });
   const lockedPeriod = latest.periods.filter(({ status }) => status === 'submitted').at(-1);
+  const periodInReview = latest.periods.find(({ status }) => status === 'inReview');
 
   function reloadForm(project: Project) {
     setEdited(project);
@@ -47,6 +48,13 @@ function ProjectForm({ latest }: { latest: Project }) {
           tone="neutral"
           title={`Period ${lockedPeriod.index} has been submitted`}
           message={`The start date and the periods up to month ${lockedPeriod.endMonth} are fixed. You can still extend the project.`}
+        />
+      )}
+      {periodInReview && (
+        <Notice
+          tone="info"
+          title={`Period ${periodInReview.index} is in review`}
+          message="If its dates change, its ready statements go back to draft."
         />
       )}
       <ProjectFields control={form.control} />

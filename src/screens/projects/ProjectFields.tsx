@@ -1,8 +1,10 @@
+import { formatMonthNumbers } from '@consorta/domain/planRules';
 import { DEFAULT_PERIOD_MONTHS, validatePeriodEndMonths } from '@consorta/domain/projectRules';
 import { useWatch, type Control } from 'react-hook-form';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormDateField } from '../../components/forms/FormDateField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { preventLineBreaks } from '../../lib/lineBreaks';
 import {
   durationSchema,
   parsePeriodEndMonths,
@@ -21,10 +23,12 @@ function describePeriods(durationText: string, periodsText: string): string {
     return `Leave empty for a period every ${DEFAULT_PERIOD_MONTHS} months.`;
   }
   return endMonths
-    .map(
-      (endMonth, index) =>
-        `Period ${index + 1}: months ${(endMonths[index - 1] ?? 0) + 1}–${endMonth}`,
-    )
+    .map((endMonth, index) => {
+      const startMonth = (endMonths[index - 1] ?? 0) + 1;
+      return preventLineBreaks(
+        `Period ${index + 1}: ${formatMonthNumbers({ startMonth, endMonth })}`,
+      );
+    })
     .join(' · ');
 }
 

@@ -56,7 +56,7 @@ export function ProjectMenu({ project: { id: projectId, acronym, periods } }: Pr
       {openSheet === 'deletion' && (
         <ConfirmationSheet
           title={`Delete ${acronym}?`}
-          message="Its plan and your organisation’s timesheets, trips and costs in it are deleted for good, and every partner loses access."
+          message="Its plan and your organisation’s timesheets, trips, costs and budget in it are deleted for good, and every partner loses access."
           confirmLabel="Delete project"
           variant="danger"
           onConfirm={deleteProject}

@@ -1,3 +1,4 @@
+import type { DateRange } from '@consorta/domain/dateRange';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import type { ProjectMonth } from '../../calendar';
 import type { ConflictingRecord } from './planChecks';
@@ -25,7 +26,7 @@ export function selectRecordedHours(database: Queryable, projectId: string) {
 export function selectCostsOutsideDates(
   database: Queryable,
   projectId: string,
-  { startDate, endDate }: { startDate: string; endDate: string },
+  { startDate, endDate }: DateRange,
 ) {
   return queryRows<ConflictingRecord>(
     database,
@@ -54,14 +55,17 @@ export function selectPlanItemsAfterMonth(database: Queryable, projectId: string
   );
 }
 
-/** The trips that have an approved expense report, with the period in which they count. */
-export function selectClaimedTrips(database: Queryable, projectId: string) {
-  return queryRows<ConflictingRecord & { tripId: string; periodId: string }>(
+/** Each trip, with the period in which it counts. */
+export function selectTripPeriods(database: Queryable, projectId: string) {
+  return queryRows<ConflictingRecord & { id: string; periodId: string; isClaimed: boolean }>(
     database,
-    `SELECT DISTINCT 'trip' AS kind, org_id AS "orgId", short_name AS "orgShortName",
-       destination AS name, start_date AS date, trip_id AS "tripId", period_id AS "periodId"
-     FROM expense_report_details JOIN organisations ON organisations.id = org_id
-     WHERE project_id = $1 AND status = 'approved'`,
+    `SELECT 'trip' AS kind, org_id AS "orgId", short_name AS "orgShortName", destination AS name,
+       start_date AS date, trips.id, find_period_id(project_id, end_date) AS "periodId",
+       EXISTS (
+         SELECT FROM expense_reports WHERE trip_id = trips.id AND status = 'approved'
+       ) AS "isClaimed"
+     FROM trips JOIN organisations ON organisations.id = org_id
+     WHERE project_id = $1 ORDER BY date, short_name, name`,
     [projectId],
   );
 }
@@ -79,48 +83,55 @@ export function selectEverSubmittedPeriods(database: Queryable, projectId: strin
   );
 }
 
-/** The adjustments that are claimed in a period after `periodIndex`, by partner and period. */
-export function selectAdjustmentsAfterPeriod(
-  database: Queryable,
-  projectId: string,
-  periodIndex: number,
-) {
+/** One row per partner and period in which it claims adjustments. */
+export function selectAdjustingPartners(database: Queryable, periodIds: readonly string[]) {
   return queryRows<{ orgShortName: string; index: number }>(
     database,
     `SELECT DISTINCT short_name AS "orgShortName", index FROM cost_adjustments
      JOIN reporting_periods periods ON periods.id = period_id
      JOIN organisations ON organisations.id = org_id
-     WHERE periods.project_id = $1 AND index > $2 ORDER BY index, short_name`,
-    [projectId, periodIndex],
-  );
-}
-
-export function selectReadyStatements(database: Queryable, periodIds: readonly string[]) {
-  return queryRows<{ orgId: string; startDate: string; endDate: string }>(
-    database,
-    `SELECT org_id AS "orgId", start_date AS "startDate", end_date AS "endDate"
-     FROM financial_statements JOIN reporting_periods ON id = period_id
-     WHERE period_id = ANY($1) AND status = 'ready'`,
+     WHERE period_id = ANY($1) ORDER BY index, short_name`,
     [periodIds],
   );
 }
 
+export function selectReadyStatements(database: Queryable, periodIds: readonly string[]) {
+  return queryRows<DateRange & { orgId: string; orgShortName: string; index: number }>(
+    database,
+    `SELECT org_id AS "orgId", short_name AS "orgShortName", index, start_date AS "startDate",
+       end_date AS "endDate"
+     FROM financial_statements
+     JOIN reporting_periods periods ON periods.id = period_id
+     JOIN organisations ON organisations.id = org_id
+     WHERE period_id = ANY($1) AND status = 'ready' ORDER BY index, short_name`,
+    [periodIds],
+  );
+}
+
+/** `recordKinds` are labels for the user. A budget of zero is not a record. */
 export function selectOtherPartnersWithRecords(
   database: Queryable,
   projectId: string,
   ownOrgId: string,
 ) {
-  return queryRows<{ shortName: string }>(
+  return queryRows<{ shortName: string; recordKinds: string[] }>(
     database,
-    `SELECT short_name AS "shortName" FROM organisations
-     WHERE id <> $2 AND id IN (
-       SELECT org_id FROM timesheets JOIN timesheet_totals ON timesheet_id = id WHERE project_id = $1
-       UNION SELECT org_id FROM cost_items WHERE project_id = $1
-       UNION SELECT org_id FROM trips WHERE project_id = $1
-       UNION SELECT org_id FROM financial_statements JOIN reporting_periods ON id = period_id
+    `SELECT short_name AS "shortName", array_agg(kind ORDER BY kind) AS "recordKinds"
+     FROM (
+       SELECT org_id, 'hours' AS kind FROM timesheets JOIN timesheet_totals ON timesheet_id = id
          WHERE project_id = $1
-     )
-     ORDER BY short_name`,
+       UNION SELECT org_id, 'costs' FROM cost_items WHERE project_id = $1
+       UNION SELECT org_id, 'trips' FROM trips WHERE project_id = $1
+       UNION SELECT org_id, 'statements' FROM financial_statements
+         JOIN reporting_periods ON id = period_id WHERE project_id = $1
+       UNION SELECT org_id, 'budget' FROM planned_person_months WHERE project_id = $1
+       UNION SELECT org_id, 'budget' FROM budget_plans
+         WHERE project_id = $1 AND greatest(personnel_eur, subcontracting_eur, travel_eur,
+           equipment_eur, other_goods_eur, other_category_eur) > 0
+       UNION SELECT lead_org_id, 'deliverables' FROM deliverables
+         WHERE project_id = $1 AND status <> 'planned'
+     ) records JOIN organisations ON id = org_id
+     WHERE id <> $2 GROUP BY id ORDER BY short_name`,
     [projectId, ownOrgId],
   );
 }

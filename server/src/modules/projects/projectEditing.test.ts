@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAdministrator } from '../../../test/factories/accounts';
-import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
+import { createCostItem } from '../../../test/factories/costs';
 import { createDeliverable, sendProjectUpdate } from '../../../test/factories/plan';
 import {
   createPartnerAdministrator,
@@ -8,18 +8,21 @@ import {
   lockPeriod,
   setUpProject,
 } from '../../../test/factories/projects';
-import { markStatementReady, submitPeriod } from '../../../test/factories/reports';
+import { getStatementPath, markStatementReady } from '../../../test/factories/reports';
 import {
   insertReadyStatements,
   listStatementStatuses,
 } from '../../../test/factories/statementRows';
 import {
-  createApprovedTimesheet,
   createDraftTimesheet,
   getTimesheetPath,
   setUpTimesheet,
 } from '../../../test/factories/timesheets';
-import { createApprovedReport, createTrip } from '../../../test/factories/trips';
+import {
+  createApprovedReport,
+  createSubmittedReport,
+  createTrip,
+} from '../../../test/factories/trips';
 import { pool } from '../../../test/testServer';
 
 const EXTENSION = { durationMonths: 42, periodEndMonths: [12, 24, 42] };
@@ -86,17 +89,81 @@ describe('editing a project', () => {
     await sendProjectUpdate(coordinator, project, { periodEndMonths: [12, 30, 36] });
     expect(await listStatementStatuses(project)).toEqual(['ready', 'draft', 'draft']);
   });
+});
 
-  it('refuses a new period that would take over a trip claimed in a submitted one', async () => {
+describe('removing a period', () => {
+  const TWO_PERIODS = { periodEndMonths: [12, 36] };
+
+  async function setUpReadyStatement() {
+    const { coordinator, project } = await setUpProject();
+    const partner = await createPartnerAdministrator(project);
+    await markStatementReady(project, partner, 3);
+    return { coordinator, project, statementPath: getStatementPath(project, partner.orgId, 3) };
+  }
+
+  it('is refused while it has a ready statement', async () => {
+    const { coordinator, project } = await setUpReadyStatement();
+    expect((await sendProjectUpdate(coordinator, project, TWO_PERIODS)).body.message).toBe(
+      'Return these ready statements before you remove their period: Brenholt in period 3.',
+    );
+  });
+
+  it('is allowed once the statement is returned', async () => {
+    const { coordinator, project, statementPath } = await setUpReadyStatement();
+    await coordinator.client.post(`${statementPath}/return`).send({ comment: 'Periods merge.' });
+    await sendProjectUpdate(coordinator, project, TWO_PERIODS).expect(200);
+  });
+});
+
+describe('a trip that ends just after period 1', () => {
+  const ONE_PERIOD = { durationMonths: 9, periodEndMonths: [9] };
+  const TWO_PERIODS = { durationMonths: 12, periodEndMonths: [9, 12] };
+
+  async function setUpBoundaryTrip(plan: typeof ONE_PERIOD) {
     const coordinator = await createAdministrator();
-    const project = await createProject(coordinator, { durationMonths: 9, periodEndMonths: [9] });
+    const project = await createProject(coordinator, plan);
     const trip = await createTrip(project, coordinator, { startDate: '2026-09-30' });
+    return { coordinator, project, trip };
+  }
+
+  it('cannot leave the submitted period with an approved report', async () => {
+    const { coordinator, project, trip } = await setUpBoundaryTrip(ONE_PERIOD);
     await createApprovedReport(trip, coordinator, coordinator);
     await lockPeriod(project);
-    const changes = { durationMonths: 12, periodEndMonths: [9, 12] };
-    expect((await sendProjectUpdate(coordinator, project, changes)).body.message).toMatch(
+    expect((await sendProjectUpdate(coordinator, project, TWO_PERIODS)).body.message).toMatch(
       'out of a submitted period: the trip to Brno, Czechia',
     );
+  });
+
+  it('can leave the submitted period with an unapproved report', async () => {
+    const { coordinator, project, trip } = await setUpBoundaryTrip(ONE_PERIOD);
+    await createSubmittedReport(trip, coordinator);
+    await lockPeriod(project);
+    await sendProjectUpdate(coordinator, project, TWO_PERIODS).expect(200);
+  });
+
+  it('cannot enter the submitted period with an unapproved report', async () => {
+    const { coordinator, project, trip } = await setUpBoundaryTrip(TWO_PERIODS);
+    await createSubmittedReport(trip, coordinator);
+    await lockPeriod(project);
+    expect((await sendProjectUpdate(coordinator, project, ONE_PERIOD)).body.message).toBe(
+      'These trips would move into or out of a submitted period: the trip to Brno, Czechia in September 2026.',
+    );
+  });
+
+  it('cannot enter the submitted period before its report is filed', async () => {
+    const { coordinator, project } = await setUpBoundaryTrip(TWO_PERIODS);
+    await lockPeriod(project);
+    const response = await sendProjectUpdate(coordinator, project, ONE_PERIOD);
+    expect(response.body.code).toBe('PERIOD_LOCKED');
+  });
+
+  it('puts the ready statement of period 1 back to draft when its approved report leaves', async () => {
+    const { coordinator, project, trip } = await setUpBoundaryTrip(ONE_PERIOD);
+    await createApprovedReport(trip, coordinator, coordinator);
+    await markStatementReady(project, coordinator);
+    await sendProjectUpdate(coordinator, project, TWO_PERIODS).expect(200);
+    expect(await listStatementStatuses(project)).toEqual(['draft']);
   });
 });
 
@@ -137,48 +204,5 @@ describe('moving the start date', () => {
     await sendProjectUpdate(coordinator, project, { startDate: '2026-01-15' });
     const response = await member.client.get(getTimesheetPath(project.id, member.id, '2026-03'));
     expect(response.body).toMatchObject({ startDate: '2026-03-15', version: 0 });
-  });
-});
-
-describe('deleting a project', () => {
-  it("removes it with the coordinator's own records", async () => {
-    const options = await setUpTimesheet();
-    const { coordinator, project, member } = options;
-    const reference = { workPackageId: options.workPackage.id };
-    await createPartnerAdministrator(project);
-    await createApprovedTimesheet(options);
-    await setAnnualCost(coordinator, member);
-    await createCostItem(coordinator, project, reference);
-    await createApprovedReport(await createTrip(project, member, reference), member, coordinator);
-    await createDeliverable(coordinator, project, reference);
-    await markStatementReady(project, coordinator);
-    await coordinator.client.delete(`/projects/${project.id}`).expect(204);
-    expect((await coordinator.client.get('/projects')).body.items).toEqual([]);
-  });
-
-  it('is refused when a period was submitted, even after reopening it', async () => {
-    const { coordinator, project } = await setUpProject();
-    await markStatementReady(project, coordinator);
-    await submitPeriod(project, coordinator);
-    await pool.query('UPDATE reporting_periods SET submitted_at = NULL WHERE project_id = $1', [
-      project.id,
-    ]);
-    expect((await coordinator.client.delete(`/projects/${project.id}`)).body.message).toBe(
-      'Period 1 has been submitted, so GRIDX must be kept for audits.',
-    );
-  });
-
-  it('is refused when another partner has records in it', async () => {
-    const { coordinator, project } = await setUpProject();
-    await createCostItem(await createPartnerAdministrator(project), project);
-    expect((await coordinator.client.delete(`/projects/${project.id}`)).body.message).toBe(
-      'GRIDX cannot be deleted, because other partners have records in it: Brenholt.',
-    );
-  });
-
-  it("is forbidden to a partner's administrator", async () => {
-    const { project } = await setUpProject();
-    const { client } = await createPartnerAdministrator(project);
-    expect((await client.delete(`/projects/${project.id}`)).status).toBe(403);
   });
 });

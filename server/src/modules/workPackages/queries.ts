@@ -81,3 +81,12 @@ export function selectDeliverablesOfWorkPackage(database: Queryable, id: string)
     [id],
   );
 }
+
+export function selectPartnersWithPersonMonths(database: Queryable, id: string) {
+  return queryRows<{ shortName: string }>(
+    database,
+    `SELECT short_name AS "shortName" FROM planned_person_months JOIN organisations ON id = org_id
+     WHERE work_package_id = $1 ORDER BY short_name`,
+    [id],
+  );
+}

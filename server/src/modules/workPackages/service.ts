@@ -140,10 +140,12 @@ export async function deleteWorkPackage(
   const workPackage = await requireWorkPackage(database, params);
   const records = await queries.selectRecordsOfWorkPackage(database, workPackageId);
   const deliverables = await queries.selectDeliverablesOfWorkPackage(database, workPackageId);
+  const partners = await queries.selectPartnersWithPersonMonths(database, workPackageId);
   assertNoRecords(
     [
       ...records.map((record) => describeRecord(record, orgId)),
       ...deliverables.map(({ number }) => number),
+      ...partners.map(({ shortName }) => `person-months in the budget of ${shortName}`),
     ],
     'WORK_PACKAGE_IN_USE',
     `WP${workPackage.number} cannot be deleted while these belong to it`,

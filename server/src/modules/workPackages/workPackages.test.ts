@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAdministrator, type TestMember } from '../../../test/factories/accounts';
+import { saveBudgetPlan } from '../../../test/factories/budgets';
 import { createCostItem } from '../../../test/factories/costs';
 import { buildWorkPackageInput, createDeliverable } from '../../../test/factories/plan';
 import {
@@ -109,6 +110,16 @@ describe('deleting a work package', () => {
     await createDeliverable(coordinator, project, reference);
     expect((await coordinator.client.delete(path)).body.message).toBe(
       'WP1 cannot be deleted while these belong to it: hours of Marta Lind in March 2026, the cost “Sensors” in March 2026, the trip to Brno, Czechia in October 2026, D1.1.',
+    );
+  });
+
+  it('names the partners that have planned person-months on it', async () => {
+    const { coordinator, project, workPackage, path } = await setUpWorkPackage();
+    await saveBudgetPlan(await createPartnerAdministrator(project), project, {
+      workPackages: [{ workPackageId: workPackage.id, personMonths: '12' }],
+    });
+    expect((await coordinator.client.delete(path)).body.message).toBe(
+      'WP1 cannot be deleted while these belong to it: person-months in the budget of Brenholt.',
     );
   });
 });
