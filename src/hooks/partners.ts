@@ -18,10 +18,13 @@ export function usePartners(projectId: string) {
   return useQuery(getPartnersQuery(projectId));
 }
 
-export function useUpdatePartner(projectId: string, orgId: string) {
+export function useUpdatePartner(projectId: string, { orgId, version }: Schema<'Partner'>) {
   return useMutation({
-    mutationFn: (body: Schema<'PartnerChanges'>) =>
-      sendWrite('patch', PARTNER_PATH, { path: { projectId, orgId }, body }),
+    mutationFn: (changes: Omit<Schema<'PartnerChanges'>, 'version'>) =>
+      sendWrite('patch', PARTNER_PATH, {
+        path: { projectId, orgId },
+        body: { ...changes, version },
+      }),
     onSuccess: (saved) =>
       queryClient.setQueryData(getPartnersQuery(projectId).queryKey, (partners) =>
         partners?.map((partner) => (partner.orgId === orgId ? saved : partner)),

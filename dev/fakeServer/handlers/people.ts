@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Schema } from '../../../src/lib/apiContract';
 import { addCalendarDays, getToday } from '../../../src/lib/calendar';
 import { Collection } from '../collection';
-import { defineHandler, FakeHttpError } from '../handler';
+import { assertVersion, defineHandler, FakeHttpError } from '../handler';
 import { users } from './accounts';
 import { projects } from './projects';
 
@@ -17,6 +17,7 @@ const DEFAULT_PARTNER_DETAILS = {
   fundingRate: '1.00',
   personnelCostMethod: 'annual',
   isMethodFixed: false,
+  version: 1,
 } as const;
 
 /** The partners besides the signed-in user's organisation, by organisation ID. */
@@ -41,12 +42,16 @@ function listMembers({ orgId }: User): Schema<'Member'>[] {
 
 function listPartners({ organisation }: User, projectId: string | undefined): Partner[] {
   const { coordinatorOrgId } = projects.requireItem(projectId);
-  const ownPartners = (organisation ? [organisation] : []).map(({ id, ...names }) => ({
-    ...names,
-    orgId: id,
-    number: 1,
-    isCoordinator: id === coordinatorOrgId,
-  }));
+  const ownPartners = (organisation ? [organisation] : []).map(
+    ({ id, legalName, shortName, country }) => ({
+      legalName,
+      shortName,
+      country,
+      orgId: id,
+      number: 1,
+      isCoordinator: id === coordinatorOrgId,
+    }),
+  );
   return [...ownPartners, ...otherPartners.listItems()].map((partner) => ({
     ...DEFAULT_PARTNER_DETAILS,
     ...partner,
@@ -119,8 +124,10 @@ export const peopleHandlers = [
     if (!partner) {
       throw new FakeHttpError(404, { code: 'NOT_FOUND', message: 'This partner does not exist.' });
     }
-    partnerDetails.set(partner.orgId, { ...partner, ...body });
-    return { ...partner, ...body };
+    assertVersion(partner, body.version ?? partner.version);
+    const saved = { ...partner, ...body, version: partner.version + 1 };
+    partnerDetails.set(partner.orgId, saved);
+    return saved;
   }),
   defineHandler('get', '/projects/{projectId}/partners/{orgId}/method-comparison', () => ({
     items: [],

@@ -68,7 +68,7 @@ function MethodResults({ projectId, partner }: Props) {
 
 /** For the partner's own administrators. */
 export function MethodSection({ projectId, partner }: Props) {
-  const update = useUpdatePartner(projectId, partner.orgId);
+  const update = useUpdatePartner(projectId, partner);
   const [chosenMethod, setChosenMethod] = useState<PersonnelCostMethod>();
 
   async function saveMethod() {

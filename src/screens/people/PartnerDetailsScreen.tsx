@@ -10,7 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { Section } from '../../components/Section';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { usePartners } from '../../hooks/partners';
 import { useProject } from '../../hooks/projects';
@@ -109,24 +109,22 @@ export function PartnerDetailsScreen({ route: { params } }: Props) {
   }
 
   const partner = partnersQuery.data.find(({ orgId }) => orgId === params.orgId);
+  if (!partner) {
+    return (
+      <EmptyStateScreen
+        screenTitle="Partner"
+        tone="neutral"
+        icon="business"
+        title="Not in this project"
+        message="Go back to see the current partners."
+      />
+    );
+  }
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={partner?.shortName ?? 'Partner'}
-          subtitle={`Partner in ${project.acronym}`}
-        />
-      }
+      header={<ScreenHeader title={partner.shortName} subtitle={`Partner in ${project.acronym}`} />}
     >
-      {partner ? (
-        <PartnerDetails project={project} partner={partner} />
-      ) : (
-        <EmptyState
-          icon="business"
-          title="Not in this project"
-          message="Go back to see the current partners."
-        />
-      )}
+      <PartnerDetails project={project} partner={partner} />
     </Screen>
   );
 }

@@ -6,12 +6,15 @@ import {
   validatePic,
 } from '@consorta/domain/partnerRules';
 import { convertToPercentage } from '@consorta/domain/ratio';
+import { useState } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormChipField } from '../../components/forms/FormChipField';
 import { FormPercentageField } from '../../components/forms/FormPercentageField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { OutdatedRecordNotice } from '../../components/forms/OutdatedRecordNotice';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { useUpdatePartner } from '../../hooks/partners';
 import type { Schema } from '../../lib/apiContract';
@@ -35,32 +38,54 @@ const picSchema = z.object({
     .check(applyRule((pic: string | null) => (pic === null ? undefined : validatePic(pic)))),
 });
 
+type Partner = Schema<'Partner'>;
+
 type Props = {
   projectId: string;
-  partner: Schema<'Partner'>;
+  partner: Partner;
   onClose(): void;
 };
 
-function useSubmitOptions({ projectId, partner, onClose }: Props) {
-  return {
-    onSubmit: useUpdatePartner(projectId, partner.orgId).mutateAsync,
+/** Saves against the version that filled the form. `outdatedNotice` offers to load a newer one. */
+function usePartnerForm<Values extends FieldValues, Output extends Schema<'PartnerChanges'>>(
+  { projectId, partner, onClose }: Props,
+  schema: z.ZodType<Output, Values>,
+  toFormValues: (partner: Partner) => DefaultValues<Values>,
+) {
+  const [edited, setEdited] = useState(partner);
+  const update = useUpdatePartner(projectId, edited);
+  const form = useAppForm({
+    schema,
+    defaultValues: toFormValues(edited),
+    onSubmit: update.mutateAsync,
     onSuccess() {
       showSuccess('The partner’s details were saved');
       onClose();
     },
-  };
+  });
+
+  function reloadForm(latest: Partner) {
+    setEdited(latest);
+    form.reset(toFormValues(latest));
+  }
+
+  const outdatedNotice = (
+    <OutdatedRecordNotice form={form} edited={edited} latest={partner} onReload={reloadForm} />
+  );
+  return { form, outdatedNotice };
+}
+
+function toGrantTermsValues({ number, kind, fundingRate }: Partner) {
+  return { number: String(number), kind, fundingRate: convertToPercentage(fundingRate) };
 }
 
 export function GrantTermsSheet(props: Props) {
-  const { number, kind, fundingRate, shortName, isCoordinator } = props.partner;
-  const form = useAppForm({
-    schema: grantTermsSchema,
-    defaultValues: { number: String(number), kind, fundingRate: convertToPercentage(fundingRate) },
-    ...useSubmitOptions(props),
-  });
+  const { shortName, isCoordinator } = props.partner;
+  const { form, outdatedNotice } = usePartnerForm(props, grantTermsSchema, toGrantTermsValues);
   const { control } = form;
   return (
     <FormSheet form={form} title={shortName} submitLabel="Save details" onClose={props.onClose}>
+      {outdatedNotice}
       {!isCoordinator && (
         <FormChipField
           control={control}
@@ -75,7 +100,7 @@ export function GrantTermsSheet(props: Props) {
           control={control}
           name="number"
           label="Number"
-          hint="A taken number is swapped."
+          hint="If another partner has it, the two swap."
           inputMode="numeric"
         />
         <FormPercentageField
@@ -90,13 +115,12 @@ export function GrantTermsSheet(props: Props) {
 }
 
 export function PicSheet(props: Props) {
-  const form = useAppForm({
-    schema: picSchema,
-    defaultValues: { pic: props.partner.pic ?? '' },
-    ...useSubmitOptions(props),
-  });
+  const { form, outdatedNotice } = usePartnerForm(props, picSchema, ({ pic }) => ({
+    pic: pic ?? '',
+  }));
   return (
     <FormSheet form={form} title="Participant code" submitLabel="Save PIC" onClose={props.onClose}>
+      {outdatedNotice}
       <FormTextField
         control={form.control}
         name="pic"

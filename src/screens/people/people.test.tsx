@@ -1,20 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { fakeServer } from '../../../dev/fakeServer/fakeServer';
-import { assignments, insertInvite } from '../../../dev/fakeServer/handlers/people';
-import { createAdministrator, createStaffMember } from '../../../test/factories/accounts';
+import { assignments, insertInvite, partnerDetails } from '../../../dev/fakeServer/handlers/people';
+import {
+  createAdministrator,
+  createStaffMember,
+  ORGANISATION,
+} from '../../../test/factories/accounts';
 import { createProject } from '../../../test/factories/projects';
 import { fakeServices, setConnection } from '../../../test/fakeServices';
 import { fillField, pressButton, pressControl, pressSheetButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
-async function openProjectScreen(screenLink) {
+async function openProjectScreen(screenLink: string) {
   const user = createAdministrator();
   const project = createProject(user);
   await renderApp({ user, link: `${screenLink}?projectId=${project.id}` });
 }
 
 /** Chooses `action` in the row's menu, and confirms it. */
-async function runRowAction(rowName, action) {
+async function runRowAction(rowName: string, action: string) {
   await pressButton(new RegExp(`^${rowName}`));
   await pressSheetButton(new RegExp(`^${action}`));
   await pressSheetButton(action);
@@ -98,7 +102,12 @@ describe('Staff', () => {
   });
 
   it("shows the server's refusal in the confirmation", async () => {
-    const fault = { type: 'errorResponse', status: 422, code: 'REFUSED', message: 'Not possible.' };
+    const fault = {
+      type: 'errorResponse',
+      status: 422,
+      code: 'REFUSED',
+      message: 'Not possible.',
+    } as const;
     fakeServer.injectFault('patch', '/organisations/{orgId}/members/{userId}', fault);
     await runRowAction('Jonas Weber', 'Deactivate');
     expect(await screen.findByText('Not possible.')).toBeOnTheScreen();
@@ -153,5 +162,22 @@ describe('Partners', () => {
     await openProjectScreen('partners');
     const label = '1. Nordvik Energy, Nordvik Energy AB, Sweden, Coordinator, Your team';
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it("opens a partner's details from Project home", async () => {
+    await openProjectScreen('project-home');
+    await pressButton(/^Nordvik Energy, Coordinator/);
+    expect(await screen.findByText('In the grant agreement')).toBeOnTheScreen();
+  });
+
+  it("offers someone else's change to the grant terms instead of overwriting it", async () => {
+    await openProjectScreen('partners');
+    await pressButton(/^1. Nordvik Energy/);
+    await pressButton('Funding rate, 100%');
+    partnerDetails.set(ORGANISATION.id, { fundingRate: '0.70', version: 2 });
+    await fillField('Funding rate', '60');
+    await pressButton('Save details');
+    await pressButton('Reload');
+    expect(screen.getByLabelText('Funding rate')).toHaveDisplayValue('70');
   });
 });

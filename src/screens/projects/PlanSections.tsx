@@ -100,6 +100,7 @@ export function PartnersSection({ project: { id: projectId } }: Props) {
             title={shortName}
             subtitle={isCoordinator ? `Coordinator · ${legalName}` : legalName}
             leading={<Monogram name={shortName} />}
+            onPress={() => navigation.navigate('PartnerDetails', { projectId, orgId })}
           />
         ))
       }

@@ -1,5 +1,5 @@
 import { executeStatement, queryRow, queryRows, type Queryable } from '../../database/query';
-import type { Partner, PartnerChanges, PartnerKey } from './schemas';
+import type { Partner, PartnerDetails, PartnerKey } from './schemas';
 
 export function selectPartners(database: Queryable, projectId: string) {
   return queryRows<Partner>(
@@ -7,7 +7,7 @@ export function selectPartners(database: Queryable, projectId: string) {
     `SELECT org_id AS "orgId", number, legal_name AS "legalName", short_name AS "shortName",
        country, org_id = coordinator_org_id AS "isCoordinator", pic, kind,
        round(funding_rate, greatest(min_scale(funding_rate), 2)) AS "fundingRate",
-       personnel_cost_method AS "personnelCostMethod",
+       personnel_cost_method AS "personnelCostMethod", partners.version,
        EXISTS (
          SELECT FROM period_submission_statements submitted
          JOIN reporting_periods periods ON periods.id = submitted.period_id
@@ -33,21 +33,26 @@ export function insertPartner(database: Queryable, projectId: string, orgId: str
   );
 }
 
+/** Writes nothing when no value changes. A partner that has the new number takes the old one. */
 export function updatePartner(
   database: Queryable,
   { projectId, orgId }: PartnerKey,
-  details: Required<PartnerChanges>,
+  details: PartnerDetails,
 ) {
   return executeStatement(
     database,
     `WITH renumbered AS (
        UPDATE partners
-       SET number = (SELECT number FROM partners WHERE project_id = $1 AND org_id = $2)
+       SET number = (SELECT number FROM partners WHERE project_id = $1 AND org_id = $2),
+         version = version + 1
        WHERE project_id = $1 AND org_id <> $2 AND number = $3
      )
      UPDATE partners
-     SET (number, kind, funding_rate, pic, personnel_cost_method) = ($3, $4, $5, $6, $7)
-     WHERE project_id = $1 AND org_id = $2`,
+     SET (number, kind, funding_rate, pic, personnel_cost_method) = ($3, $4, $5, $6, $7),
+       version = version + 1
+     WHERE project_id = $1 AND org_id = $2
+       AND (number, kind, funding_rate, pic, personnel_cost_method)
+         IS DISTINCT FROM ($3, $4, $5, $6, $7)`,
     [
       projectId,
       orgId,

@@ -14,6 +14,7 @@ import {
   decimalSchema,
   idSchema,
   projectParamsSchema,
+  versionSchema,
 } from '../../http/schemas';
 
 const partnerKindSchema = z.enum(PARTNER_KINDS, 'Choose beneficiary or associated partner.');
@@ -32,6 +33,7 @@ export const partnerSchema = z
     fundingRate: decimalSchema.describe('A ratio: "0.70"'),
     personnelCostMethod: personnelCostMethodSchema,
     isMethodFixed: z.boolean().describe('A period was submitted with a statement of this partner'),
+    version: versionSchema,
   })
   .meta({ id: 'Partner' });
 export type Partner = z.infer<typeof partnerSchema>;
@@ -51,10 +53,12 @@ export const partnerChangesSchema = z
       .describe('Set by the coordinator'),
     pic: z.string().trim().check(applyRule(validatePic)).nullable().describe('Set by the partner'),
     personnelCostMethod: personnelCostMethodSchema.describe('Set by the partner'),
+    version: versionSchema.describe('When given, it must be the current version'),
   })
   .partial()
   .meta({ id: 'PartnerChanges' });
 export type PartnerChanges = z.infer<typeof partnerChangesSchema>;
+export type PartnerDetails = Required<Omit<PartnerChanges, 'version'>>;
 
 export const teamMemberParamsSchema = projectParamsSchema.extend({ userId: idSchema });
 

@@ -1,15 +1,12 @@
 import { ALL_DATES } from '@consorta/domain/dateRange';
-import { isDeepStrictEqual } from 'node:util';
 import { acquireLocks } from '../../database/locks';
 import type { RequestContext } from '../../http/context';
-import { ForbiddenError, NotFoundError, RuleError } from '../../http/errors';
+import { assertCurrentVersion, ForbiddenError, NotFoundError, RuleError } from '../../http/errors';
 import { requireProjectRole } from '../access/service';
 import { appendAuditEvent } from '../audit/auditLog';
 import { invalidateStatements } from '../periodLock/service';
 import * as queries from './queries';
-import type { Partner, PartnerChanges, PartnerKey } from './schemas';
-
-type PartnerDetails = Required<PartnerChanges>;
+import type { Partner, PartnerChanges, PartnerDetails, PartnerKey } from './schemas';
 
 function getDetails({
   number,
@@ -90,18 +87,19 @@ export async function listPartners(context: RequestContext, projectId: string): 
 export async function updatePartner(
   context: RequestContext,
   key: PartnerKey,
-  changes: PartnerChanges,
+  { version, ...changes }: PartnerChanges,
 ): Promise<Partner> {
   await authoriseChanges(context, key, changes);
   await acquireLocks(context.database, { exclusiveProjectIds: [key.projectId] });
   const oldPartner = await requirePartner(context, key);
+  assertCurrentVersion('partner', oldPartner.version, version ?? oldPartner.version);
   const oldValues = getDetails(oldPartner);
   await assertChangesAllowed(context, key, oldPartner, { ...oldValues, ...changes });
 
   await queries.updatePartner(context.database, key, { ...oldValues, ...changes });
   const newPartner = await requirePartner(context, key);
   const newValues = getDetails(newPartner);
-  if (!isDeepStrictEqual(oldValues, newValues)) {
+  if (newPartner.version !== oldPartner.version) {
     const entityId = `${key.projectId}/${key.orgId}`;
     const event = { entityType: 'partner', entityId, action: 'updated', oldValues, newValues };
     await appendAuditEvent(context, { ...key, ...event });

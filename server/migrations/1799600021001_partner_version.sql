@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE partners ADD COLUMN version integer NOT NULL DEFAULT 1;
