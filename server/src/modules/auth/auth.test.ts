@@ -7,11 +7,11 @@ import {
   setTime,
 } from '../../../test/testServer';
 
-function requestCode(email, ipAddress = '192.0.2.1') {
+function requestCode(email: string, ipAddress = '192.0.2.1') {
   return anonymousClient.post('/auth/session').set('X-Forwarded-For', ipAddress).send({ email });
 }
 
-function verifyCode(email, code) {
+function verifyCode(email: string, code: string) {
   return anonymousClient.post('/auth/verify').send({ email, code });
 }
 

@@ -1,9 +1,14 @@
 import { expect, it } from 'vitest';
-import { createAdministrator, createMember, signInUser } from '../../../test/factories/accounts';
+import {
+  createAdministrator,
+  createMember,
+  signInUser,
+  type TestUser,
+} from '../../../test/factories/accounts';
 
 const INPUT = { legalName: 'Kymera Grid IKE', shortName: 'Kymera', country: 'GR' };
 
-function updateOrganisation(user, orgId, version = 1) {
+function updateOrganisation(user: TestUser, orgId: string, version = 1) {
   return user.client.put(`/organisations/${orgId}`).send({ ...INPUT, version });
 }
 

@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, type Queryable } from '../../database/query';
+import { executeStatement, queryOptionalRow, queryRow, type Queryable } from '../../database/query';
 import { ORGANISATION_COLUMNS } from '../organisations/queries';
 import type { User } from './schemas';
 
@@ -23,4 +23,14 @@ export function updateDisplayName(database: Queryable, userId: string, displayNa
     userId,
     displayName,
   ]);
+}
+
+/** Returns false when `email` is not that of a support agent. */
+export async function revokeSupportAgent(database: Queryable, email: string) {
+  const row = await queryOptionalRow(
+    database,
+    'UPDATE users SET is_support_agent = false WHERE email = $1 AND is_support_agent RETURNING id',
+    [email],
+  );
+  return row !== undefined;
 }
