@@ -70,13 +70,7 @@ function OrganisationStep({ isReturningUser, linkedCode }: OrganisationStepProps
           />
         )}
         <Section title="Where do you work?">
-          <InviteCodeCard
-            key={linkedCode}
-            initialCode={linkedCode}
-            onOrganisationRequired={({ code, projectAcronym }) =>
-              navigation.navigate('CreateOrganisation', { code, acronym: projectAcronym ?? '' })
-            }
-          />
+          <InviteCodeCard key={linkedCode} initialCode={linkedCode} />
           <PromptCard
             icon="business"
             title="Create organisation"

@@ -1,9 +1,10 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { Notice } from '../../components/Notice';
 import { useAcceptInvite } from '../../hooks/invites';
 import { useCreateOrganisation } from '../../hooks/organisations';
+import { useCurrentUser } from '../../hooks/session';
 import { showFailure, showSuccess } from '../../store/snackbarStore';
 import { OrganisationFields, organisationFormSchema } from '../settings/OrganisationFields';
 
@@ -11,6 +12,8 @@ import { OrganisationFields, organisationFormSchema } from '../settings/Organisa
 type Props = StaticScreenProps<{ code: string; acronym: string } | undefined>;
 
 export function CreateOrganisationScreen({ route: { params: invite } }: Props) {
+  const navigation = useNavigation();
+  const { isSupportAgent } = useCurrentUser();
   const inviteAcceptance = useAcceptInvite();
   const organisationCreation = useCreateOrganisation(async ({ shortName }) => {
     if (!invite) {
@@ -26,6 +29,12 @@ export function CreateOrganisationScreen({ route: { params: invite } }: Props) {
     schema: organisationFormSchema,
     defaultValues: { legalName: '', shortName: '', country: '' },
     onSubmit: organisationCreation.mutateAsync,
+    onSuccess() {
+      // Other users are in Onboarding, which the navigator leaves by itself.
+      if (isSupportAgent) {
+        navigation.dispatch(StackActions.popToTop());
+      }
+    },
   });
 
   return (

@@ -12,7 +12,7 @@ import { fakeServices } from '../../../test/fakeServices';
 import { fillField, pressButton, pressSheetButton, selectOption } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 
-async function signInWithCode(email, code = FAKE_SIGN_IN_CODE) {
+async function signInWithCode(email: string, code = FAKE_SIGN_IN_CODE) {
   await renderApp();
   await fillField('Work email', email);
   await pressButton('Sign in');
@@ -78,7 +78,7 @@ describe('Onboarding', () => {
     await pressButton('Continue');
   }
 
-  async function enterInviteCode(code) {
+  async function enterInviteCode(code: string) {
     await enterName();
     await fillField('Invite code', code);
     await pressButton('Join');
@@ -90,7 +90,7 @@ describe('Onboarding', () => {
     await selectOption('Country', 'Austria');
   }
 
-  async function reachPartnerForm() {
+  async function fillFormOfPartnerInvite() {
     const coordinator = createAdministrator();
     await enterInviteCode(insertInvite(coordinator, 'partner', createProject(coordinator).id).code);
     await fillOrganisationForm();
@@ -111,15 +111,20 @@ describe('Onboarding', () => {
   });
 
   it('creates the organisation for a partner code, then joins the project', async () => {
-    await reachPartnerForm();
+    await fillFormOfPartnerInvite();
     await pressButton('Create and join');
     expect(await screen.findByText('Brenholt joined GRIDX')).toBeOnTheScreen();
   });
 
   it('reports a partner code that is refused after the organisation was created', async () => {
-    const fault = { type: 'errorResponse', status: 422, code: 'INVITE_USED', message: 'Used.' };
+    const fault = {
+      type: 'errorResponse',
+      status: 422,
+      code: 'INVITE_USED',
+      message: 'Used.',
+    } as const;
     fakeServer.injectFault('post', '/invites/accept', fault);
-    await reachPartnerForm();
+    await fillFormOfPartnerInvite();
     await pressButton('Create and join');
     expect(await screen.findByText('Used.')).toBeOnTheScreen();
   });
@@ -129,8 +134,27 @@ describe('Onboarding', () => {
     expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7QM4XR2');
   });
 
-  it('asks a support agent only for a name', async () => {
-    await enterName({ isSupportAgent: true });
-    expect(await screen.findByText('Settings')).toBeOnTheScreen();
+  describe('of a support agent', () => {
+    beforeEach(() => enterName({ isSupportAgent: true, link: 'settings' }));
+
+    it('needs only a name', async () => {
+      expect(await screen.findByText('Appearance')).toBeOnTheScreen();
+    });
+
+    it('lets them create an organisation later', async () => {
+      await pressButton(/^Create organisation/);
+      await fillOrganisationForm();
+      await pressButton('Continue');
+      expect(await screen.findByRole('button', { name: /^Brenholt Systems BV/ })).toBeOnTheScreen();
+    });
+
+    it('lets them join an organisation later', async () => {
+      const { code } = insertInvite(createAdministrator(), 'staff');
+      await pressButton(/^Enter invite code/);
+      await fillField('Invite code', code);
+      await pressButton('Join');
+      await pressSheetButton('Join organisation');
+      expect(await screen.findByText('Staff member')).toBeOnTheScreen();
+    });
   });
 });

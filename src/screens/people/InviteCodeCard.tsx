@@ -3,6 +3,7 @@ import {
   normaliseInviteCode,
   validateInviteCode,
 } from '@consorta/domain/inviteCode';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -12,6 +13,7 @@ import { useAppForm } from '../../components/forms/useAppForm';
 import { Notice } from '../../components/Notice';
 import { PromptCard } from '../../components/PromptCard';
 import { usePreviewInvite } from '../../hooks/invites';
+import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
 import { applyRule } from '../../lib/formSchemas';
 import { SPACING } from '../../theme/metrics';
@@ -25,13 +27,13 @@ const inviteCodeSchema = z.object({
 
 type Props = {
   initialCode?: string;
-  /** Takes over a partner invite, for a user who must create an organisation before accepting. */
-  onOrganisationRequired?(invite: Invite): void;
   onJoined?(invite: Invite): void;
 };
 
 /** Takes either kind of code, and shows what it joins before the user accepts it. */
-export function InviteCodeCard({ initialCode = '', onOrganisationRequired, onJoined }: Props) {
+export function InviteCodeCard({ initialCode = '', onJoined }: Props) {
+  const navigation = useNavigation();
+  const { orgId } = useCurrentUser();
   const invitePreview = usePreviewInvite();
   const [invite, setInvite] = useState<Invite>();
   const form = useAppForm({
@@ -39,8 +41,9 @@ export function InviteCodeCard({ initialCode = '', onOrganisationRequired, onJoi
     defaultValues: { code: initialCode },
     onSubmit: invitePreview.mutateAsync,
     onSuccess(previewedInvite) {
-      if (previewedInvite.kind === 'partner' && onOrganisationRequired) {
-        onOrganisationRequired(previewedInvite);
+      const { kind, code, projectAcronym } = previewedInvite;
+      if (kind === 'partner' && orgId === null) {
+        navigation.navigate('CreateOrganisation', { code, acronym: projectAcronym ?? '' });
       } else {
         setInvite(previewedInvite);
       }

@@ -54,7 +54,7 @@ export function AccountScreen() {
           />
         </ListCard>
         <OrganisationSection />
-        <EmailSection />
+        {user.orgId !== null && <EmailSection />}
         <Section title="Appearance">
           <Card>
             <ChipGroup

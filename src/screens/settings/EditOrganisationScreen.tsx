@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { OutdatedRecordNotice } from '../../components/forms/OutdatedRecordNotice';
 import { useAppForm } from '../../components/forms/useAppForm';
-import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { useUpdateOrganisation } from '../../hooks/organisations';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
@@ -53,12 +51,12 @@ export function EditOrganisationScreen() {
     return <OrganisationForm latest={organisation} />;
   }
   return (
-    <Screen header={<ScreenHeader title={TITLE} />}>
-      <EmptyState
-        icon="lock-closed"
-        title="For administrators"
-        message="Ask an administrator of your organisation to change its name or country."
-      />
-    </Screen>
+    <EmptyStateScreen
+      screenTitle={TITLE}
+      tone="neutral"
+      icon="lock-closed"
+      title="For administrators"
+      message="Ask an administrator of your organisation to change its name or country."
+    />
   );
 }

@@ -6,11 +6,34 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useCurrentUser } from '../../hooks/session';
 
+/** For a support agent, the only user who passes Onboarding without an organisation. */
+function NoOrganisationSection() {
+  const navigation = useNavigation();
+  return (
+    <Section title="Organisation" summary="Optional">
+      <ListCard>
+        <ListRow
+          title="Enter invite code"
+          subtitle="Join your organisation"
+          leading={<IconTile icon="key" />}
+          onPress={() => navigation.navigate('EnterInviteCode')}
+        />
+        <ListRow
+          title="Create organisation"
+          subtitle="To work on projects of your own"
+          leading={<IconTile icon="business" />}
+          onPress={() => navigation.navigate('CreateOrganisation')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
 export function OrganisationSection() {
   const navigation = useNavigation();
   const { organisation, isAdministrator } = useCurrentUser();
   if (!organisation) {
-    return null;
+    return <NoOrganisationSection />;
   }
 
   return (
