@@ -8,7 +8,15 @@ import {
   deactivateMember,
 } from '../../e2e/factories/people';
 import { createProject } from '../../e2e/factories/projects';
-import { getButton, getText, openApp, pressButton, pressSheetButton } from '../../e2e/support/app';
+import { markStatementReady, submitPeriod } from '../../e2e/factories/reports';
+import {
+  fillField,
+  getButton,
+  getText,
+  openApp,
+  pressButton,
+  pressSheetButton,
+} from '../../e2e/support/app';
 import { captureState } from './capture';
 
 const LONG_LEGAL_NAME =
@@ -96,6 +104,55 @@ captureState('people-partners', async (page) => {
   await getText(page, '2. CINRA').waitFor();
 });
 
+async function openOwnPartner(page: Page) {
+  const { account, project } = await setUpProject();
+  const link = `partner-details?projectId=${project.id}&orgId=${account.orgId}`;
+  await openApp(page, { account, link });
+  await getText(page, 'In the grant agreement').waitFor();
+  return { account, project };
+}
+
+captureState('people-partner-other', async (page) => {
+  const { account, project } = await setUpProject();
+  const names = { legalName: LONG_LEGAL_NAME, shortName: 'CINRA' };
+  const { orgId } = await createPartnerAdministrator(account, project, names);
+  await openApp(page, { account, link: `partner-details?projectId=${project.id}&orgId=${orgId}` });
+  await getText(page, 'In the grant agreement').waitFor();
+});
+
+captureState('people-partner-pic', async (page) => {
+  await openOwnPartner(page);
+  await pressButton(page, /^PIC/);
+  await fillField(page, 'PIC', '99999999');
+  await pressButton(page, 'Save PIC');
+  await getText(page, 'A PIC has exactly 9 digits.').waitFor();
+});
+
+captureState('people-partner-outdated', async (page) => {
+  const { account, project } = await openOwnPartner(page);
+  await pressButton(page, /^Funding rate/);
+  await account.sendRequest('patch', '/projects/{projectId}/partners/{orgId}', {
+    path: { projectId: project.id, orgId: account.orgId },
+    body: { fundingRate: '0.70' },
+  });
+  await pressButton(page, 'Save details');
+  await getButton(page, 'Reload').waitFor();
+});
+
+captureState('people-partner-method', async (page) => {
+  await openOwnPartner(page);
+  await page.getByRole('radio', { name: /^Per reporting period/ }).click();
+  await getButton(page, 'Change method').waitFor();
+});
+
+captureState('people-partner-method-fixed', async (page) => {
+  const { account, project } = await openOwnPartner(page);
+  await markStatementReady(account, project);
+  await submitPeriod(account, project);
+  await page.reload();
+  await getText(page, /^Fixed since/).scrollIntoViewIfNeeded();
+});
+
 captureState('people-staff', openStaff);
 
 captureState('people-staff-deactivate', async (page) => {
@@ -111,4 +168,10 @@ captureState('people-team-menu', async (page) => {
   await openTeam(page);
   await pressButton(page, /^Jonas Weber/);
   await getButton(page, 'Remove from project').waitFor();
+});
+
+captureState('people-team-add', async (page) => {
+  await openTeam(page);
+  await pressButton(page, 'Add colleague');
+  await getText(page, 'Add to this project').waitFor();
 });

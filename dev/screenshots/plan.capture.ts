@@ -42,6 +42,13 @@ captureState('plan-work-packages-empty', async (page) => {
 
 captureState('plan-work-package-edit', (page) => openFromDemoProject(page, /^WP1 /));
 
+captureState('plan-work-package-delete-refused', async (page) => {
+  await openFromDemoProject(page, /^WP1 /);
+  await pressButton(page, 'Delete WP1');
+  await pressButton(page, 'Delete');
+  await getText(page, /^WP1 cannot be deleted/).waitFor();
+});
+
 captureState('plan-work-package-invalid', async (page) => {
   await openEmptyProjectScreen(page, 'edit-work-package');
   await fillField(page, 'End month', '40');

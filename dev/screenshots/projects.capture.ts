@@ -80,6 +80,22 @@ captureState('projects-home-staff', (page) => openDemoProject(page, 'staff'));
 
 captureState('projects-home-new', openNewProject);
 
+captureState('projects-home-long-names', async (page) => {
+  const account = await createAdministrator();
+  const { id } = await createProject(account, {
+    acronym: 'WIDEWATER-MOMENTUM20',
+    durationMonths: 84,
+    periodEndMonths: [6, 18, 36, 54, 72, 84],
+  });
+  await openApp(page, { account, link: `project-home?projectId=${id}` });
+  await getText(page, 'Add the work packages').waitFor();
+});
+
+captureState('projects-menu', async (page) => {
+  await openNewProject(page);
+  await pressButton(page, 'Project menu');
+});
+
 captureState('projects-delete', async (page) => {
   await openNewProject(page);
   await pressButton(page, 'Project menu');

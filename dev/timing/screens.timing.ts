@@ -17,7 +17,7 @@ const TAPS: Tap[] = [
     label: /^BENCH1/,
     children: [
       { label: /^Timesheets$/ },
-      { label: /^Timesheet approvals/ },
+      { label: /^Team timesheets/ },
       { label: /^Trips$/, children: [{ label: /^Brussels/ }] },
       { label: /^Timeline/ },
       { label: /^Budget/ },

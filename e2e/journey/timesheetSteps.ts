@@ -12,7 +12,7 @@ export async function submitHours(page: Page, hoursByDay: Record<string, string>
 }
 
 export async function returnTimesheet(page: Page, rowName: RegExp, comment: string): Promise<void> {
-  await pressButton(page, /^Timesheet approvals, /);
+  await pressButton(page, /^Team timesheets, /);
   await pressButton(page, rowName);
   await pressButton(page, 'Return');
   await fillField(page, 'What needs to change', comment);

@@ -17,7 +17,7 @@ export function OrganisationSection({ project: { id: projectId, role } }: Props)
     <Section title="Your organisation">
       <ListCard>
         <ListRow
-          title="Timesheet approvals"
+          title="Team timesheets"
           subtitle="Everyone’s months at a glance"
           leading={<IconTile icon="checkmark-done" />}
           onPress={() => navigation.navigate('TimesheetApprovals', { projectId })}

@@ -81,7 +81,12 @@ describe('Projects', () => {
   });
 
   it('loads the list on Retry after an error', async () => {
-    const fault = { type: 'errorResponse', status: 500, code: 'INTERNAL_ERROR', message: 'Failed' };
+    const fault = {
+      type: 'errorResponse',
+      status: 500,
+      code: 'INTERNAL_ERROR',
+      message: 'Failed',
+    } as const;
     fakeServer.injectFault('get', '/projects', fault, 2);
     await renderApp({ user: createAdministrator() });
     await pressButton('Retry');
@@ -122,7 +127,12 @@ describe('Create project', () => {
   });
 
   it('keeps the input after a refusal', async () => {
-    const fault = { type: 'errorResponse', status: 403, code: 'FORBIDDEN', message: 'Not allowed' };
+    const fault = {
+      type: 'errorResponse',
+      status: 403,
+      code: 'FORBIDDEN',
+      message: 'Not allowed',
+    } as const;
     fakeServer.injectFault('post', '/projects', fault);
     await fillProjectForm();
     await pressButton('Save project');
