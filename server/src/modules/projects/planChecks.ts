@@ -1,5 +1,5 @@
 import { validateMonth, type MonthRange } from '@consorta/domain/planRules';
-import { formatCalendarDate } from '../../calendar';
+import { formatCalendarMonth } from '../../calendar';
 import type { Queryable } from '../../database/query';
 import { NotFoundError, RuleError } from '../../http/errors';
 import { findPartner, findProjectCalendar } from './queries';
@@ -22,7 +22,7 @@ const RECORD_KIND_LABELS = { hours: 'hours', cost: 'costs', trip: 'trips' };
 
 /** Another partner's record is named by partner and month only. */
 export function describeRecord(record: ConflictingRecord, viewerOrgId: string): string {
-  const month = formatCalendarDate(record.date, 'MMMM yyyy');
+  const month = formatCalendarMonth(record.date);
   if (record.orgId !== viewerOrgId) {
     return `${RECORD_KIND_LABELS[record.kind]} of ${record.orgShortName} in ${month}`;
   }
