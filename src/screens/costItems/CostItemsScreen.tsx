@@ -3,6 +3,7 @@ import { Fraction } from '@consorta/domain/fraction';
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { AppButton } from '../../components/AppButton';
+import { AppText } from '../../components/AppText';
 import { CaptionedFigure } from '../../components/CaptionedFigure';
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -21,6 +22,7 @@ import { useCostItems } from '../../hooks/costItems';
 import { useProject } from '../../hooks/projects';
 import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate } from '../../lib/calendar';
+import { preventLineBreaks } from '../../lib/lineBreaks';
 import { COST_CATEGORY_APPEARANCES } from './costCategories';
 import { LockedCostsNotice } from './LockedCostsNotice';
 
@@ -40,7 +42,17 @@ function CostItemRow({ costItem, onPress }: RowProps) {
       title={costItem.description}
       subtitle={`${label} · ${formatCalendarDate(costItem.date)}`}
       leading={!isNarrow && <IconTile icon={icon} />}
-      trailing={<CaptionedFigure value={value} caption={caption} />}
+      detail={
+        isNarrow && (
+          <AppText variant="label" isFigure>
+            {value}{' '}
+            <AppText variant="caption" tone="muted">
+              {caption && preventLineBreaks(caption)}
+            </AppText>
+          </AppText>
+        )
+      }
+      trailing={!isNarrow && <CaptionedFigure value={value} caption={caption} />}
       statusLabel={caption ? `${value}, ${caption}` : value}
       onPress={onPress}
     />

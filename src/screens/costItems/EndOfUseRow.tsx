@@ -17,10 +17,12 @@ type Props = {
 };
 
 function EndOfUseSheet({ project, costItem, onClose }: Props & { onClose(): void }) {
+  // Saving sends the version that the fields came from, so that it overwrites no unseen change.
+  const [editedItem] = useState(costItem);
   const form = useAppForm({
     schema: costItemFormSchema,
-    defaultValues: toCostItemFormValues(costItem),
-    onSubmit: useSaveCostItem(project.id, costItem).mutateAsync,
+    defaultValues: toCostItemFormValues(editedItem),
+    onSubmit: useSaveCostItem(project.id, editedItem).mutateAsync,
     onSuccess() {
       showSuccess('The end of use was saved');
       onClose();

@@ -3,13 +3,14 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { usePullToRefresh } from '../../components/screen/usePullToRefresh';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { SPACING } from '../../theme/metrics';
 import { MessageBubble } from './MessageBubble';
 import { capitaliseText, formatRelativeDay } from './supportLabels';
 import type { ThreadMessage } from './threadMessages';
 
-/** On a small phone, the screen's header cuts off a longer subject. */
-const MAX_HEADER_SUBJECT_LENGTH = 30;
+/** The screen's header can truncate a longer subject, so the thread repeats it. */
+const MAX_HEADER_SUBJECT_LENGTHS = { regular: 30, narrow: 16 };
 
 type Props = {
   subject: string;
@@ -26,6 +27,7 @@ function formatDayHeading(message: ThreadMessage | undefined): string | undefine
 export function MessageThread({ subject, messages, header, footer }: Props) {
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const refreshControl = usePullToRefresh();
+  const maxSubjectLength = MAX_HEADER_SUBJECT_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const showLatestMessage = () => void listRef.current?.scrollToEnd({ animated: false });
   useEffect(showLatestMessage, [messages.length]);
 
@@ -47,7 +49,7 @@ export function MessageThread({ subject, messages, header, footer }: Props) {
         )}
         ListHeaderComponent={
           <>
-            {subject.length > MAX_HEADER_SUBJECT_LENGTH && (
+            {subject.length > maxSubjectLength && (
               <AppText selectable variant="strong" style={styles.item}>
                 {subject}
               </AppText>

@@ -40,7 +40,7 @@ function toCameraPhotos(result: ImagePicker.ImagePickerResult): PickedFile[] {
   return toPickedPhotos(result).map((photo) => ({ ...photo, fileName: 'Photo' }));
 }
 
-async function takePhoto() {
+async function capturePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) {
     return 'permissionDenied';
@@ -82,7 +82,7 @@ function pickDocuments(maxCount: number): Promise<PickedFile[]> {
   });
 }
 
-const PICKERS = { camera: takePhoto, photoLibrary: pickPhotos, documents: pickDocuments };
+const PICKERS = { camera: capturePhoto, photoLibrary: pickPhotos, documents: pickDocuments };
 
 export const nativeFilePicker: FilePicker = {
   pickFiles: (source, maxCount) => PICKERS[source](maxCount),

@@ -1,6 +1,6 @@
 import type { DateRange } from '@consorta/domain/dateRange';
 import { validateUseEnd, validateUseStart } from '@consorta/domain/equipmentCost';
-import { formatCalendarDate, getProjectMonth } from '../../calendar';
+import { formatDateRange, getProjectMonth } from '../../calendar';
 import type { RequestContext } from '../../http/context';
 import { NotFoundError, RuleError } from '../../http/errors';
 import { assertPeriodOpen } from '../periodLock/service';
@@ -47,7 +47,7 @@ export async function assertValidInProject(
   assertValidDepreciation(values);
   const { startDate, endDate } = await requireProjectDates(context, projectId);
   if (date < startDate || date > endDate) {
-    const range = `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`;
+    const range = formatDateRange({ startDate, endDate });
     throw new RuleError('DATE_OUTSIDE_PROJECT', `Choose a date in the project: ${range}.`, 'date');
   }
   await assertPeriodOpen(context, projectId, date);
