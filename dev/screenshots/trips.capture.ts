@@ -18,6 +18,9 @@ import { DENIED_PERMISSIONS_STORAGE_KEY } from '../preview/storageKeys';
 import type { FileContent } from '../stack/uploadAttachment';
 import { captureState, failRequests } from './capture';
 
+// Chromium's PDF viewer reports no event to the page. Its headless shell has no viewer at all.
+const PDF_RENDER_DELAY_MS = 2000;
+
 async function openDemoTrips(page: Page, loginName: DemoLoginName, acronym = 'GRIDX') {
   const account = getDemoAccount(loginName);
   const { items } = await account.sendRequest('get', '/projects', {});
@@ -199,6 +202,7 @@ async function openPickedFile(page: Page, file: FileContent) {
 captureState('attachments-viewer-pdf', async (page) => {
   await openPickedFile(page, createPdf());
   await page.getByTitle('PDF').waitFor();
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
 });
 
 captureState('attachments-viewer-unreadable', async (page) => {
