@@ -4,11 +4,12 @@ import { pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import * as screenList from './screen/ScreenList';
 
+let logError;
 let renderList;
 
 beforeEach(async () => {
   // React logs every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderApp({ user: createAdministrator(), link: 'settings' });
   renderList = jest.spyOn(screenList, 'ScreenList').mockImplementation(() => {
     throw new Error('Render failed');
@@ -19,7 +20,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   renderList.mockRestore();
-  jest.mocked(console.error).mockRestore();
+  logError.mockRestore();
 });
 
 it('returns to the previous screen after a render error', async () => {
