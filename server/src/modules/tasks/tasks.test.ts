@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createAdministrator, signInUser } from '../../../test/factories/accounts';
 import { createCostItem, setAnnualCost } from '../../../test/factories/costs';
+import { updatePartner } from '../../../test/factories/partners';
 import {
   createDeliverable,
   listTasks,
@@ -22,7 +23,12 @@ import {
   sendTimesheetAction,
   setUpTimesheet,
 } from '../../../test/factories/timesheets';
-import { createSubmittedReport, sendReportAction, setUpTrip } from '../../../test/factories/trips';
+import {
+  createSubmittedReport,
+  createTrip,
+  sendReportAction,
+  setUpTrip,
+} from '../../../test/factories/trips';
 import { setTime } from '../../../test/testServer';
 import type { Task } from './schemas';
 
@@ -251,6 +257,14 @@ describe('trip tasks', () => {
     expect(getTitles(await listTasks(traveller))).toEqual([
       'Submit your expenses for Brno, Czechia',
     ]);
+  });
+
+  it('ask nothing of a partner that has become an associated partner', async () => {
+    const { coordinator, project } = await setUpProject();
+    const partner = await createPartnerAdministrator(project);
+    await createTrip(project, partner);
+    await updatePartner(project, coordinator, { kind: 'associated' }, partner.orgId);
+    expect(await listTasks(partner, 'expenseReport')).toEqual([]);
   });
 
   it('wait until the trip has ended', async () => {

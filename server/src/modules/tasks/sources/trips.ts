@@ -33,11 +33,13 @@ export async function listTripTasks(scope: TaskScope): Promise<DerivedTask[]> {
     `SELECT trips.project_id AS "projectId", trips.id AS "tripId", destination,
        trips.end_date AS "endDate", reports.status, reports.comment
      FROM project_memberships
+     JOIN partners USING (project_id, org_id)
      JOIN trips USING (project_id, org_id)
      JOIN trip_travellers travellers ON (travellers.trip_id, travellers.user_id) = (trips.id, $1)
      JOIN reporting_periods periods ON periods.id = find_period_id(trips.project_id, trips.end_date)
      LEFT JOIN expense_reports reports ON (reports.trip_id, reports.filed_by) = (trips.id, $1)
-     WHERE project_memberships.user_id = $1 AND periods.submitted_at IS NULL
+     WHERE project_memberships.user_id = $1 AND kind = 'beneficiary'
+       AND periods.submitted_at IS NULL
        AND (status = 'returned' OR (coalesce(status, 'draft') = 'draft' AND trips.end_date < $2))
      ORDER BY trips.end_date`,
     [scope.userId, scope.today],
