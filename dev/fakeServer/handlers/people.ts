@@ -12,6 +12,7 @@ type Partner = Schema<'Partner'>;
 type User = Schema<'User'>;
 
 const DEFAULT_PARTNER_DETAILS = {
+  number: 1,
   pic: null,
   kind: 'beneficiary',
   fundingRate: '1.00',
@@ -20,8 +21,6 @@ const DEFAULT_PARTNER_DETAILS = {
   version: 1,
 } as const;
 
-/** The partners besides the signed-in user's organisation, by organisation ID. */
-const otherPartners = new Collection<Omit<Partner, keyof typeof DEFAULT_PARTNER_DETAILS>>();
 /** What differs from the default details, by organisation ID. */
 export const partnerDetails = new Collection<Partial<Partner>>();
 /** By "projectId/userId". */
@@ -40,32 +39,32 @@ function listMembers({ orgId }: User): Schema<'Member'>[] {
     .map(toMember);
 }
 
+/** The user's organisation is the only partner. */
 function listPartners({ organisation }: User, projectId: string | undefined): Partner[] {
   const { coordinatorOrgId } = projects.requireItem(projectId);
-  const ownPartners = (organisation ? [organisation] : []).map(
-    ({ id, legalName, shortName, country }) => ({
-      legalName,
-      shortName,
-      country,
-      orgId: id,
-      number: 1,
-      isCoordinator: id === coordinatorOrgId,
-    }),
-  );
-  return [...ownPartners, ...otherPartners.listItems()].map((partner) => ({
-    ...DEFAULT_PARTNER_DETAILS,
-    ...partner,
-    ...partnerDetails.get(partner.orgId),
-  }));
+  if (!organisation) {
+    return [];
+  }
+  const { id: orgId, legalName, shortName, country } = organisation;
+  const partner = {
+    orgId,
+    legalName,
+    shortName,
+    country,
+    isCoordinator: orgId === coordinatorOrgId,
+  };
+  return [{ ...DEFAULT_PARTNER_DETAILS, ...partner, ...partnerDetails.get(orgId) }];
 }
 
-function listTeam(user: User, projectId: string | undefined): Schema<'TeamMember'>[] {
+function listTeam(user: User, projectId: string): Schema<'TeamMember'>[] {
   return listMembers(user).flatMap(({ isAdministrator, isActive, ...member }) => {
     const assignment = isAdministrator
       ? { canApprove: true }
       : assignments.get(`${projectId}/${member.userId}`);
     const role = isAdministrator ? ('coordinator' as const) : ('staff' as const);
-    return isActive && assignment ? [{ ...member, ...assignment, role }] : [];
+    return isActive && assignment
+      ? [{ ...member, ...assignment, role, projectId, orgId: user.orgId ?? '' }]
+      : [];
   });
 }
 
@@ -91,10 +90,12 @@ function requireInvite(code: string): Invite {
 
 /** The codes are K7QM4XR2, K7QM4XR3 and so on. */
 export function insertInvite(issuer: User, kind: Invite['kind'], projectId?: string): Invite {
-  const invite = {
+  const invite: Invite = {
     id: randomUUID(),
     code: `K7QM4XR${INVITE_CODE_ALPHABET.charAt(invites.size)}`,
     kind,
+    orgRole: kind === 'partner' ? 'partnerAdmin' : 'staff',
+    usedBy: null,
     orgId: issuer.orgId ?? '',
     orgName: issuer.organisation?.legalName ?? '',
     projectId: projectId ?? null,
@@ -133,7 +134,7 @@ export const peopleHandlers = [
     items: [],
   })),
   defineHandler('get', '/projects/{projectId}/team', ({ user, params }) => ({
-    items: listTeam(user, params.projectId),
+    items: listTeam(user, projects.requireItem(params.projectId).id),
   })),
   defineHandler('put', '/projects/{projectId}/team/{userId}', ({ params, body }) => {
     assignments.set(`${params.projectId}/${params.userId}`, body);

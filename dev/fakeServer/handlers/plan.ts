@@ -6,7 +6,7 @@ import { assertVersion, defineHandler } from '../handler';
 import { users } from './accounts';
 import { projects } from './projects';
 
-export const workPackages = new Collection<Schema<'WorkPackage'>>();
+const workPackages = new Collection<Schema<'WorkPackage'>>();
 export const deliverables = new Collection<Schema<'Deliverable'>>();
 
 function getShortName(orgId: string): string {

@@ -72,6 +72,13 @@ describe('a partner code', () => {
     expect(response.body.role).toBe('partnerAdmin');
   });
 
+  it('reports the role and the organisation that used it', async () => {
+    const { invite } = await setUpPartnerInvite();
+    const administrator = await createAdministrator();
+    const response = await acceptInvite(administrator, invite);
+    expect(response.body).toMatchObject({ orgRole: 'partnerAdmin', usedBy: administrator.orgId });
+  });
+
   it('requires an organisation', async () => {
     const { invite } = await setUpPartnerInvite();
     const response = await acceptInvite(await signInUser(), invite);

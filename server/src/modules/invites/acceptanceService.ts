@@ -18,7 +18,7 @@ async function requireOpenInvite({ database, now }: RequestContext, code: string
   if (!invite) {
     throw createCodeError('INVITE_UNKNOWN', 'No invite has this code. Check it and try again.');
   }
-  if (invite.isUsed) {
+  if (invite.usedBy !== null) {
     throw createCodeError('INVITE_USED', 'This code has already been used. Ask for a new one.');
   }
   if (invite.isRevoked) {
@@ -155,5 +155,5 @@ export async function acceptInvite(context: RequestContext, code: string): Promi
     await joinOrganisation(context, invite);
   }
   await appendAuditEvent(context, { ...toAuditSubject(invite), action: 'accepted' });
-  return invite;
+  return { ...invite, usedBy: kind === 'partner' ? user.orgId : null };
 }

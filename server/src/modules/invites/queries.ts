@@ -9,14 +9,14 @@ import type { Invite } from './schemas';
 
 export interface InviteRow extends Invite {
   isRevoked: boolean;
-  isUsed: boolean;
 }
 
 export type InviteScope = Pick<Invite, 'kind' | 'orgId' | 'projectId'>;
 
 const INVITE_SELECTION = `SELECT invites.id, code, kind, org_id AS "orgId", legal_name AS "orgName",
     project_id AS "projectId", acronym AS "projectAcronym", expires_at AS "expiresAt",
-    revoked_at IS NOT NULL AS "isRevoked", used_by IS NOT NULL AS "isUsed"
+    revoked_at IS NOT NULL AS "isRevoked", used_by AS "usedBy",
+    CASE kind WHEN 'partner' THEN 'partnerAdmin' ELSE 'staff' END AS "orgRole"
   FROM invites
   JOIN organisations ON organisations.id = org_id
   LEFT JOIN projects ON projects.id = project_id`;

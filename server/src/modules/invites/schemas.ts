@@ -9,11 +9,13 @@ export const inviteSchema = z
     id: idSchema,
     code: z.string(),
     kind: z.enum(['partner', 'staff']),
+    orgRole: z.enum(['partnerAdmin', 'staff']).describe('The role of the user who accepts it'),
     orgId: idSchema.describe('The organisation that issued the invite'),
     orgName: z.string().describe('Its legal name'),
     projectId: idSchema.nullable(),
     projectAcronym: z.string().nullable(),
     expiresAt: timestampSchema,
+    usedBy: idSchema.nullable().describe('The organisation that joined with a partner invite'),
   })
   .meta({ id: 'Invite' });
 export type Invite = z.infer<typeof inviteSchema>;

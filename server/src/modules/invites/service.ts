@@ -86,7 +86,7 @@ export async function revokeInvite(context: RequestContext, inviteId: string): P
     throw new NotFoundError('invite');
   }
   requireAdministrator(context, invite.orgId);
-  if (invite.isUsed) {
+  if (invite.usedBy !== null) {
     throw new RuleError('INVITE_USED', 'A partner has already joined with this code.');
   }
   if (!invite.isRevoked) {

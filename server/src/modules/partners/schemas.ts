@@ -64,6 +64,8 @@ export const teamMemberParamsSchema = projectParamsSchema.extend({ userId: idSch
 
 export const teamMemberSchema = z
   .object({
+    projectId: idSchema,
+    orgId: idSchema,
     userId: idSchema,
     displayName: z.string(),
     email: z.string(),

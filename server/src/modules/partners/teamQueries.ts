@@ -15,8 +15,8 @@ export interface AssignmentKey {
 export function selectTeam(database: Queryable, projectId: string, orgId: string) {
   return queryRows<TeamMember>(
     database,
-    `SELECT user_id AS "userId", display_name AS "displayName", email, role,
-       can_approve AS "canApprove"
+    `SELECT project_id AS "projectId", org_id AS "orgId", user_id AS "userId",
+       display_name AS "displayName", email, role, can_approve AS "canApprove"
      FROM project_memberships JOIN users ON users.id = user_id
      WHERE project_id = $1 AND org_id = $2 ORDER BY lower(display_name), email`,
     [projectId, orgId],
