@@ -9,14 +9,7 @@ import {
 } from '../../e2e/factories/people';
 import { createProject } from '../../e2e/factories/projects';
 import { markStatementReady, submitPeriod } from '../../e2e/factories/reports';
-import {
-  fillField,
-  getButton,
-  getText,
-  openApp,
-  pressButton,
-  pressSheetButton,
-} from '../../e2e/support/app';
+import { getButton, getText, openApp, pressButton, pressSheetButton } from '../../e2e/support/app';
 import { captureState } from './capture';
 
 const LONG_LEGAL_NAME =
@@ -123,9 +116,7 @@ captureState('people-partner-other', async (page) => {
 captureState('people-partner-pic', async (page) => {
   await openOwnPartner(page);
   await pressButton(page, /^PIC/);
-  await fillField(page, 'PIC', '99999999');
-  await pressButton(page, 'Save PIC');
-  await getText(page, 'A PIC has exactly 9 digits.').waitFor();
+  await getButton(page, 'Save PIC').waitFor();
 });
 
 captureState('people-partner-outdated', async (page) => {

@@ -8,6 +8,10 @@ const COMMISSION_COUNTRY_CODES = new Map([
   ['UK', 'GB'],
 ]);
 
+export function getCountryName(code: string): string {
+  return COUNTRY_NAMES.get(code) ?? code;
+}
+
 export function normaliseCountryCode(code: string): string {
   const upperCaseCode = code.toUpperCase();
   return COMMISSION_COUNTRY_CODES.get(upperCaseCode) ?? upperCaseCode;

@@ -56,7 +56,11 @@ export function InviteCard({ invite, onCopy, onShare, onRevoke }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm },
-  codePanel: { paddingVertical: SPACING.xxl, borderRadius: RADII.input },
+  codePanel: {
+    paddingVertical: SPACING.xxl,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.input,
+  },
   code: { letterSpacing: 4 },
   expiry: { alignItems: 'center' },
   buttons: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.xs },

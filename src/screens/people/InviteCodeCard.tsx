@@ -94,6 +94,6 @@ export function InviteCodeCard({ initialCode = '', onJoined }: Props) {
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 2 },
-  button: { maxWidth: '40%', paddingHorizontal: SPACING.xxl },
+  code: { letterSpacing: 1 },
+  button: { maxWidth: '40%', paddingHorizontal: SPACING.lg },
 });

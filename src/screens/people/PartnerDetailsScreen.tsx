@@ -1,8 +1,10 @@
-import { COUNTRY_NAMES } from '@consorta/domain/countries';
+import { getCountryName } from '@consorta/domain/countries';
 import { formatRatio } from '@consorta/domain/ratio';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { ListCard } from '../../components/Card';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card, ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
@@ -44,21 +46,25 @@ function PartnerDetails({ project, partner }: DetailsProps) {
 
   return (
     <ScreenScrollView>
-      <ListCard>
-        <ListRow
-          title={partner.legalName}
-          subtitle={COUNTRY_NAMES.get(partner.country) ?? partner.country}
-          leading={<Monogram name={partner.shortName} />}
-        />
-        {isOwnOrganisation && (
+      <Card style={styles.identity}>
+        <Monogram name={partner.shortName} />
+        <View style={styles.names}>
+          <AppText variant="label">{partner.legalName}</AppText>
+          <AppText variant="caption" tone="muted">
+            {getCountryName(partner.country)}
+          </AppText>
+        </View>
+      </Card>
+      {isOwnOrganisation && (
+        <ListCard>
           <ListRow
             title="Project team"
             subtitle="Your people on this project"
             leading={<IconTile icon="people" />}
             onPress={() => navigation.navigate('ProjectTeam', { projectId })}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
       <Section title="In the grant agreement">
         <ListCard>
           <FigureRow title="Number" value={String(partner.number)} {...termProps} />
@@ -128,3 +134,8 @@ export function PartnerDetailsScreen({ route: { params } }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center' },
+  names: { flex: 1, gap: 2 },
+});

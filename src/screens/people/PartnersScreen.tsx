@@ -1,4 +1,4 @@
-import { COUNTRY_NAMES } from '@consorta/domain/countries';
+import { getCountryName } from '@consorta/domain/countries';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
@@ -31,9 +31,8 @@ type RowProps = {
 function PartnerRow({ projectId, partner }: RowProps) {
   const navigation = useNavigation();
   const isOwnOrganisation = useCurrentUser().orgId === partner.orgId;
-  const countryName = COUNTRY_NAMES.get(partner.country) ?? partner.country;
   const badges: StatusAppearance[] = [
-    { label: countryName, icon: 'location', tone: 'neutral' },
+    { label: getCountryName(partner.country), icon: 'location', tone: 'neutral' },
     ...(partner.isCoordinator ? [COORDINATOR_BADGE] : []),
     ...(partner.kind === 'associated' ? [ASSOCIATED_BADGE] : []),
     ...(isOwnOrganisation ? [OWN_TEAM_BADGE] : []),

@@ -31,8 +31,8 @@ export function ProjectOverviewScreen({ route }: Props) {
       <ScreenScrollView>
         <ProjectActions project={project} />
         <OpenTasksSection projectId={project.id} />
-        <ProgressSection project={project} />
         <PeriodsSection project={project} />
+        <ProgressSection project={project} />
         <WorkPackagesSection project={project} />
         <DeliverablesSection project={project} />
         <PartnersSection project={project} />

@@ -1,4 +1,4 @@
-import { COUNTRY_NAMES } from '@consorta/domain/countries';
+import { getCountryName } from '@consorta/domain/countries';
 import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -41,7 +41,7 @@ export function OrganisationSection() {
       <ListCard>
         <ListRow
           title={organisation.legalName}
-          subtitle={`${organisation.shortName} · ${COUNTRY_NAMES.get(organisation.country)}`}
+          subtitle={`${organisation.shortName} · ${getCountryName(organisation.country)}`}
           leading={<IconTile icon="business" />}
           onPress={isAdministrator ? () => navigation.navigate('EditOrganisation') : undefined}
         />
