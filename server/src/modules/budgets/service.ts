@@ -1,6 +1,6 @@
 import { calculatePlannedFigures } from '@consorta/domain/budgetFigures';
 import { sumPersonMonths } from '@consorta/domain/consolidation';
-import { sumStatementFigures } from '@consorta/domain/statementFigures';
+import { sumStatementFigures, sumStatementTotals } from '@consorta/domain/statementFigures';
 import type { Queryable } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import { requireProjectRole } from '../access/service';
@@ -28,10 +28,8 @@ async function loadPeriodStatements(database: Queryable, projectId: string, orgI
   return periods;
 }
 
-function sumActualFigures(statements: readonly Statement<ClaimSummary>[]) {
-  return sumStatementFigures(
-    statements.flatMap(({ claim }) => [claim.figures, claim.adjustmentFigures]),
-  );
+function sumClaimTotals(statements: readonly Statement<ClaimSummary>[]): string {
+  return sumStatementTotals(statements.map(({ claim }) => claim));
 }
 
 function buildBudget(
@@ -39,17 +37,18 @@ function buildBudget(
   periods: readonly PeriodStatements[],
   workPackages: readonly WorkPackage[],
 ): Budget {
-  const statements = periods.flatMap((period) => period.statements);
-  const claims = statements.map(({ claim }) => claim);
+  const claims = periods.flatMap((period) => period.statements.map(({ claim }) => claim));
   const plannedRows = plans.flatMap((plan) => plan.workPackages);
   const actualRows = claims.flatMap((claim) => claim.workPackages);
   return {
     planned: sumStatementFigures(plans.map(({ costsEur }) => calculatePlannedFigures(costsEur))),
-    actual: sumActualFigures(statements),
+    actual: sumStatementFigures(
+      claims.flatMap((claim) => [claim.figures, claim.adjustmentFigures]),
+    ),
     hasMissingRates: claims.some((claim) => claim.hasMissingRates),
     periods: periods.map((period) => ({
       periodId: period.periodId,
-      actualEur: sumActualFigures(period.statements).totalEur,
+      actualEur: sumClaimTotals(period.statements),
     })),
     plannedPersonMonths: sumPersonMonths(plannedRows),
     actualPersonMonths: sumPersonMonths(claims),
@@ -98,7 +97,7 @@ export async function getConsortiumBudget(
       orgId,
       orgShortName,
       plannedEur: calculatePlannedFigures(costsEur).totalEur,
-      actualEur: sumActualFigures(statements.filter((row) => row.orgId === orgId)).totalEur,
+      actualEur: sumClaimTotals(statements.filter((row) => row.orgId === orgId)),
     })),
   };
 }

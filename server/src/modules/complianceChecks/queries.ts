@@ -138,7 +138,7 @@ export function selectEarlierClaims(
   return queryRows<EarlierClaim>(
     database,
     `SELECT submitted.org_id AS "orgId", period_index AS "periodIndex",
-       claim ->> 'totalEur' AS "totalEur", claim ->> 'euContributionEur' AS "euContributionEur"
+       summary ->> 'totalEur' AS "totalEur", summary ->> 'euContributionEur' AS "euContributionEur"
      FROM current_submission_statements submitted
      JOIN statement_snapshots snapshots
        ON (snapshots.period_id, snapshots.org_id, snapshots.number)

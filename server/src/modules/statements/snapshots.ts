@@ -9,8 +9,6 @@ import type { Claim, ClaimSummary, PartnerTerms, Statement, StatementFilter } fr
 /** Stored snapshots never change. Increment this when `Claim` does, and convert in `readClaim`. */
 const SNAPSHOT_FORMAT_VERSION = 1;
 
-const SUMMARY_SQL = `claim - 'breakdown' - 'checks'`;
-
 const JOIN_SUBMITTED_SNAPSHOTS = `LEFT JOIN statement_snapshots snapshots
   ON (snapshots.period_id, snapshots.org_id, snapshots.number)
     = (submitted.period_id, submitted.org_id, submitted.snapshot_number)`;
@@ -59,7 +57,7 @@ export async function listChangedStatements(
 ): Promise<Statement<ClaimSummary>[]> {
   const rows = await queryRows<{ orgId: string; claim: ClaimSummary }>(
     database,
-    `SELECT DISTINCT ON (org_id) org_id AS "orgId", ${SUMMARY_SQL} AS claim
+    `SELECT DISTINCT ON (org_id) org_id AS "orgId", summary AS claim
      FROM statement_snapshots WHERE period_id = $1 ORDER BY org_id, number DESC`,
     [periodId],
   );
@@ -74,7 +72,7 @@ async function querySubmitted<Content extends ClaimSummary>(
   database: Queryable,
   periodId: string,
   { orgId, submissionNumber }: StatementFilter,
-  claimSql: string,
+  claimColumn: 'claim' | 'summary',
 ): Promise<Statement<Content | Claim>[]> {
   const rows = await queryRows<SubmittedRow<Content>>(
     database,
@@ -82,7 +80,7 @@ async function querySubmitted<Content extends ClaimSummary>(
        org_short_name AS "orgShortName", org_legal_name AS "orgLegalName", status, '' AS comment,
        NULL AS "invalidationReason", unapproved, submitted.submission_number AS "submissionNumber",
        reopenings.period_id IS NOT NULL AS "isSuperseded", format_version AS "formatVersion",
-       ${claimSql} AS claim, ${SIGNATURE_COLUMN}, ${TERMS_COLUMN}
+       ${claimColumn} AS claim, ${SIGNATURE_COLUMN}, ${TERMS_COLUMN}
      FROM period_submission_statements submitted
      JOIN reporting_periods periods ON periods.id = submitted.period_id
      JOIN partners ON (partners.project_id, partners.org_id) = (periods.project_id, submitted.org_id)
@@ -117,7 +115,7 @@ export function loadSubmittedSummaries(
   periodId: string,
   filter: StatementFilter,
 ): Promise<Statement<ClaimSummary>[]> {
-  return querySubmitted<ClaimSummary>(database, periodId, filter, SUMMARY_SQL);
+  return querySubmitted<ClaimSummary>(database, periodId, filter, 'summary');
 }
 
 /** Oldest first. With `orgId`, those that list that partner, and its total in each. */
@@ -126,7 +124,7 @@ export function selectSubmissions(database: Queryable, periodId: string, orgId?:
     database,
     `SELECT submissions.number, submitted_at AS "submittedAt",
        submitted_by_name AS "submittedByName",
-       COALESCE(sum((claim ->> 'totalEur')::numeric), 0.00) AS "totalEur",
+       COALESCE(sum((summary ->> 'totalEur')::numeric), 0.00) AS "totalEur",
        (SELECT json_build_object('reason', reason, 'reopenedByName', reopened_by_name,
           'reopenedAt', ${buildTimestampSql('reopened_at')})
         FROM period_reopenings WHERE period_id = $1 AND submission_number = submissions.number
