@@ -15,16 +15,15 @@ const NATIVE_SERVICES = {
 const PAPER_COMPONENTS = {
   regex: '^react-native-paper$',
   allowImportNames: [
+    'DefaultTheme',
     'Divider',
-    'MD3DarkTheme',
-    'MD3LightTheme',
     'MD3Theme',
     'Switch',
     'Text',
     'ThemeProvider',
     'useTheme',
   ],
-  message: "Paper's other components add its 1.3 MB icon font to the app.",
+  message: "Paper's other exports add its 1.3 MB icon font to the app.",
 };
 
 function restrictImports(files, ...patterns) {

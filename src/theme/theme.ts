@@ -1,5 +1,5 @@
-import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { DarkTheme, DefaultTheme as LightTheme, type Theme } from '@react-navigation/native';
+import { DefaultTheme as PaperTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { DARK_PALETTE, LIGHT_PALETTE, ON_GRADIENT_COLOR, type Palette } from './colors';
 
 interface AppTheme extends MD3Theme {
@@ -7,13 +7,16 @@ interface AppTheme extends MD3Theme {
   navigationTheme: Theme;
 }
 
-function createTheme(paperTheme: MD3Theme, navigationTheme: Theme, palette: Palette): AppTheme {
+// Both schemes extend Paper's DefaultTheme. Its Babel plugin has no mapping for MD3DarkTheme, so
+// importing that would bundle the whole library.
+function createTheme(navigationTheme: Theme, palette: Palette): AppTheme {
   const [background] = palette.background;
   return {
-    ...paperTheme,
+    ...PaperTheme,
+    dark: navigationTheme.dark,
     palette,
     colors: {
-      ...paperTheme.colors,
+      ...PaperTheme.colors,
       primary: palette.accent,
       onPrimary: ON_GRADIENT_COLOR,
       background,
@@ -36,8 +39,8 @@ function createTheme(paperTheme: MD3Theme, navigationTheme: Theme, palette: Pale
   };
 }
 
-export const DARK_THEME = createTheme(MD3DarkTheme, DarkTheme, DARK_PALETTE);
-export const LIGHT_THEME = createTheme(MD3LightTheme, DefaultTheme, LIGHT_PALETTE);
+export const DARK_THEME = createTheme(DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createTheme(LightTheme, LIGHT_PALETTE);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
