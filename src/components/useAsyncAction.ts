@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { getErrorMessage } from '../lib/apiError';
 
 /** Runs `action` once at a time, so that a double tap is ignored, and keeps its error message. */
@@ -24,5 +24,6 @@ export function useAsyncAction(action: () => Promise<unknown>) {
     setIsRunning(false);
   }
 
-  return { run: () => void runAction(), isRunning, errorMessage };
+  const clearError = useCallback(() => setErrorMessage(undefined), []);
+  return { run: () => void runAction(), isRunning, errorMessage, clearError };
 }

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fakeServer } from '../../../dev/fakeServer/fakeServer';
 import { createAdministrator } from '../../../test/factories/accounts';
 import { backButtonListeners } from '../../../test/fakeServices';
 import { fillField, pressButton, pressSheetButton } from '../../../test/interactions';
@@ -21,6 +22,33 @@ it('hides the screen under it from screen readers', () => {
 it('lets a deep link open while nothing is typed', async () => {
   await receiveLink('staff');
   expect(await screen.findByRole('heading', { name: 'Staff' })).toBeOnTheScreen();
+});
+
+describe('after a refusal', () => {
+  const message = 'Your account is deactivated.';
+
+  beforeEach(async () => {
+    fakeServer.injectFault('patch', '/me', {
+      type: 'errorResponse',
+      status: 403,
+      code: 'FORBIDDEN',
+      message,
+    });
+    await fillField('Your name', 'Marta Berg');
+    await pressButton('Save');
+    await screen.findByText(message);
+  });
+
+  it('keeps the message when the field loses focus', async () => {
+    fireEvent(screen.getByLabelText('Your name'), 'blur');
+    await advanceTime(0);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('removes the message on the next edit', async () => {
+    await fillField('Your name', 'Marta Berglund');
+    expect(screen.queryByText(message)).toBeNull();
+  });
 });
 
 describe('with typed text', () => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   get,
   useForm,
@@ -29,7 +29,7 @@ export interface FormStatus {
   hasFieldErrors: boolean;
   /** True from a successful submit on, so that `onSuccess` can leave the screen. */
   isSaved(): boolean;
-  /** An error that belongs to no field. */
+  /** An error that belongs to no field. It lasts until the next edit, reset or submit. */
   errorMessage: string | undefined;
 }
 
@@ -78,6 +78,23 @@ export function useAppForm<Values extends FieldValues, Output extends FieldValue
   }
 
   const submission = useAsyncAction(() => form.handleSubmit(submitValues)());
+  const { clearError } = submission;
+  const { control, getValues, setValue, subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && clearError(),
+      }),
+    [subscribe, clearError],
+  );
+
+  function reset(values?: Values | DefaultValues<Values>) {
+    clearError();
+    form.reset(values);
+  }
+
   const status: FormStatus = {
     submit: submission.run,
     isSubmitting: submission.isRunning,
@@ -86,6 +103,5 @@ export function useAppForm<Values extends FieldValues, Output extends FieldValue
     isSaved: () => isSavedRef.current,
     errorMessage: submission.errorMessage,
   };
-  const { control, getValues, setValue, reset } = form;
   return { ...status, control, getValues, setValue, reset };
 }
