@@ -6,6 +6,7 @@ import { GLOW_SHADOW, GRADIENTS } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { AppText, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 /** The header does not scroll, so larger text would leave too little room for the content. */
 const MAX_FONT_SCALE = 1.2;
@@ -26,6 +27,8 @@ type Props = {
 export function ScreenHeader({ title, subtitle, variant = 'compact', trailing, children }: Props) {
   const navigation = useNavigation();
   const isTab = variant === 'tab';
+  // Between two buttons on a narrow phone, a long word would otherwise break.
+  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
 
   return (
     <LinearGradient
@@ -46,7 +49,7 @@ export function ScreenHeader({ title, subtitle, variant = 'compact', trailing, c
           )}
           <View style={styles.titles}>
             <AppText
-              variant={isTab ? 'display' : 'title'}
+              variant={isTab ? 'display' : titleVariant}
               tone="onGradient"
               role="heading"
               numberOfLines={2}
