@@ -1,11 +1,11 @@
 import { createDeepLink } from '@consorta/domain/deepLinks';
 import { formatCalendarMonth, getToday } from '../../calendar';
-import { queryRows } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import type { ProjectMembership } from '../access/queries';
 import { selectDeliverables } from '../deliverables/queries';
 import type { Project } from '../projects/schemas';
 import { listLateTeamMonths } from '../tasks/sources/timesheets';
+import { selectColleagues, selectOtherPartners } from './queries';
 import type { ReminderParams } from './schemas';
 
 interface LateItem {
@@ -30,13 +30,7 @@ export async function listLateStaff(
 ): Promise<LateParty[]> {
   const projectId = project.id;
   const lateMonths = await listLateTeamMonths(database, project, sender.orgId, getToday(now));
-  const colleagues = await queryRows<{ id: string; name: string }>(
-    database,
-    `SELECT id, display_name AS name FROM project_memberships JOIN users ON users.id = user_id
-     WHERE project_id = $1 AND org_id = $2 AND user_id <> $3
-     ORDER BY lower(display_name), id`,
-    [projectId, sender.orgId, sender.userId],
-  );
+  const colleagues = await selectColleagues(database, sender);
   return colleagues.map((colleague) => ({
     ...colleague,
     userIds: [colleague.id],
@@ -46,24 +40,6 @@ export async function listLateStaff(
       link: createDeepLink('Timesheet', { projectId, month: key }),
     })),
   }));
-}
-
-function selectOtherPartners({ database }: RequestContext, project: Project) {
-  return queryRows<Omit<LateParty, 'items'> & { isAssociated: boolean; readyPeriodIds: string[] }>(
-    database,
-    `SELECT organisations.id, short_name AS name, kind = 'associated' AS "isAssociated",
-       ARRAY(
-         SELECT user_id FROM organisation_members
-         WHERE org_id = partners.org_id AND is_active AND is_administrator
-       ) AS "userIds",
-       ARRAY(
-         SELECT period_id FROM financial_statements
-         WHERE period_id = ANY($3) AND org_id = partners.org_id AND status = 'ready'
-       ) AS "readyPeriodIds"
-     FROM partners JOIN organisations ON organisations.id = org_id
-     WHERE project_id = $1 AND org_id <> $2 ORDER BY number`,
-    [project.id, project.coordinatorOrgId, project.periods.map(({ id }) => id)],
-  );
 }
 
 /** Each other partner, with its unready statement for the next report and its overdue deliverables. */
@@ -80,7 +56,7 @@ export async function listLatePartners(
   const overdueDeliverables = (await selectDeliverables(context.database, [projectId])).filter(
     ({ status, dueDate }) => status !== 'submitted' && dueDate < today,
   );
-  const partners = await selectOtherPartners(context, project);
+  const partners = await selectOtherPartners(context.database, project);
 
   return partners.map(({ isAssociated, readyPeriodIds, ...partner }) => {
     const statementItems = endedPeriods

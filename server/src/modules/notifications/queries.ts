@@ -1,4 +1,6 @@
-import { executeStatement, queryRows, type Queryable } from '../../database/query';
+import { executeStatement, queryRow, queryRows, type Queryable } from '../../database/query';
+import type { ProjectMembership } from '../access/queries';
+import type { Project } from '../projects/schemas';
 import type { EmailPreferences, EmailTopic } from './schemas';
 
 type ThrottledTopic = 'reminders' | 'weeklyDigest';
@@ -98,5 +100,55 @@ export function selectDigestCandidates(
        )
      ORDER BY user_id LIMIT $3`,
     [weekStart, afterUserId, batchSize],
+  );
+}
+
+export function selectEmailNames(database: Queryable, projectId: string, actorId: string) {
+  return queryRow<{ acronym: string; actorName: string }>(
+    database,
+    `SELECT acronym, display_name AS "actorName" FROM projects, users
+     WHERE projects.id = $1 AND users.id = $2`,
+    [projectId, actorId],
+  );
+}
+
+/** The other members of the user's organisation who are on the project. */
+export function selectColleagues(
+  database: Queryable,
+  { projectId, orgId, userId }: ProjectMembership,
+) {
+  return queryRows<{ id: string; name: string }>(
+    database,
+    `SELECT id, display_name AS name FROM project_memberships JOIN users ON users.id = user_id
+     WHERE project_id = $1 AND org_id = $2 AND user_id <> $3
+     ORDER BY lower(display_name), id`,
+    [projectId, orgId, userId],
+  );
+}
+
+interface PartnerRow {
+  id: string;
+  name: string;
+  isAssociated: boolean;
+  /** Its administrators. */
+  userIds: string[];
+  readyPeriodIds: string[];
+}
+
+export function selectOtherPartners(database: Queryable, project: Project) {
+  return queryRows<PartnerRow>(
+    database,
+    `SELECT organisations.id, short_name AS name, kind = 'associated' AS "isAssociated",
+       ARRAY(
+         SELECT user_id FROM organisation_members
+         WHERE org_id = partners.org_id AND is_active AND is_administrator
+       ) AS "userIds",
+       ARRAY(
+         SELECT period_id FROM financial_statements
+         WHERE period_id = ANY($3) AND org_id = partners.org_id AND status = 'ready'
+       ) AS "readyPeriodIds"
+     FROM partners JOIN organisations ON organisations.id = org_id
+     WHERE project_id = $1 AND org_id <> $2 ORDER BY number`,
+    [project.id, project.coordinatorOrgId, project.periods.map(({ id }) => id)],
   );
 }

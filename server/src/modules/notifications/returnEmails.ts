@@ -1,9 +1,9 @@
 import { createDeepLink } from '@consorta/domain/deepLinks';
 import { formatCalendarMonth } from '../../calendar';
-import { queryRow } from '../../database/query';
 import type { RequestContext } from '../../http/context';
 import { findProjectMembership, selectAdministrators } from '../access/queries';
 import { enqueueNotifications } from './delivery';
+import { selectEmailNames } from './queries';
 
 interface ReturnedItem {
   projectId: string;
@@ -20,15 +20,6 @@ interface StatementAddress {
   orgId: string;
 }
 
-function selectNames({ database, user }: RequestContext, projectId: string) {
-  return queryRow<{ acronym: string; actorName: string }>(
-    database,
-    `SELECT acronym, display_name AS "actorName" FROM projects, users
-     WHERE projects.id = $1 AND users.id = $2`,
-    [projectId, user.id],
-  );
-}
-
 /** No email goes to an owner who returned the item themselves, or who can no longer open it. */
 async function notifyOwner(
   context: RequestContext,
@@ -39,7 +30,11 @@ async function notifyOwner(
   if (ownerId === context.user.id || owner?.membership?.orgId !== context.user.orgId) {
     return;
   }
-  const { acronym, actorName } = await selectNames(context, projectId);
+  const { acronym, actorName } = await selectEmailNames(
+    context.database,
+    projectId,
+    context.user.id,
+  );
   await enqueueNotifications(context, 'returnedItems', [
     {
       userIds: [ownerId],
@@ -76,7 +71,7 @@ async function notifyAdministrators(
   outcome: string,
   paragraphs: readonly string[],
 ): Promise<void> {
-  const { acronym } = await selectNames(context, projectId);
+  const { acronym } = await selectEmailNames(context.database, projectId, context.user.id);
   const administrators = await selectAdministrators(context.database, orgId);
   const link = createDeepLink('Statement', { projectId, periodId, orgId });
   await enqueueNotifications(context, 'returnedItems', [
