@@ -38,7 +38,7 @@ function StatementDocuments({ project, statement }: LoadedStatement) {
           <DocumentRow
             icon="archive"
             title="Audit archive"
-            subtitle={`ZIP · ledger, ${isSuperseded ? '' : 'declarations, '}receipts and history. Contains pay.`}
+            subtitle={`ZIP, with pay · ledger, ${isSuperseded ? '' : 'declarations, '}receipts and history`}
             request={createArchiveRequest(project, statement)}
           />
         )}

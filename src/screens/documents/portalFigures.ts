@@ -71,19 +71,19 @@ function createPersonMonthGroup({ workPackages }: Pick<Statement, 'workPackages'
 
 /** The portal has one adjustment form per earlier period. The coordinator sees only their sum. */
 function listAdjustmentGroups(statement: Statement): FigureGroup[] {
-  const createGroup = (title: string, amounts: LineAmounts) => ({
+  const createAdjustmentGroup = (title: string, amounts: LineAmounts) => ({
     title,
     figures: listLineFigures(amounts, listNonZeroLines(amounts)),
   });
   if (statement.audience === 'coordinator') {
-    return [createGroup('Adjustments', statement.adjustmentFigures)];
+    return [createAdjustmentGroup('Adjustments', statement.adjustmentFigures)];
   }
   const { adjustments } = statement.breakdown;
   const periodIndexes = [...new Set(adjustments.map((item) => item.adjustedPeriodIndex))];
   return periodIndexes.map((periodIndex) => {
     const items = adjustments.filter((item) => item.adjustedPeriodIndex === periodIndex);
     const amounts = sumStatementFigures(items.map((item) => item.figures));
-    return createGroup(`Adjustments to period ${periodIndex}`, amounts);
+    return createAdjustmentGroup(`Adjustments to period ${periodIndex}`, amounts);
   });
 }
 

@@ -32,14 +32,14 @@ describe('time declaration', () => {
     );
   });
 
-  it('shows a month’s days by work package with both signatures', async () => {
+  it('shows a month’s hours by work package with both signatures', async () => {
     const setup = await setUpTimesheet();
     const { project, member } = setup;
     const secondPackage = await createWorkPackage(project, { number: 2 });
     const entries = [...setup.entries, ...createEntries(secondPackage, '2026-03-20', 4)];
     await createApprovedTimesheet({ ...setup, entries });
     expect(await readDeclaration(project, member)).toContain(
-      'March 2026 20.00 2.50 WP1: 2, WP2: 0.5 Jonas Weber 12 Oct 2026, 09:00 UTC Marta Lind 12 Oct 2026, 09:00 UTC',
+      'March 2026 20.00 2.50 WP1: 16, WP2: 4 Jonas Weber 12 Oct 2026, 09:00 UTC Marta Lind 12 Oct 2026, 09:00 UTC',
     );
   });
 
@@ -47,7 +47,7 @@ describe('time declaration', () => {
     const setup = await setUpTimesheet();
     await createDraftTimesheet(setup);
     const text = await readDeclaration(setup.project, setup.member);
-    expect(text).toContain('March 2026 16.00 2.00 WP1: 2 Not signed Not approved');
+    expect(text).toContain('March 2026 16.00 2.00 WP1: 16 Not signed Not approved');
     expect(text).toContain('Total 16.00 2.00 of which approved 0.00 0.00');
   });
 

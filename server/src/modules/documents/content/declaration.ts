@@ -1,6 +1,6 @@
 import { intersectRanges, type DateRange } from '@consorta/domain/dateRange';
-import { Fraction } from '@consorta/domain/fraction';
 import { formatQuantity } from '@consorta/domain/numberFormat';
+import { sumHours } from '@consorta/domain/timesheetRules';
 import { convertHoursToDays } from '@consorta/domain/workingTime';
 import {
   formatCalendarDate,
@@ -48,7 +48,7 @@ const MONTH_COLUMNS = [
   defineColumn('Month', 'text', 20),
   defineColumn('Hours', 'quantity'),
   defineColumn('Days', 'quantity', 9),
-  defineColumn('Days by work package', 'text', 24),
+  defineColumn('Hours by work package', 'text', 24),
   defineColumn('Signed by', 'text', 26),
   defineColumn('Approved by', 'text', 26),
 ];
@@ -60,8 +60,7 @@ const WORK_PACKAGE_COLUMNS = [
 ];
 
 function calculateHoursAndDays({ person }: Declaration, entries: Entries): string[] {
-  const hours = Fraction.sum(entries.map((entry) => entry.hours));
-  return [hours.toFixed(2), convertHoursToDays(person.workingTime, entries).toFixed(2)];
+  return [sumHours(entries).toFixed(2), convertHoursToDays(person.workingTime, entries).toFixed(2)];
 }
 
 function groupByWorkPackage({ workPackages }: Declaration, entries: Entries) {
@@ -73,12 +72,10 @@ function groupByWorkPackage({ workPackages }: Declaration, entries: Entries) {
     .filter((group) => group.entries.length > 0);
 }
 
-function describeWorkPackageDays(declaration: Declaration, entries: Entries): string {
+/** In hours, which are exact: rounded days would not always add up to the month's. */
+function describeWorkPackageHours(declaration: Declaration, entries: Entries): string {
   return groupByWorkPackage(declaration, entries)
-    .map((group) => {
-      const days = convertHoursToDays(declaration.person.workingTime, group.entries);
-      return `WP${group.number}:\u00a0${formatQuantity(days)}`;
-    })
+    .map((group) => `WP${group.number}:\u00a0${formatQuantity(sumHours(group.entries))}`)
     .join(', ');
 }
 
@@ -118,7 +115,7 @@ function buildMonthRows(declaration: Declaration): Row[] {
       const cells = [
         label,
         ...calculateHoursAndDays(declaration, month.entries),
-        describeWorkPackageDays(declaration, month.entries),
+        describeWorkPackageHours(declaration, month.entries),
         ...describeSignatures(person.displayName, month),
       ];
       return [{ cells }];

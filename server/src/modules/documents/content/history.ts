@@ -2,7 +2,9 @@ import type { HistoryChange, HistoryEntry } from '../../history/schemas';
 import { defineColumn, type Table } from '../rendering/model';
 
 function describeChange({ label, oldValue, newValue }: HistoryChange): string {
-  return `${label}: ${oldValue ?? 'none'} → ${newValue ?? 'none'}`;
+  return oldValue === null
+    ? `${label}: ${newValue}`
+    : `${label}: ${oldValue} → ${newValue ?? 'removed'}`;
 }
 
 export function buildHistoryTable(

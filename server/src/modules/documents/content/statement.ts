@@ -22,7 +22,7 @@ import {
 import { describePeriodStatus, listPeriodFacts, type PeriodSource } from './facts';
 import { buildPersonMonthTable } from './sharedTables';
 
-const METHOD_LABELS = { annual: 'By calendar year', reportingPeriod: 'By reporting period' };
+const METHOD_LABELS = { annual: 'Per calendar year', reportingPeriod: 'Per reporting period' };
 
 export function buildCostTable(statement: StatementResponse): Table {
   const { adjustmentFigures, periodCostsEur, totalEur, fundingRate } = statement;

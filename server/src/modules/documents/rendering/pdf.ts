@@ -4,7 +4,7 @@ import type { Content } from 'pdfmake/interfaces';
 import type { DocumentContent } from './model';
 import { formatTimestamp } from './formats';
 import { buildPdfTable } from './pdfTable';
-import { COLORS, LOGO_SVG, PRODUCT_NAME, STATUS_STYLES } from './theme';
+import { DOCUMENT_COLORS, LOGO_SVG, PRODUCT_NAME, STATUS_STYLES } from './theme';
 
 // In points.
 const A4_SIZE = { shortSide: 595.28, longSide: 841.89 };
@@ -32,7 +32,7 @@ function buildPageHeader({ title, status }: DocumentContent): Content {
       {
         text: [`${title} · `, { text: label, bold: true, color: textColor }],
         alignment: 'right',
-        color: COLORS.mutedText,
+        color: DOCUMENT_COLORS.mutedText,
         marginTop: 6,
       },
     ],
@@ -44,7 +44,7 @@ function buildPageFooter(content: DocumentContent, pageNumber: number, pageCount
   return {
     margin: [SIDE_MARGIN, 14, SIDE_MARGIN, 0],
     fontSize: 7.5,
-    color: COLORS.mutedText,
+    color: DOCUMENT_COLORS.mutedText,
     columnGap: 16,
     columns: [
       { text: content.subject },
@@ -67,7 +67,7 @@ function buildFacts({ facts }: DocumentContent, contentWidth: number): Content {
   return facts.map(([label, value]) => ({
     marginBottom: 3,
     columns: [
-      { text: label, width: FACT_LABEL_WIDTH, color: COLORS.mutedText },
+      { text: label, width: FACT_LABEL_WIDTH, color: DOCUMENT_COLORS.mutedText },
       { text: value, width: contentWidth - FACT_LABEL_WIDTH },
     ],
   }));
@@ -78,7 +78,7 @@ export function renderPdf(content: DocumentContent): Promise<Buffer> {
   const contentWidth = (isLandscape ? A4_SIZE.longSide : A4_SIZE.shortSide) - 2 * SIDE_MARGIN;
   const watermark = {
     text: STATUS_STYLES[status].label,
-    color: COLORS.mutedText,
+    color: DOCUMENT_COLORS.mutedText,
     opacity: 0.07,
     fontSize: 100,
   };
@@ -89,7 +89,7 @@ export function renderPdf(content: DocumentContent): Promise<Buffer> {
       pageSize: 'A4',
       pageOrientation: isLandscape ? 'landscape' : 'portrait',
       pageMargins: [SIDE_MARGIN, 64, SIDE_MARGIN, 50],
-      defaultStyle: { fontSize: isLandscape ? 8 : 9, color: COLORS.text },
+      defaultStyle: { fontSize: isLandscape ? 8 : 9, color: DOCUMENT_COLORS.text },
       watermark: status === 'submitted' ? undefined : watermark,
       header: () => buildPageHeader(content),
       footer: (pageNumber, pageCount) => buildPageFooter(content, pageNumber, pageCount),

@@ -1,7 +1,7 @@
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
 import { isNumericColumn, type Column, type Row, type Table } from './model';
 import { CELL_FORMATTERS } from './formats';
-import { COLORS } from './theme';
+import { DOCUMENT_COLORS } from './theme';
 
 const CELL_PADDING = 4;
 const HEADER_ROW_COUNT = 2;
@@ -13,7 +13,8 @@ const MAX_UNBROKEN_ROW_COUNT = 10;
 const TABLE_LAYOUT: CustomTableLayout = {
   hLineWidth: (lineIndex) => (lineIndex < HEADER_ROW_COUNT ? 0 : 0.5),
   vLineWidth: () => 0,
-  hLineColor: (lineIndex) => (lineIndex === HEADER_ROW_COUNT ? COLORS.accent : COLORS.border),
+  hLineColor: (lineIndex) =>
+    lineIndex === HEADER_ROW_COUNT ? DOCUMENT_COLORS.accent : DOCUMENT_COLORS.border,
   paddingLeft: () => CELL_PADDING,
   paddingRight: () => CELL_PADDING,
   paddingTop: () => CELL_PADDING,
@@ -21,8 +22,8 @@ const TABLE_LAYOUT: CustomTableLayout = {
 };
 
 const ROW_STYLES = {
-  total: { bold: true, fillColor: COLORS.fill },
-  note: { color: COLORS.mutedText },
+  total: { bold: true, fillColor: DOCUMENT_COLORS.fill },
+  note: { color: DOCUMENT_COLORS.mutedText },
 };
 
 function isLongText(text: string): boolean {
@@ -45,7 +46,7 @@ function buildHeaderCells(columns: Column[]): TableCell[] {
     text: column.title,
     alignment: getAlignment(column),
     bold: true,
-    color: COLORS.accent,
+    color: DOCUMENT_COLORS.accent,
   }));
 }
 
@@ -74,7 +75,7 @@ export function buildPdfTable({ title, note, columns, rows }: Table, tableWidth:
   const heading = {
     stack: [
       { text: title, fontSize: 12, bold: true },
-      ...(note ? [{ text: note, color: COLORS.mutedText, marginTop: 2 }] : []),
+      ...(note ? [{ text: note, color: DOCUMENT_COLORS.mutedText, marginTop: 2 }] : []),
     ],
     marginLeft: -CELL_PADDING,
   };

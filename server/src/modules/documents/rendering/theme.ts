@@ -1,5 +1,5 @@
 /** The app's light scheme, with pale fills that print well. */
-export const COLORS = {
+export const DOCUMENT_COLORS = {
   text: '#1A1A2E',
   mutedText: '#565E70',
   accent: '#6D28D9',

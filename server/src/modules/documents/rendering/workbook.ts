@@ -10,7 +10,7 @@ import {
   type Table,
 } from './model';
 import { formatTimestamp } from './formats';
-import { COLORS, PRODUCT_NAME, STATUS_STYLES } from './theme';
+import { DOCUMENT_COLORS, PRODUCT_NAME, STATUS_STYLES } from './theme';
 
 /** Excel refuses a workbook with a longer cell. */
 const MAX_CELL_LENGTH = 32_767;
@@ -45,8 +45,8 @@ const CELL_BUILDERS: Record<ColumnType, (value: string) => CellObject> = {
 };
 
 const ROW_STYLES = {
-  total: { fontWeight: 'bold', backgroundColor: COLORS.fill },
-  note: { textColor: COLORS.mutedText },
+  total: { fontWeight: 'bold', backgroundColor: DOCUMENT_COLORS.fill },
+  note: { textColor: DOCUMENT_COLORS.mutedText },
 } as const;
 
 /** Spreadsheet programs do not all fit a row to its wrapped text when they open a file. */
@@ -91,9 +91,9 @@ function buildHeaderRow(columns: Column[]): Cell[] {
     height,
     wrap: true,
     fontWeight: 'bold',
-    textColor: COLORS.accent,
+    textColor: DOCUMENT_COLORS.accent,
     bottomBorderStyle: 'thin',
-    bottomBorderColor: COLORS.accent,
+    bottomBorderColor: DOCUMENT_COLORS.accent,
   }));
 }
 
@@ -107,7 +107,7 @@ function buildTitleRows({ subject, status }: DocumentContent, title: string, not
   return [
     [{ value: title, fontSize: 14, fontWeight: 'bold', height: TITLE_HEIGHT }],
     [{ value: `${label} · ${subject}`, fontWeight: 'bold', textColor }],
-    [{ value: note, textColor: COLORS.mutedText }],
+    [{ value: note, textColor: DOCUMENT_COLORS.mutedText }],
   ];
 }
 
