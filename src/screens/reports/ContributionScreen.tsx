@@ -32,7 +32,7 @@ function Contribution({ project, statement }: LoadedStatement) {
       <ScreenScrollView>
         <ExplanationCard
           explanation="The statement’s total, with its adjustments, times the partner’s funding rate. The coordinator enters the rate from the grant agreement."
-          article="5.3"
+          article="5"
         />
         <ListCard>
           <FigureRow title="Costs of the period" value={formatEuros(statement.periodCostsEur)} />

@@ -19,9 +19,11 @@ export function RuleCard({ ruleKey }: Props) {
           <AppText variant="strong" role="heading">
             {title}
           </AppText>
-          <AppText variant="caption" tone="muted">
-            {articles}
-          </AppText>
+          {articles ? (
+            <AppText variant="caption" tone="muted">
+              {articles}
+            </AppText>
+          ) : null}
         </View>
       </View>
       <AppText variant="secondary" tone="secondary">

@@ -25,7 +25,7 @@ interface Rule {
   title: string;
   icon: IconName;
   /** Of the Horizon Europe model grant agreement. */
-  articles: string;
+  articles?: string;
   text: string;
 }
 
@@ -45,13 +45,13 @@ export const RULES: Record<RuleKey, Rule> = {
   timeRecords: {
     title: 'Two signatures',
     icon: 'create',
-    articles: 'Article 20.1',
+    articles: 'Article 20',
     text: 'Each month is signed by the person and by a supervisor, after the work is done. In Consorta, submitting and approving are those signatures. Only approved timesheets and expense reports are claimed.',
   },
   evidence: {
     title: 'Actual costs, with evidence',
     icon: 'receipt',
-    articles: 'Articles 6.1 and 20.1',
+    articles: 'Articles 6.1 and 20',
     text: 'A cost must have been incurred for the project, be in your accounts, and be claimed only once. Keep its receipt or invoice for the years that your grant agreement states, usually five after the final payment. A per diem needs no receipt.',
   },
   indirectCosts: {
@@ -63,7 +63,6 @@ export const RULES: Record<RuleKey, Rule> = {
   purchaseCosts: {
     title: 'Large purchases',
     icon: 'cart',
-    articles: 'Article 21.2',
     text: `When travel, equipment, and goods and services together exceed ${PURCHASE_COST_PERCENTAGE}% of personnel costs, the periodic report asks you to explain them, from the largest down, until the rest is within that share.`,
   },
   budget: {
