@@ -54,3 +54,32 @@ captureState('adjustments-earlier-statement', async (page) => {
   await pressButton(page, /Earlier version$/);
   await getText(page, 'Direct costs').waitFor();
 });
+
+captureState('adjustments-earlier-documents', async (page) => {
+  await openReopenedReport(page);
+  await pressButton(page, /^Version 1, /);
+  await pressButton(page, 'Documents, Export this version');
+  await getText(page, 'Exports are marked as superseded').waitFor();
+});
+
+captureState('adjustments-blocked', async (page) => {
+  const { coordinator, project, member } = await setUpChangedRate();
+  await coordinator.sendRequest(
+    'put',
+    '/organisations/{orgId}/personnel-years/{userId}/{year}/outside-days',
+    {
+      path: { orgId: coordinator.orgId, userId: member.id, year: 2025 },
+      body: { days: '214' },
+    },
+  );
+  await openApp(page, { account: coordinator, link: getStatementLink(project, coordinator, 2) });
+  await pressButton(page, 'Review');
+  await getText(page, 'Fix').waitFor();
+});
+
+captureState('adjustments-empty', async (page) => {
+  const { coordinator, project } = await setUpChangedRate();
+  await openApp(page, { account: coordinator, link: getStatementLink(project, coordinator, 3) });
+  await pressButton(page, /^Adjustments, /);
+  await getText(page, 'No adjustments').waitFor();
+});

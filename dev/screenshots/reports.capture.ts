@@ -165,13 +165,31 @@ captureState('reports-statement-locked', async (page) => {
   await openStatement(page, setup);
 });
 
-for (const title of ['Personnel', 'Travel', 'Equipment', 'Indirect']) {
+for (const title of ['Personnel', 'Travel', 'Other', 'Indirect']) {
   captureState(`reports-breakdown-${title.toLowerCase()}`, async (page) => {
     await openStatement(page, await setUpStatement());
-    await pressButton(page, new RegExp(`^${title}, `));
+    await pressButton(page, new RegExp(`^${title}`));
     await getText(page, /^Line /).waitFor();
   });
 }
+
+captureState('reports-breakdown-empty', async (page) => {
+  const setup = await setUpConsortium();
+  await openStatement(page, setup, setup.returnedPartner);
+  await pressButton(page, /^Other direct costs, /);
+  await getText(page, 'No costs on this line').waitFor();
+});
+
+captureState('reports-statement-left-out', async (page) => {
+  const setup = await setUpStatement();
+  await submitPeriod(setup.coordinator, setup.project);
+  await openStatement(page, setup);
+});
+
+captureState('reports-period-details', async (page) => {
+  await openPeriodReport(page, await setUpConsortium());
+  await getText(page, 'Deliverables').evaluate((heading) => heading.scrollIntoView());
+});
 
 captureState('reports-period', async (page) => openPeriodReport(page, await setUpConsortium()));
 

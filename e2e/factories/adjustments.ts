@@ -28,7 +28,7 @@ export async function setUpChangedRate() {
   await markStatementReady(coordinator, project);
   await submitPeriod(coordinator, project);
   await setAnnualCost(coordinator, member, { annualCostEur: '66650.00' });
-  return { coordinator, project };
+  return { coordinator, project, member };
 }
 
 /** In period 2, for period 1. */

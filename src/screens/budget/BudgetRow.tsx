@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { useOrganisationId } from '../../hooks/organisations';
-import { usePartners } from '../../hooks/partners';
+import { useIsAssociatedPartner } from '../../hooks/useIsAssociatedPartner';
 import type { Schema } from '../../lib/apiContract';
 
 /** Budgets are for the administrators of beneficiaries. */
 export function useCanOpenBudget(project: Schema<'Project'>): boolean {
-  const orgId = useOrganisationId();
-  const ownPartner = usePartners(project.id).data?.find((partner) => partner.orgId === orgId);
-  return project.role !== 'staff' && ownPartner?.kind !== 'associated';
+  const isAssociated = useIsAssociatedPartner(project.id);
+  return project.role !== 'staff' && !isAssociated;
 }
 
 export function BudgetRow({ projectId }: { projectId: string }) {

@@ -35,10 +35,11 @@ function BudgetView({ project, orgId }: ViewProps) {
   return (
     <Screen header={<BudgetHeader {...props} />}>
       <ScreenScrollView>
-        {hasPlan ? <PaceCard {...props} /> : <NoBudgetPrompt {...props} />}
+        {!hasPlan && <NoBudgetPrompt {...props} />}
         <BudgetNotices budget={budget} />
         {hasFigures && <CategoriesCard {...props} />}
         {hasFigures && <CumulativeSpendCard {...props} />}
+        {hasPlan && <PaceCard {...props} />}
         <PersonMonthsCard {...props} />
         {budget.scope === 'consortium' && (
           <PartnerBudgetsSection project={project} budget={budget} />

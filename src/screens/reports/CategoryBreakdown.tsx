@@ -2,7 +2,6 @@ import { EURO, formatCurrencyAmount } from '@consorta/domain/currency';
 import { Fraction } from '@consorta/domain/fraction';
 import { formatEuros, formatQuantity } from '@consorta/domain/numberFormat';
 import { formatRatio } from '@consorta/domain/ratio';
-import type { StatementCategory } from '@consorta/domain/statementFigures';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { ListCard } from '../../components/Card';
@@ -15,13 +14,20 @@ import { formatCalendarDate, formatDateRange } from '../../lib/calendar';
 import { formatUnits } from '../personnel/personnelLabels';
 import { ExplanationCard } from './ExplanationCard';
 import { FigureRow } from './FigureRow';
-import { getLineAmount, STATEMENT_LINES } from './statementLines';
+import { LineRow } from './LineRow';
+import {
+  getLineAmount,
+  listRowCategories,
+  ROW_EXPLANATIONS,
+  STATEMENT_LINES,
+  type DirectRowKey,
+} from './statementLines';
 
 type BreakdownRow = ComponentProps<typeof ListRow> & { id: string };
 
 type Props = {
   statement: Schema<'FinancialStatement'>;
-  category: StatementCategory;
+  rowKey: DirectRowKey;
 };
 
 function describePersonnelRow(row: Schema<'StatementPersonnelRow'>): string {
@@ -32,9 +38,12 @@ function describePersonnelRow(row: Schema<'StatementPersonnelRow'>): string {
   return `${dates} · ${formatQuantity(row.hours)} h\n${days}${rate}`;
 }
 
-function describeCostItem(item: Schema<'StatementCostItemRow'>): string {
+function describeCostItem(item: Schema<'StatementCostItemRow'>, rowKey: DirectRowKey): string {
   const { depreciation } = item;
-  const origin = [formatCalendarDate(item.date), item.supplier].filter(Boolean).join(' · ');
+  const categoryCode = rowKey === 'other' && STATEMENT_LINES[item.category].code;
+  const origin = [categoryCode, formatCalendarDate(item.date), item.supplier]
+    .filter(Boolean)
+    .join(' · ');
   const price =
     item.currency === EURO ? undefined : `${formatCurrencyAmount(item)} × ${item.fxRate}`;
   const formula = depreciation
@@ -43,11 +52,11 @@ function describeCostItem(item: Schema<'StatementCostItemRow'>): string {
   return formula ? `${origin}\n${formula}` : origin;
 }
 
-function useBreakdownRows({ statement, category }: Props): BreakdownRow[] {
+function useBreakdownRows({ statement, rowKey }: Props): BreakdownRow[] {
   const navigation = useNavigation();
   const { projectId, periodId, breakdown } = statement;
 
-  if (category === 'personnel') {
+  if (rowKey === 'personnel') {
     return breakdown.personnel.map((row) => ({
       id: `${row.userId}/${row.year}/${row.uncoveredReason}`,
       title: row.displayName,
@@ -62,7 +71,7 @@ function useBreakdownRows({ statement, category }: Props): BreakdownRow[] {
     }));
   }
 
-  const reportRows = (category === 'travel' ? breakdown.expenseReports : []).map((report) => ({
+  const reportRows = (rowKey === 'travel' ? breakdown.expenseReports : []).map((report) => ({
     id: report.id,
     title: report.destination,
     subtitle: `${report.displayName} · ${formatDateRange(report)}`,
@@ -70,34 +79,40 @@ function useBreakdownRows({ statement, category }: Props): BreakdownRow[] {
     onPress: () => navigation.navigate('ExpenseReview', { reportId: report.id }),
   }));
   const costItemRows = breakdown.costItems
-    .filter((item) => item.category === category)
+    .filter((item) => listRowCategories(rowKey).includes(item.category))
     .map((item) => ({
       id: item.id,
       title: item.description,
-      subtitle: describeCostItem(item),
+      subtitle: describeCostItem(item, rowKey),
       value: formatEuros(item.amountEur),
       onPress: () =>
         navigation.navigate('EditCostItem', { projectId, periodId, costItemId: item.id }),
     }));
-  return [...reportRows, ...costItemRows];
+  const rows = [...reportRows, ...costItemRows];
+  // Since the reopening, the records may have been changed or deleted.
+  return statement.isSuperseded ? rows.map((row) => ({ ...row, onPress: undefined })) : rows;
 }
 
-/** The people, expense reports or cost items that make up one direct cost line. */
-export function CategoryBreakdown({ statement, category }: Props) {
-  const rows = useBreakdownRows({ statement, category });
-  const { explanation } = STATEMENT_LINES[category];
-  const roundingEur = statement.breakdown.roundingEur[category];
+/** The people, expense reports or cost items that make up one row of direct costs. */
+export function CategoryBreakdown({ statement, rowKey }: Props) {
+  const rows = useBreakdownRows({ statement, rowKey });
+  const categories = listRowCategories(rowKey);
+  const roundingEur = Fraction.sum(categories.map((key) => statement.breakdown.roundingEur[key]));
   const isInset = rows.some((row) => row.onPress);
 
   const footer = (
     <ListCard>
-      {!Fraction.from(roundingEur).isZero() && (
+      {!roundingEur.isZero() && (
         <FigureRow title="Rounding" value={formatEuros(roundingEur)} isInset={isInset} />
       )}
+      {categories.length > 1 &&
+        categories.map((key) => (
+          <LineRow key={key} figures={statement} lineKey={key} isInset={isInset} />
+        ))}
       <FigureRow
         variant="total"
         title="Total"
-        value={formatEuros(getLineAmount(statement, category))}
+        value={formatEuros(getLineAmount(statement, rowKey))}
         isInset={isInset}
       />
     </ListCard>
@@ -108,13 +123,13 @@ export function CategoryBreakdown({ statement, category }: Props) {
       items={rows}
       getKey={(row) => row.id}
       renderItem={(row) => <ListRow {...row} />}
-      header={rows.length > 0 && <ExplanationCard {...STATEMENT_LINES[category]} />}
+      header={rows.length > 0 && <ExplanationCard {...ROW_EXPLANATIONS[rowKey]} />}
       footer={rows.length > 0 && footer}
       emptyState={
         <EmptyState
-          icon={category === 'personnel' ? 'people' : 'receipt'}
-          title={category === 'personnel' ? 'No approved hours' : 'No costs on this line'}
-          message={explanation}
+          icon={rowKey === 'personnel' ? 'people' : 'receipt'}
+          title={rowKey === 'personnel' ? 'No approved hours' : 'No costs on this line'}
+          message={ROW_EXPLANATIONS[rowKey].explanation}
         />
       }
     />

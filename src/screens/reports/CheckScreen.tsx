@@ -69,7 +69,11 @@ function CheckFindings({ project, statement, code }: LoadedStatement & { code: s
         items={findings}
         getKey={({ index }) => String(index)}
         renderItem={({ title, detail, target }) => (
-          <ListRow title={title} subtitle={detail} onPress={target && (() => openTarget(target))} />
+          <ListRow
+            title={title}
+            subtitle={detail}
+            onPress={target && !statement.isSuperseded ? () => openTarget(target) : undefined}
+          />
         )}
         header={check && <CheckSummary check={check} isLocked={statement.isLocked} />}
         footer={check && <CheckRule check={check} />}

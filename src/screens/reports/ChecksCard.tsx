@@ -69,7 +69,13 @@ export function ChecksCard({ statement }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   title: { flex: 1 },
   chevron: { marginHorizontal: -SPACING.xs },
 });

@@ -1,11 +1,10 @@
 import { Fraction } from '@consorta/domain/fraction';
-import { STATEMENT_LINE_KEYS } from '@consorta/domain/statementFigures';
 import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../lib/apiContract';
 import { getCategoryColor } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
-import { getLineAmount, STATEMENT_LINES } from './statementLines';
+import { getLineAmount, ROW_KEYS, STATEMENT_LINES } from './statementLines';
 
 type Props = {
   statement: Schema<'StatementResponse'>;
@@ -14,7 +13,7 @@ type Props = {
 /** Each line's share of the period's own costs. The rows under it are its text equivalent. */
 export function CostShareBar({ statement }: Props) {
   const palette = usePalette();
-  const segments = STATEMENT_LINE_KEYS.map((key) => ({
+  const segments = ROW_KEYS.map((key) => ({
     key,
     amount: Fraction.from(getLineAmount(statement, key)).toNumber(),
     color: getCategoryColor(palette, STATEMENT_LINES[key].colorIndex),
@@ -43,7 +42,6 @@ const styles = StyleSheet.create({
     gap: 2,
     marginHorizontal: SPACING.lg,
     marginTop: SPACING.lg,
-    marginBottom: SPACING.xs,
     borderRadius: RADII.pill,
     overflow: 'hidden',
   },

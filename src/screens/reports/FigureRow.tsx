@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   cells: { flex: 1, gap: 2 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },

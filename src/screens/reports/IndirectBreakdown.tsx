@@ -9,7 +9,7 @@ import type { Schema } from '../../lib/apiContract';
 import { ExplanationCard } from './ExplanationCard';
 import { FigureRow } from './FigureRow';
 import { LineRow } from './LineRow';
-import { STATEMENT_LINES } from './statementLines';
+import { ROW_EXPLANATIONS } from './statementLines';
 
 type Props = {
   statement: Schema<'FinancialStatement'>;
@@ -18,7 +18,7 @@ type Props = {
 export function IndirectBreakdown({ statement }: Props) {
   return (
     <ScreenScrollView>
-      <ExplanationCard {...STATEMENT_LINES.indirect} />
+      <ExplanationCard {...ROW_EXPLANATIONS.indirect} />
       <ListCard>
         {INDIRECT_BASE_CATEGORIES.map((category) => (
           <LineRow key={category} figures={statement} lineKey={category} />

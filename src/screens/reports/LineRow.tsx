@@ -1,15 +1,16 @@
 import { formatEuros } from '@consorta/domain/numberFormat';
-import type { LineAmounts, StatementLineKey } from '@consorta/domain/statementFigures';
+import type { StatementFigures } from '@consorta/domain/statementFigures';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ColorDot } from '../../components/ColorDot';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { SPACING } from '../../theme/metrics';
 import { FigureRow } from './FigureRow';
-import { getLineAmount, STATEMENT_LINES } from './statementLines';
+import { getLineAmount, STATEMENT_LINES, type LineKey } from './statementLines';
 
 type Props = {
-  figures: LineAmounts;
-  lineKey: StatementLineKey;
+  figures: StatementFigures;
+  lineKey: LineKey;
   isInset?: boolean;
   formatAmount?(amount: string): string;
   onPress?(): void;
@@ -17,12 +18,13 @@ type Props = {
 
 export function LineRow({ figures, lineKey, isInset, formatAmount = formatEuros, onPress }: Props) {
   const { code, title, colorIndex } = STATEMENT_LINES[lineKey];
+  const isNarrow = useIsNarrowWindow();
   return (
     <FigureRow
       title={title}
       value={formatAmount(getLineAmount(figures, lineKey))}
       leading={
-        <View style={styles.code}>
+        <View style={[styles.code, isNarrow && styles.narrowCode]}>
           <ColorDot colorIndex={colorIndex} />
           <AppText variant="caption" tone="muted">
             {code}
@@ -36,5 +38,6 @@ export function LineRow({ figures, lineKey, isInset, formatAmount = formatEuros,
 }
 
 const styles = StyleSheet.create({
-  code: { minWidth: 42, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  code: { minWidth: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  narrowCode: { minWidth: 38 },
 });

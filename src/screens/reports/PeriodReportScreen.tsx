@@ -111,8 +111,8 @@ function ReportDetails({ report }: ReportProps) {
           message={unapprovedItems}
         />
       ) : null}
-      <DocumentsLink projectId={projectId} periodId={periodId} submission={supersededNumber} />
       <DueDeliverablesSection report={report} />
+      <DocumentsLink projectId={projectId} periodId={periodId} submission={supersededNumber} />
       <PersonMonthsSection {...report} />
       {!supersededNumber && (
         <SubmissionsSection submissions={report.submissions} onOpen={openSubmission} />

@@ -1,11 +1,14 @@
 import { formatEuros } from '@consorta/domain/numberFormat';
 import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/AppText';
+import { CaptionedFigure } from '../../components/CaptionedFigure';
 import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { getStatementParams } from '../../hooks/statements';
 import type { Schema } from '../../lib/apiContract';
-import { describeCheckCounts } from './checkLabels';
+import { describeMostSevereChecks } from './checkLabels';
 import { getStatementStatus } from './statementLabels';
 
 type Report = Schema<'PeriodReport'>;
@@ -16,6 +19,7 @@ type Props = {
 
 export function ReportPartnerRow({ partner }: Props) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { orgShortName } = partner;
   const leading = <Monogram name={orgShortName} />;
   if (!('status' in partner)) {
@@ -24,14 +28,22 @@ export function ReportPartnerRow({ partner }: Props) {
   }
 
   const status = getStatementStatus(partner);
+  const total = formatEuros(partner.totalEur);
+  const checkText = describeMostSevereChecks(partner.checkCounts);
+  // Beside the name, a large total would leave it too little of a narrow window.
+  const figureText = [total, checkText].filter(Boolean).join(' · ');
   return (
     <ListRow
       title={orgShortName}
-      subtitle={describeCheckCounts(partner.checkCounts)}
-      detail={<StatusBadge status={status} isInline />}
-      value={formatEuros(partner.totalEur)}
       leading={leading}
-      statusLabel={status.label}
+      detail={
+        <>
+          {isNarrow && <AppText variant="secondary">{figureText}</AppText>}
+          <StatusBadge status={status} isInline />
+        </>
+      }
+      trailing={!isNarrow && <CaptionedFigure value={total} caption={checkText} />}
+      statusLabel={[checkText, total, status.label].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Statement', getStatementParams(partner))}
     />
   );

@@ -1,6 +1,5 @@
 import { COST_CATEGORIES } from '@consorta/domain/costItemRules';
 import { formatEuros } from '@consorta/domain/numberFormat';
-import { STATEMENT_LINE_KEYS, type StatementLineKey } from '@consorta/domain/statementFigures';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { AppButton } from '../../components/AppButton';
 import { Screen } from '../../components/screen/Screen';
@@ -11,24 +10,20 @@ import type { StatementParams } from '../../hooks/statements';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { IndirectBreakdown } from './IndirectBreakdown';
 import { StatementHeader } from './StatementHeader';
-import { getLineAmount, STATEMENT_LINES } from './statementLines';
+import { getLineAmount, ROW_KEYS, STATEMENT_LINES, type RowKey } from './statementLines';
 import { StatementLoader, type LoadedStatement } from './StatementLoader';
 
-function LineBreakdown({
-  project,
-  statement,
-  lineKey,
-}: LoadedStatement & { lineKey: StatementLineKey }) {
+function LineBreakdown({ project, statement, rowKey }: LoadedStatement & { rowKey: RowKey }) {
   const navigation = useNavigation();
   const { projectId, periodId } = statement;
-  const { code, title } = STATEMENT_LINES[lineKey];
+  const { code, title } = STATEMENT_LINES[rowKey];
   const header = (
     <StatementHeader
       project={project}
       statement={statement}
       title={title}
       amountLabel={`Line ${code}`}
-      amount={formatEuros(getLineAmount(statement, lineKey))}
+      amount={formatEuros(getLineAmount(statement, rowKey))}
     />
   );
   if (statement.audience === 'coordinator') {
@@ -42,8 +37,10 @@ function LineBreakdown({
     );
   }
 
-  const category = COST_CATEGORIES.find((key) => key === lineKey);
-  const footer = category && !statement.isLocked && (
+  // Undefined for `other`, so that the form asks for one of its two categories.
+  const category = COST_CATEGORIES.find((key) => key === rowKey);
+  const hasCostItems = rowKey !== 'personnel' && rowKey !== 'indirect';
+  const footer = hasCostItems && !statement.isLocked && (
     <ScreenFooter>
       <AppButton
         label="Add cost"
@@ -56,10 +53,10 @@ function LineBreakdown({
 
   return (
     <Screen header={header} footer={footer}>
-      {lineKey === 'indirect' ? (
+      {rowKey === 'indirect' ? (
         <IndirectBreakdown statement={statement} />
       ) : (
-        <CategoryBreakdown statement={statement} category={lineKey} />
+        <CategoryBreakdown statement={statement} rowKey={rowKey} />
       )}
     </Screen>
   );
@@ -68,12 +65,12 @@ function LineBreakdown({
 type Props = StaticScreenProps<StatementParams & { line: string }>;
 
 export function StatementBreakdownScreen({ route: { params } }: Props) {
-  const lineKey = STATEMENT_LINE_KEYS.find((key) => key === params.line) ?? 'personnel';
+  const rowKey = ROW_KEYS.find((key) => key === params.line) ?? 'personnel';
   return (
     <StatementLoader
-      title={STATEMENT_LINES[lineKey].title}
+      title={STATEMENT_LINES[rowKey].title}
       params={params}
-      renderScreen={(loaded) => <LineBreakdown {...loaded} lineKey={lineKey} />}
+      renderScreen={(loaded) => <LineBreakdown {...loaded} rowKey={rowKey} />}
     />
   );
 }

@@ -1,10 +1,6 @@
 import { formatEuros } from '@consorta/domain/numberFormat';
 import { formatRatio } from '@consorta/domain/ratio';
-import {
-  listNonZeroLines,
-  STATEMENT_CATEGORIES,
-  type StatementLineKey,
-} from '@consorta/domain/statementFigures';
+import { listNonZeroLines } from '@consorta/domain/statementFigures';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListCard } from '../../components/Card';
@@ -14,6 +10,7 @@ import { CostShareBar } from './CostShareBar';
 import { FigureRow } from './FigureRow';
 import { LineRow } from './LineRow';
 import { formatSignedEuros } from './statementLabels';
+import type { RowKey } from './statementLines';
 
 type Props = {
   statement: Schema<'StatementResponse'>;
@@ -25,7 +22,7 @@ export function StatementFiguresCard({ statement }: Props) {
   const hasBreakdown = statement.audience === 'partner' && !statement.isExcluded;
   const { adjustmentFigures } = statement;
 
-  function renderLine(lineKey: StatementLineKey) {
+  function renderLine(lineKey: RowKey) {
     const openBreakdown = () =>
       navigation.navigate('StatementBreakdown', { ...params, line: lineKey });
     return (
@@ -40,12 +37,14 @@ export function StatementFiguresCard({ statement }: Props) {
 
   return (
     <ListCard>
-      {STATEMENT_CATEGORIES.map((category, index) => (
-        <View key={category}>
-          {index === 0 && <CostShareBar statement={statement} />}
-          {renderLine(category)}
-        </View>
-      ))}
+      <View>
+        <CostShareBar statement={statement} />
+        {renderLine('personnel')}
+      </View>
+      {renderLine('subcontracting')}
+      {renderLine('travel')}
+      {renderLine('other')}
+      {listNonZeroLines(statement).includes('otherCategory') && renderLine('otherCategory')}
       <FigureRow
         variant="subtotal"
         title="Direct costs"

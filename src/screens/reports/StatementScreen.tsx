@@ -9,7 +9,6 @@ import { ProposalNotices } from '../adjustments/ProposalNotices';
 import { DocumentsLink } from '../documents/DocumentsLink';
 import { HistoryRow } from '../history/HistoryRow';
 import { ChecksCard } from './ChecksCard';
-import { ChecksNotice } from './ChecksNotice';
 import { MarkReadyFooter } from './MarkReadyFooter';
 import { PersonMonthsSection } from './PersonMonthsSection';
 import { RecordsSection } from './RecordsSection';
@@ -18,7 +17,7 @@ import { StatementFiguresCard } from './StatementFiguresCard';
 import { StatementHeader } from './StatementHeader';
 import { describeUnapprovedItems, getPeriodName } from './statementLabels';
 import { StatementLoader, type LoadedStatement } from './StatementLoader';
-import { StatusNotice } from './StatementNotices';
+import { StatusNotice } from './StatusNotice';
 import { ReopeningNotice, SubmissionsSection } from './SubmissionsSection';
 import { UnapprovedSection } from './UnapprovedSection';
 
@@ -37,7 +36,6 @@ function PartnerNotices({ statement, hasEarlierPeriod }: PartnerProps) {
   return (
     <>
       <ReopeningNotice submission={submission} />
-      <ChecksNotice statement={statement} />
       {hasEarlierPeriod && !isLocked && <ProposalNotices params={getStatementParams(statement)} />}
     </>
   );
@@ -51,7 +49,6 @@ function PartnerDetails({ statement, hasEarlierPeriod }: PartnerProps) {
     );
   return (
     <>
-      <UnapprovedSection statement={statement} />
       <PersonMonthsSection {...statement} />
       <RecordsSection statement={statement} hasEarlierPeriod={hasEarlierPeriod} />
       {!statement.isSuperseded && (
@@ -114,6 +111,7 @@ function StatementView({ project, statement }: LoadedStatement) {
         )}
         <StatementFiguresCard statement={statement} />
         {!statement.isExcluded && <ChecksCard statement={statement} />}
+        {statement.audience === 'partner' && <UnapprovedSection statement={statement} />}
         <DocumentsLink {...getStatementParams(statement)} />
         {statement.audience === 'partner' ? (
           <PartnerDetails statement={statement} hasEarlierPeriod={hasEarlierPeriod} />

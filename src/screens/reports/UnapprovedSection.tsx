@@ -16,9 +16,13 @@ function describeHours({
   hoursWithoutRate,
 }: Props['statement']['unapproved']['timesheets']) {
   const text = `${formatQuantity(hours)} h`;
-  return Fraction.from(hoursWithoutRate).isZero()
-    ? text
-    : `${text}, of which ${formatQuantity(hoursWithoutRate)} h without a rate`;
+  const unratedHours = Fraction.from(hoursWithoutRate);
+  if (unratedHours.isZero()) {
+    return text;
+  }
+  return unratedHours.isEqualTo(hours)
+    ? `${text} without a rate`
+    : `${text}, of which ${formatQuantity(unratedHours)} h without a rate`;
 }
 
 export function UnapprovedSection({ statement: { projectId, isLocked, unapproved } }: Props) {

@@ -106,3 +106,9 @@ export function describeCheckCounts(counts: Record<CheckSeverity, number>): stri
     .map((severity) => formatCheckCount(severity, counts[severity]))
     .join(', ');
 }
+
+/** "2 warnings", without the less severe counts. An empty string when every check passes. */
+export function describeMostSevereChecks(counts: Record<CheckSeverity, number>): string {
+  const severity = CHECK_SEVERITIES.find((key) => counts[key] > 0);
+  return severity ? formatCheckCount(severity, counts[severity]) : '';
+}

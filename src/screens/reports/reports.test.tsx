@@ -24,6 +24,14 @@ const UNAPPROVED_ITEMS = {
   expenseReports: { count: 1, valueEur: '148.20' },
 };
 
+const RECEIPT_CHECK = {
+  code: 'missingReceipts',
+  severity: 'warning',
+  title: '1 cost has no receipt',
+  summary: '€148.20 without evidence',
+  findings: [{ title: 'Ferry', detail: '€148.20', target: { type: 'timesheets' } }],
+};
+
 function setUpPeriod({ periodIndex = 1, ...projectOverrides } = {}) {
   const user = createAdministrator();
   const project = createProject(user, projectOverrides);
@@ -76,6 +84,16 @@ describe('Financial statement', () => {
     ).toBeOnTheScreen();
   });
 
+  it('combines equipment and goods as other direct costs', async () => {
+    await openNewStatement({ amounts: { equipment: ['300'], otherGoods: ['200'] } });
+    expect(await screen.findByLabelText('Other direct costs, €500.00')).toBeOnTheScreen();
+  });
+
+  it('shows line D when it has costs', async () => {
+    await openNewStatement({ amounts: { otherCategory: ['70'] } });
+    expect(await screen.findByLabelText('Other categories, €70.00')).toBeOnTheScreen();
+  });
+
   it('shows the value of unapproved timesheets', async () => {
     await openNewStatement({ unapproved: UNAPPROVED_ITEMS });
     expect(await screen.findByLabelText('2 timesheets, 40 h, €1,500.00')).toBeOnTheScreen();
@@ -126,11 +144,47 @@ describe('Financial statement', () => {
   });
 });
 
+describe('Checks', () => {
+  const checkCounts = { blocking: 0, warning: 1, note: 0 };
+
+  it('show the rule of a failed check', async () => {
+    await openNewStatement({ checks: [RECEIPT_CHECK], checkCounts });
+    await pressButton(/^1 cost has no receipt, Warning/);
+    expect(await screen.findByText('Articles 6.1 and 20')).toBeOnTheScreen();
+  });
+
+  it('link a passed check to its rule', async () => {
+    await openNewStatement({ checks: [RECEIPT_CHECK], checkCounts });
+    await pressButton('Checks, 12 passed');
+    await pressButton('Nobody is above their annual cap');
+    expect(await screen.findByText('Limit on days')).toBeOnTheScreen();
+  });
+
+  it("give the coordinator another partner's counts", async () => {
+    await openNewStatement({ organisation: PARTNER_ORGANISATION, checkCounts });
+    expect(await screen.findByText('1 warning')).toBeOnTheScreen();
+  });
+});
+
 describe('Breakdown', () => {
   it("shows each person's days and daily rate", async () => {
     await openNewStatement({}, { personnel: [PERSONNEL_ROW] });
     await pressButton('Personnel, €600.00');
     expect(await screen.findByText(/2 days × €300.00/)).toBeOnTheScreen();
+  });
+
+  it('splits other direct costs into their two lines', async () => {
+    const item = {
+      id: 'cost-1',
+      category: 'equipment',
+      date: '2026-03-10',
+      description: 'Probe',
+      currency: 'EUR',
+      amountEur: '300.00',
+    };
+    await openNewStatement({ amounts: { equipment: ['300'] } }, { costItems: [item] });
+    await pressButton('Other direct costs, €300.00');
+    expect(await screen.findByLabelText('Equipment, €300.00')).toBeOnTheScreen();
   });
 
   it('shows a rounding row when the rows differ from the total', async () => {

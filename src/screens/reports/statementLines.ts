@@ -1,76 +1,77 @@
 import {
   INDIRECT_COST_PERCENTAGE,
-  type LineAmounts,
+  type StatementCategory,
+  type StatementFigures,
   type StatementLineKey,
 } from '@consorta/domain/statementFigures';
+
+/** The rows of the statement screen, on which `other` combines C.2 and C.3. */
+export const ROW_KEYS = [
+  'personnel',
+  'subcontracting',
+  'travel',
+  'other',
+  'otherCategory',
+  'indirect',
+] as const;
+export type RowKey = (typeof ROW_KEYS)[number];
+export type DirectRowKey = Exclude<RowKey, 'indirect'>;
+
+export type LineKey = StatementLineKey | RowKey;
 
 interface StatementLine {
   /** The letter in the Commission's form. */
   code: string;
   title: string;
   colorIndex: number;
-  /** How the line is calculated. */
-  explanation: string;
-  /** Of the model grant agreement. */
-  article: string;
 }
 
-export const STATEMENT_LINES: Record<StatementLineKey, StatementLine> = {
+export const STATEMENT_LINES: Record<LineKey, StatementLine> = {
+  personnel: { code: 'A', title: 'Personnel', colorIndex: 0 },
+  subcontracting: { code: 'B', title: 'Subcontracting', colorIndex: 1 },
+  travel: { code: 'C.1', title: 'Travel', colorIndex: 2 },
+  equipment: { code: 'C.2', title: 'Equipment', colorIndex: 3 },
+  otherGoods: { code: 'C.3', title: 'Goods and services', colorIndex: 3 },
+  other: { code: 'C.2–3', title: 'Other direct costs', colorIndex: 3 },
+  otherCategory: { code: 'D', title: 'Other categories', colorIndex: 5 },
+  indirect: { code: 'E', title: `Indirect, ${INDIRECT_COST_PERCENTAGE}%`, colorIndex: 4 },
+};
+
+/** How each row is calculated, and its article in the model grant agreement. */
+export const ROW_EXPLANATIONS: Record<RowKey, { explanation: string; article: string }> = {
   personnel: {
-    code: 'A',
-    title: 'Personnel',
     article: '6.2.A.1',
-    colorIndex: 0,
     explanation: 'Days from approved timesheets, times each person’s unrounded daily rate.',
   },
   subcontracting: {
-    code: 'B',
-    title: 'Subcontracting',
     article: '6.2.B',
-    colorIndex: 1,
     explanation:
       'The cost items dated in the period for project tasks that others carry out for you. They add no indirect costs.',
   },
   travel: {
-    code: 'C.1',
-    title: 'Travel',
     article: '6.2.C.1',
-    colorIndex: 2,
     explanation: 'Approved expense reports of trips that ended in the period, and travel invoices.',
   },
-  equipment: {
-    code: 'C.2',
-    title: 'Equipment',
-    article: '6.2.C.2',
-    colorIndex: 3,
+  other: {
+    article: '6.2.C',
     explanation:
-      'The depreciation or rent of equipment for its use on the project in the period. Depreciation is price × months used ÷ useful life × share of use.',
-  },
-  otherGoods: {
-    code: 'C.3',
-    title: 'Goods and services',
-    article: '6.2.C.3',
-    colorIndex: 3,
-    explanation:
-      'The cost items for other purchases that are dated in the period, such as consumables, events and publications.',
+      'Goods and services dated in the period, and the rent or depreciation of equipment. Depreciation is price × months used ÷ useful life × share of use.',
   },
   otherCategory: {
-    code: 'D',
-    title: 'Other categories',
     article: '6.2.D',
-    colorIndex: 5,
     explanation: 'Costs such as financial support to third parties. They add no indirect costs.',
   },
   indirect: {
-    code: 'E',
-    title: `Indirect, ${INDIRECT_COST_PERCENTAGE}%`,
     article: '6.2.E',
-    colorIndex: 4,
     explanation:
       'A flat rate on direct costs, without subcontracting (B) and other categories (D).',
   },
 };
 
-export function getLineAmount(figures: LineAmounts, lineKey: StatementLineKey): string {
+export function listRowCategories(rowKey: DirectRowKey): StatementCategory[] {
+  return rowKey === 'other' ? ['equipment', 'otherGoods'] : [rowKey];
+}
+
+export function getLineAmount(figures: StatementFigures, lineKey: LineKey): string {
   return figures[`${lineKey}Eur`];
 }

@@ -4,7 +4,7 @@ import type { Schema } from '../../lib/apiContract';
 
 type CheckTarget = NonNullable<Schema<'ComplianceCheck'>['findings'][number]['target']>;
 
-/** Returns a function that opens the place where a finding is fixed. */
+/** Returns a function that opens the screen on which a finding is fixed. */
 export function useOpenCheckTarget({ projectId, periodId, orgId }: StatementParams) {
   const navigation = useNavigation();
   return (target: CheckTarget): void => {
