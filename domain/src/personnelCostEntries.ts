@@ -7,6 +7,10 @@ export interface PersonnelCostEntry extends DateRange {
   costEur: string;
 }
 
+export function sumCosts(entries: readonly PersonnelCostEntry[]): Fraction {
+  return Fraction.sum(entries.map((entry) => entry.costEur));
+}
+
 export function listEntriesOfYear(entries: readonly PersonnelCostEntry[], year: number) {
   return entries.filter((entry) => containsDate(getYearRange(year), entry.startDate));
 }

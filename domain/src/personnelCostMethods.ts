@@ -11,6 +11,7 @@ import { calculateDailyRate } from './personnelCost';
 import {
   isSplitRequired,
   proposeCostEntrySplit,
+  sumCosts,
   sumCostsInPeriod,
   type PersonnelCostEntry,
 } from './personnelCostEntries';
@@ -85,7 +86,7 @@ function listAnnualBases({ period, workingTime, costEntries }: RateInput): RateB
       ...range,
       costEntries: entries,
       divisorRanges: entryRanges,
-      costsEur: Fraction.sum(entries.map((entry) => entry.costEur)),
+      costsEur: sumCosts(entries),
       divisorDays: calculateMaxDeclarableDays(workingTime, entryRanges),
     };
   });

@@ -2,7 +2,11 @@ import { getYearRange, sortRanges } from '@consorta/domain/dateRange';
 import { validateDateOrder, validateNoOverlap } from '@consorta/domain/employmentRules';
 import { Fraction } from '@consorta/domain/fraction';
 import { validateAnnualCost } from '@consorta/domain/personnelCost';
-import { listEntriesOfYear, type PersonnelCostEntry } from '@consorta/domain/personnelCostEntries';
+import {
+  listEntriesOfYear,
+  sumCosts,
+  type PersonnelCostEntry,
+} from '@consorta/domain/personnelCostEntries';
 import { isDeepStrictEqual } from 'node:util';
 import type { RequestContext } from '../../http/context';
 import { RuleError } from '../../http/errors';
@@ -19,10 +23,6 @@ export interface YearEntries {
   version?: number;
 }
 
-function sumCosts(entries: readonly PersonnelCostEntry[]): string {
-  return Fraction.sum(entries.map((entry) => entry.costEur)).toFixed(2);
-}
-
 function assertValidEntries({ year, entries }: YearEntries): void {
   const { startDate, endDate } = getYearRange(year);
   const isInYear = entries.every(
@@ -32,7 +32,7 @@ function assertValidEntries({ year, entries }: YearEntries): void {
     entries.map(validateDateOrder).find(Boolean) ??
     (isInYear ? undefined : `Choose dates in ${year}.`) ??
     validateNoOverlap(entries, 'cost entries') ??
-    validateAnnualCost(sumCosts(entries));
+    validateAnnualCost(sumCosts(entries).toFixed(2));
   if (message) {
     throw new RuleError('INVALID_COST_ENTRIES', message, 'items');
   }
@@ -52,7 +52,9 @@ function subtractEntries(entries: PersonnelCostEntry[], removedEntries: Personne
 }
 
 function toAuditValues(costEntries: PersonnelCostEntry[]) {
-  return costEntries.length > 0 ? { annualCostEur: sumCosts(costEntries), costEntries } : undefined;
+  return costEntries.length > 0
+    ? { annualCostEur: sumCosts(costEntries).toFixed(2), costEntries }
+    : undefined;
 }
 
 function describeChange(record: PersonnelRecord, { userId, year, ...input }: YearEntries) {

@@ -1,8 +1,11 @@
 import { intersectRanges, subtractRanges, type DateRange } from '@consorta/domain/dateRange';
-import { Fraction } from '@consorta/domain/fraction';
 import { formatEuros } from '@consorta/domain/numberFormat';
 import { validateAnnualCost } from '@consorta/domain/personnelCost';
-import { listEntriesOfYear, type PersonnelCostEntry } from '@consorta/domain/personnelCostEntries';
+import {
+  listEntriesOfYear,
+  sumCosts,
+  type PersonnelCostEntry,
+} from '@consorta/domain/personnelCostEntries';
 import { formatCalendarDate, getYear } from '../../../calendar';
 import type { YearEntries } from '../../personnel/costEntryService';
 import type { PersonnelRecord } from '../../personnel/records';
@@ -14,10 +17,6 @@ export interface YearPlan extends YearEntries {
   changes: ImportChange[];
   /** True when a replaced entry has dates that the file gives no cost for. */
   losesCoverage: boolean;
-}
-
-function sumCosts(entries: readonly PersonnelCostEntry[]): Fraction {
-  return Fraction.sum(entries.map((entry) => entry.costEur));
 }
 
 function isCovered(range: DateRange, coveringRanges: readonly DateRange[]): boolean {
