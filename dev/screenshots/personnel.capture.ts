@@ -4,8 +4,10 @@ import { createPartnerAdministrator } from '../../e2e/factories/people';
 import { setEmployments, setUpHundredDays } from '../../e2e/factories/personnel';
 import { createProject } from '../../e2e/factories/projects';
 import { getPeriodId } from '../../e2e/factories/reports';
-import { getText, openApp, pressButton } from '../../e2e/support/app';
+import { fillField, getText, openApp, pressButton } from '../../e2e/support/app';
 import { captureState } from './capture';
+
+type Setup = Awaited<ReturnType<typeof setUpHundredDays>>;
 
 async function setUpHalfTime() {
   const setup = await setUpHundredDays({ periodEndMonths: [9, 36] });
@@ -48,11 +50,39 @@ captureState('personnel-cost-entry', async (page) => {
   await getText(page, 'Edit cost entry').waitFor();
 });
 
-captureState('personnel-calculation', async (page) => {
-  const { account, project, member } = await setUpHalfTime();
+captureState('personnel-parental-leave', async (page) => {
+  await openDetails(page);
+  await pressButton(page, /^1 Aug – 30 Sep 2025/);
+  await getText(page, 'Edit parental leave').waitFor();
+});
+
+captureState('personnel-outside-days', async (page) => {
+  await openDetails(page);
+  await pressButton(page, /^Days outside Consorta/);
+  await getText(page, 'Save days').waitFor();
+});
+
+captureState('personnel-above-cap', async (page) => {
+  await openDetails(page);
+  await pressButton(page, /^Days outside Consorta/);
+  await fillField(page, 'Days declared in 2025', '60');
+  await pressButton(page, 'Save days');
+  await getText(page, /above the cap$/).scrollIntoViewIfNeeded();
+});
+
+async function openCalculation(page: Page, { account, project, member }: Setup) {
   const query = `projectId=${project.id}&periodId=${getPeriodId(project)}&orgId=${account.orgId}`;
   await openApp(page, { account, link: `personnel-calculation?${query}&userId=${member.id}` });
   await getText(page, /Cost claimed/).waitFor();
+}
+
+captureState('personnel-calculation', async (page) => openCalculation(page, await setUpHalfTime()));
+
+captureState('personnel-calculation-uncovered', async (page) => {
+  const setup = await setUpHundredDays();
+  const items = [{ startDate: '2025-03-01', workingTimeFactor: '1' }];
+  await setEmployments(setup.account, setup.member, { items });
+  await openCalculation(page, setup);
 });
 
 captureState('personnel-methods', async (page) => {

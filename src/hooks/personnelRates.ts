@@ -1,17 +1,24 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
 import { sendRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import { useOrganisationId } from './organisations';
 
-type PersonnelRate = Schema<'PersonnelRate'>;
+type MemberRate = Schema<'MemberRate'>;
 
 const RATE_PATH = '/organisations/{orgId}/personnel-rates/{userId}/{year}';
+const QUERY_KEY = 'personnelRates';
+
+/** A write awaits this, so that the next edit starts from the member's new version. */
+function refetchMemberRates(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [QUERY_KEY] });
+}
 
 // Never persisted: it holds other people's pay.
-function getMemberRatesQuery(orgId: string, year: number) {
-  return queryOptions({
-    queryKey: ['personnelRates', orgId, year],
+export function useMemberRates(year: number) {
+  const orgId = useOrganisationId();
+  return useQuery({
+    queryKey: [QUERY_KEY, orgId, year],
     queryFn: async () => {
       const parts = { path: { orgId }, query: { year } };
       return (await sendRequest('get', '/organisations/{orgId}/personnel-rates', parts)).items;
@@ -19,35 +26,19 @@ function getMemberRatesQuery(orgId: string, year: number) {
   });
 }
 
-function cacheRate(
-  { orgId, userId, year }: Pick<PersonnelRate, 'orgId' | 'userId' | 'year'>,
-  rate: PersonnelRate | null,
-) {
-  queryClient.setQueryData(getMemberRatesQuery(orgId, year).queryKey, (members) =>
-    members?.map((member) =>
-      member.userId === userId
-        ? { ...member, rate, hasHoursWithoutRate: !rate && member.hours !== '0' }
-        : member,
-    ),
-  );
-}
-
-export function useMemberRates(year: number) {
-  return useQuery(getMemberRatesQuery(useOrganisationId(), year));
-}
-
-export function useSetPersonnelRate(userId: string, year: number) {
+export function useSetPersonnelRate({ userId, version }: MemberRate, year: number) {
   const path = { orgId: useOrganisationId(), userId, year };
   return useMutation({
-    mutationFn: (body: Schema<'PersonnelRateInput'>) => sendWrite('put', RATE_PATH, { path, body }),
-    onSuccess: (rate) => cacheRate(path, rate),
+    mutationFn: (annualCostEur: string) =>
+      sendWrite('put', RATE_PATH, { path, body: { annualCostEur, version } }),
+    onSuccess: refetchMemberRates,
   });
 }
 
-export function useDeletePersonnelRate(userId: string, year: number) {
+export function useDeletePersonnelRate({ userId, version }: MemberRate, year: number) {
   const path = { orgId: useOrganisationId(), userId, year };
   return useMutation({
-    mutationFn: () => sendWrite('delete', RATE_PATH, { path }),
-    onSuccess: () => cacheRate(path, null),
+    mutationFn: () => sendWrite('delete', RATE_PATH, { path, query: { version } }),
+    onSuccess: refetchMemberRates,
   });
 }

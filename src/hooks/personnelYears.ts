@@ -42,8 +42,11 @@ export function useSaveCostEntries(record: PersonnelYear) {
 
 export function useSaveOutsideDays(record: PersonnelYear) {
   return useMutation({
-    mutationFn: (body: { days: string }) =>
-      sendWrite('put', `${YEAR_PATH}/outside-days`, { path: toPath(record), body }),
+    mutationFn: (days: string) =>
+      sendWrite('put', `${YEAR_PATH}/outside-days`, {
+        path: toPath(record),
+        body: { days, version: record.version },
+      }),
     onSuccess: cachePersonnelYear,
   });
 }

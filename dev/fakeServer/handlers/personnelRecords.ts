@@ -97,11 +97,15 @@ export const personnelRecordHandlers = [
       .listItems()
       .filter((user) => user.orgId === params.orgId)
       .map(({ id, email }) => {
-        const { userId, displayName, dayCap, rate } = readPersonnelYear({ ...params, userId: id });
+        const { userId, displayName, version, dayCap, rate } = readPersonnelYear({
+          ...params,
+          userId: id,
+        });
         return {
           userId,
           displayName,
           email,
+          version,
           dayCap,
           rate,
           isActive: true,
@@ -117,10 +121,16 @@ export const personnelRecordHandlers = [
     }
     return rate;
   }),
-  defineHandler('put', RATE_PATH, ({ params, body }) =>
-    savePersonnelRate(users.requireItem(params.userId), Number(params.year), body.annualCostEur),
-  ),
+  defineHandler('put', RATE_PATH, ({ params, body }) => {
+    assertRecordVersion(params, body.version);
+    return savePersonnelRate(
+      users.requireItem(params.userId),
+      Number(params.year),
+      body.annualCostEur,
+    );
+  }),
   defineHandler('delete', RATE_PATH, ({ params }) => {
+    assertRecordVersion(params, Number(params.version));
     saveCostEntries(params, []);
   }),
   defineHandler('get', YEAR_PATH, ({ params }) => readPersonnelYear(params)),
@@ -129,6 +139,7 @@ export const personnelRecordHandlers = [
     return saveCostEntries(params, body.items);
   }),
   defineHandler('put', `${YEAR_PATH}/outside-days`, ({ params, body }) => {
+    assertRecordVersion(params, body.version);
     const { outsideDaysByYear } = getPersonnelRecord(params.userId);
     updatePersonnelRecord(params.userId, {
       outsideDaysByYear: { ...outsideDaysByYear, [`${params.year}`]: body.days },

@@ -7,6 +7,7 @@ import { AppButton } from '../../components/AppButton';
 import { ListCard } from '../../components/Card';
 import { ComputedValue } from '../../components/forms/ComputedValue';
 import { FormSheet } from '../../components/forms/FormSheet';
+import { OutdatedRecordNotice } from '../../components/forms/OutdatedRecordNotice';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
@@ -19,22 +20,28 @@ import { costSchema } from './personnelForms';
 
 const annualCostSchema = z.object({ annualCostEur: costSchema });
 
+type MemberRate = Schema<'MemberRate'>;
+
 type Props = {
-  member: Schema<'MemberRate'>;
+  /** The version that saving builds on. */
+  member: MemberRate;
+  latestMember: MemberRate | undefined;
   year: number;
+  onReload(member: MemberRate): void;
   onOpenDetails(): void;
   onClose(): void;
 };
 
-export function AnnualCostSheet({ member, year, onOpenDetails, onClose }: Props) {
+export function AnnualCostSheet(props: Props) {
+  const { member, latestMember, year, onReload, onOpenDetails, onClose } = props;
   const name = getPersonName(member);
-  const rateUpdate = useSetPersonnelRate(member.userId, year);
-  const rateDeletion = useDeletePersonnelRate(member.userId, year);
+  const rateUpdate = useSetPersonnelRate(member, year);
+  const rateDeletion = useDeletePersonnelRate(member, year);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const form = useAppForm({
     schema: annualCostSchema,
     defaultValues: { annualCostEur: member.rate?.annualCostEur ?? '' },
-    onSubmit: rateUpdate.mutateAsync,
+    onSubmit: ({ annualCostEur }) => rateUpdate.mutateAsync(annualCostEur),
     onSuccess() {
       showSuccess(`The rate for ${year} was saved`);
       onClose();
@@ -63,6 +70,7 @@ export function AnnualCostSheet({ member, year, onOpenDetails, onClose }: Props)
 
   return (
     <FormSheet form={form} title={`${name}, ${year}`} submitLabel="Save rate" onClose={onClose}>
+      <OutdatedRecordNotice form={form} edited={member} latest={latestMember} onReload={onReload} />
       <PersonnelCostField
         control={form.control}
         name="annualCostEur"

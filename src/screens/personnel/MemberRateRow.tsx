@@ -8,8 +8,8 @@ import { StatusBadge } from '../../components/StatusBadge';
 import type { StatusAppearance } from '../../components/statuses';
 import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import type { Schema } from '../../lib/apiContract';
-import { formatUnits } from './personnelLabels';
 import { getPersonName } from '../people/PersonRow';
+import { formatUnits } from './personnelLabels';
 
 type MemberRate = Schema<'MemberRate'>;
 

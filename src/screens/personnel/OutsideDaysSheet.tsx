@@ -2,6 +2,7 @@ import { validateOutsideDays } from '@consorta/domain/employmentRules';
 import { z } from 'zod';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { OutdatedRecordNotice } from '../../components/forms/OutdatedRecordNotice';
 import { useAppForm } from '../../components/forms/useAppForm';
 import { useSaveOutsideDays } from '../../hooks/personnelYears';
 import type { Schema } from '../../lib/apiContract';
@@ -12,17 +13,22 @@ const outsideDaysSchema = z.object({
   days: createDecimalSchema(2).check(applyRule(validateOutsideDays)),
 });
 
+type PersonnelYear = Schema<'PersonnelYear'>;
+
 type Props = {
-  record: Schema<'PersonnelYear'>;
+  /** The version that saving builds on. */
+  record: PersonnelYear;
+  latestRecord: PersonnelYear;
+  onReload(record: PersonnelYear): void;
   onClose(): void;
 };
 
-export function OutsideDaysSheet({ record, onClose }: Props) {
+export function OutsideDaysSheet({ record, latestRecord, onReload, onClose }: Props) {
   const save = useSaveOutsideDays(record);
   const form = useAppForm({
     schema: outsideDaysSchema,
     defaultValues: { days: record.outsideDays },
-    onSubmit: save.mutateAsync,
+    onSubmit: ({ days }) => save.mutateAsync(days),
     onSuccess() {
       showSuccess('The days were saved');
       onClose();
@@ -30,6 +36,7 @@ export function OutsideDaysSheet({ record, onClose }: Props) {
   });
   return (
     <FormSheet form={form} title="Other EU grants" submitLabel="Save days" onClose={onClose}>
+      <OutdatedRecordNotice form={form} edited={record} latest={latestRecord} onReload={onReload} />
       <FormTextField
         control={form.control}
         name="days"

@@ -6,7 +6,6 @@ import { Card, ListCard } from '../../components/Card';
 import { ComputedValue } from '../../components/forms/ComputedValue';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { HeaderStepper } from '../../components/screen/HeaderStepper';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
@@ -15,13 +14,13 @@ import { QueryFallback } from '../../components/states/QueryFallback';
 import { usePersonnelYear } from '../../hooks/personnelYears';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
-import { getToday, getYear } from '../../lib/calendar';
 import { HistoryRow } from '../history/HistoryRow';
 import { DayCapMeter } from '../timesheets/DayCapMeter';
 import { OutsideDaysSheet } from './OutsideDaysSheet';
 import { describeRate, formatUnits } from './personnelLabels';
 import { PersonnelSections } from './PersonnelSections';
 import { ProposedSplitCard } from './ProposedSplitCard';
+import { parseYearParam, YearStepper } from './YearStepper';
 
 type RecordProps = {
   record: Schema<'PersonnelYear'>;
@@ -50,7 +49,7 @@ function YearSummary({ record: { year, rate, usedDays, dayCap } }: RecordProps) 
 
 function PersonnelDetails({ record }: RecordProps) {
   const { isAdministrator } = useCurrentUser();
-  const [isEditingOutsideDays, setIsEditingOutsideDays] = useState(false);
+  const [editedRecord, setEditedRecord] = useState<Schema<'PersonnelYear'>>();
   return (
     <ScreenScrollView>
       <YearSummary record={record} />
@@ -65,13 +64,19 @@ function PersonnelDetails({ record }: RecordProps) {
             title="Days outside Consorta"
             subtitle="They count towards the day cap."
             value={formatQuantity(record.outsideDays)}
-            onPress={isAdministrator ? () => setIsEditingOutsideDays(true) : undefined}
+            onPress={isAdministrator ? () => setEditedRecord(record) : undefined}
           />
         </ListCard>
       </Section>
       <HistoryRow record={{ recordType: 'pay', orgId: record.orgId, userId: record.userId }} />
-      {isEditingOutsideDays && (
-        <OutsideDaysSheet record={record} onClose={() => setIsEditingOutsideDays(false)} />
+      {editedRecord && (
+        <OutsideDaysSheet
+          key={editedRecord.version}
+          record={editedRecord}
+          latestRecord={record}
+          onReload={setEditedRecord}
+          onClose={() => setEditedRecord(undefined)}
+        />
       )}
     </ScreenScrollView>
   );
@@ -80,18 +85,13 @@ function PersonnelDetails({ record }: RecordProps) {
 type Props = StaticScreenProps<{ userId: string; year?: string }>;
 
 export function PersonnelDetailsScreen({ route: { params } }: Props) {
-  const [year, setYear] = useState(() => Number(params.year) || getYear(getToday()));
+  const year = parseYearParam(params.year);
   const recordQuery = usePersonnelYear(params.userId, year);
   const record = recordQuery.data;
 
   const header = (
     <ScreenHeader title="Contracts and costs" subtitle={record?.displayName}>
-      <HeaderStepper
-        label={String(year)}
-        unit="year"
-        onPrevious={() => setYear(year - 1)}
-        onNext={() => setYear(year + 1)}
-      />
+      <YearStepper year={year} />
     </ScreenHeader>
   );
   return (

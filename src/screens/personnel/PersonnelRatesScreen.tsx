@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { HeaderStepper } from '../../components/screen/HeaderStepper';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenList } from '../../components/screen/ScreenList';
@@ -14,9 +13,9 @@ import { QueryFallback } from '../../components/states/QueryFallback';
 import { useMemberRates } from '../../hooks/personnelRates';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
-import { getToday, getYear } from '../../lib/calendar';
 import { AnnualCostSheet } from './AnnualCostSheet';
 import { MemberRateRow } from './MemberRateRow';
+import { parseYearParam, YearStepper } from './YearStepper';
 
 type MemberRate = Schema<'MemberRate'>;
 
@@ -65,7 +64,7 @@ type Props = StaticScreenProps<{ year?: string } | undefined>;
 
 export function PersonnelRatesScreen({ route }: Props) {
   const { organisation } = useCurrentUser();
-  const [year, setYear] = useState(() => Number(route.params?.year) || getYear(getToday()));
+  const year = parseYearParam(route.params?.year);
   const [selectedMember, setSelectedMember] = useState<MemberRate>();
   const ratesQuery = useMemberRates(year);
   const navigation = useNavigation();
@@ -97,12 +96,7 @@ export function PersonnelRatesScreen({ route }: Props) {
         />
       }
     >
-      <HeaderStepper
-        label={String(year)}
-        unit="year"
-        onPrevious={() => setYear(year - 1)}
-        onNext={() => setYear(year + 1)}
-      />
+      <YearStepper year={year} />
     </ScreenHeader>
   );
 
@@ -115,8 +109,11 @@ export function PersonnelRatesScreen({ route }: Props) {
       )}
       {selectedMember && (
         <AnnualCostSheet
+          key={selectedMember.version}
           member={selectedMember}
+          latestMember={ratesQuery.data?.find(({ userId }) => userId === selectedMember.userId)}
           year={year}
+          onReload={selectMember}
           onOpenDetails={() => openDetails(selectedMember)}
           onClose={() => setSelectedMember(undefined)}
         />

@@ -107,6 +107,16 @@ describe('Contracts and costs', () => {
     expect(getPersonnelRecord(user.id).costEntries).toEqual(proposedEntries);
   });
 
+  it('does not overwrite days on other grants that were changed somewhere else', async () => {
+    const user = await openRecord({});
+    await pressButton(/^Days outside Consorta/);
+    await fillField('Days declared in 2026', '5');
+    updatePersonnelRecord(user.id, { outsideDaysByYear: { 2026: '20' } });
+    await pressButton('Save days');
+    await screen.findByText('Changed somewhere else');
+    expect(getPersonnelRecord(user.id).outsideDaysByYear).toEqual({ 2026: '20' });
+  });
+
   it('warns when days on other grants exceed the cap', async () => {
     await openRecord(HALF_TIME_RECORD);
     await pressButton(/^Days outside Consorta/);

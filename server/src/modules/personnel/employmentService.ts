@@ -18,6 +18,7 @@ import type {
   Employment,
   Employments,
   EmploymentsInput,
+  OutsideDaysInput,
   PersonKey,
   PersonYearKey,
 } from './schemas';
@@ -92,10 +93,12 @@ export async function setEmployments(
 export async function setOutsideDays(
   context: RequestContext,
   key: PersonYearKey,
-  days: string,
+  { days, version }: OutsideDaysInput,
 ): Promise<void> {
   const { orgId, userId, year } = key;
-  const oldDays = (await lockRecord(context, key)).outsideDaysByYear[year] ?? '0';
+  const record = await lockRecord(context, key);
+  assertRecordVersion(record, version);
+  const oldDays = record.outsideDaysByYear[year] ?? '0';
   if (Fraction.from(days).isEqualTo(oldDays)) {
     return;
   }

@@ -64,6 +64,15 @@ describe('employments', () => {
   });
 });
 
+describe('days on other grants', () => {
+  it('answer 409 for a stale version', async () => {
+    const administrator = await createAdministrator();
+    await setOutsideDays(administrator, administrator, '10');
+    const path = `${getPersonnelYearPath(administrator)}/outside-days`;
+    await administrator.client.put(path).send({ days: '5', version: 0 }).expect(409);
+  });
+});
+
 describe('cost entries', () => {
   it('give a rate from the days of their own dates', async () => {
     const administrator = await createAdministrator();

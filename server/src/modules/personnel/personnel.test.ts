@@ -70,6 +70,28 @@ describe('setting an annual cost', () => {
     expect(response.status).toBe(404);
   });
 
+  it('answers 409 for the version of a list that is out of date', async () => {
+    const administrator = await createAdministrator();
+    const member = await findMemberRate(administrator, administrator);
+    await setAnnualCost(administrator, administrator);
+    const body = { annualCostEur: '1', version: member?.version };
+    await administrator.client.put(getRatePath(administrator)).send(body).expect(409);
+  });
+
+  it('accepts the version of the current list', async () => {
+    const administrator = await createAdministrator();
+    await setAnnualCost(administrator, administrator);
+    const member = await findMemberRate(administrator, administrator);
+    const body = { annualCostEur: '1', version: member?.version };
+    await administrator.client.put(getRatePath(administrator)).send(body).expect(200);
+  });
+
+  it('answers 409 for a removal with a stale version', async () => {
+    const administrator = await createAdministrator();
+    await setAnnualCost(administrator, administrator);
+    await administrator.client.delete(getRatePath(administrator)).query({ version: 0 }).expect(409);
+  });
+
   it('audits each change with its old and new value', async () => {
     const administrator = await createAdministrator();
     await setAnnualCost(administrator, administrator, { annualCostEur: '1' });

@@ -21,6 +21,7 @@ import {
   personnelRateInputSchema,
   personYearKeySchema,
   personnelRateSchema,
+  rateDeletionQuerySchema,
 } from './schemas';
 import {
   deletePersonnelRate,
@@ -64,7 +65,7 @@ export const personnelRoutes = [
     params: personYearKeySchema,
     body: personnelRateInputSchema,
     response: personnelRateSchema,
-    handle: (context, { params, body }) => setPersonnelRate(context, params, body.annualCostEur),
+    handle: (context, { params, body }) => setPersonnelRate(context, params, body),
   }),
   defineRoute({
     method: 'delete',
@@ -72,7 +73,8 @@ export const personnelRoutes = [
     operationId: 'deletePersonnelRate',
     summary: "Removes a person's annual cost (administrator)",
     params: personYearKeySchema,
-    handle: (context, { params }) => deletePersonnelRate(context, params),
+    query: rateDeletionQuerySchema,
+    handle: (context, { params, query }) => deletePersonnelRate(context, params, query.version),
   }),
   defineRoute({
     method: 'get',
@@ -105,7 +107,7 @@ export const personnelRoutes = [
     body: outsideDaysInputSchema,
     response: personnelYearSchema,
     handle: async (context, { params, body }) => {
-      await setOutsideDays(context, params, body.days);
+      await setOutsideDays(context, params, body);
       return getPersonnelYear(context, params);
     },
   }),

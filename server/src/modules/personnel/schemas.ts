@@ -35,9 +35,8 @@ const contractDateSchema = z.iso
   .date('Enter a valid date.')
   .refine((date) => date >= '1950' && date < '2100', 'Choose a year from 1950 to 2099.');
 
-const recordVersionSchema = versionSchema
-  .optional()
-  .describe('When given, a record that has changed since answers 409');
+const VERSION_DESCRIPTION = 'When given, a record that has changed since answers 409';
+const recordVersionSchema = versionSchema.optional().describe(VERSION_DESCRIPTION);
 
 function createRangeListSchema<Range extends { startDate: string; endDate?: string | null }>(
   rangeSchema: z.ZodType<Range>,
@@ -65,8 +64,13 @@ export const personnelRateSchema = z
 export type PersonnelRate = z.infer<typeof personnelRateSchema>;
 
 export const personnelRateInputSchema = z
-  .object({ annualCostEur: costSchema })
+  .object({ annualCostEur: costSchema, version: recordVersionSchema })
   .meta({ id: 'PersonnelRateInput' });
+export type PersonnelRateInput = z.infer<typeof personnelRateInputSchema>;
+
+export const rateDeletionQuerySchema = z.object({
+  version: z.coerce.number().pipe(versionSchema).optional().describe(VERSION_DESCRIPTION),
+});
 
 export const memberRateSchema = z
   .object({
@@ -74,6 +78,7 @@ export const memberRateSchema = z
     displayName: z.string(),
     email: z.string(),
     isActive: z.boolean(),
+    version: versionSchema.describe("Of the person's whole record"),
     hours: decimalSchema.describe("The year's hours in all projects and statuses"),
     hasHoursWithoutRate: z.boolean(),
     dayCap: decimalSchema,
@@ -150,7 +155,9 @@ export const costEntriesInputSchema = z
 
 export const outsideDaysInputSchema = z.object({
   days: createDecimalSchema(3, 2).check(applyRule(validateOutsideDays)),
+  version: recordVersionSchema,
 });
+export type OutsideDaysInput = z.infer<typeof outsideDaysInputSchema>;
 
 export const personnelYearSchema = z
   .object({

@@ -16,7 +16,14 @@ import { replaceCostEntries } from './costEntryService';
 import { loadHours } from './hours';
 import * as queries from './queries';
 import { loadPersonnelRecord, type PersonnelRecord } from './records';
-import type { MemberRate, PersonKey, PersonnelRate, PersonnelYear, PersonYearKey } from './schemas';
+import type {
+  MemberRate,
+  PersonKey,
+  PersonnelRate,
+  PersonnelRateInput,
+  PersonnelYear,
+  PersonYearKey,
+} from './schemas';
 import { loadYearUsage } from './yearUsage';
 
 function toPersonnelRate(record: PersonnelRecord, year: number): PersonnelRate | null {
@@ -49,6 +56,7 @@ export async function listMemberRates(
       displayName: record.displayName,
       email: record.email,
       isActive: record.isActive,
+      version: record.version,
       hours: sumHours(hours).toDecimalString(2),
       hasHoursWithoutRate: hours.some(
         ({ date }) => !record.costEntries.some((entry) => containsDate(entry, date)),
@@ -73,17 +81,21 @@ export async function getPersonnelRate(
 export async function setPersonnelRate(
   context: RequestContext,
   key: PersonYearKey,
-  annualCostEur: string,
+  { annualCostEur, version }: PersonnelRateInput,
 ): Promise<PersonnelRate> {
   const entries = [{ ...getYearRange(key.year), costEur: annualCostEur }];
-  await replaceCostEntries(context, key.orgId, [{ ...key, entries }]);
+  await replaceCostEntries(context, key.orgId, [{ ...key, entries, version }]);
   return getPersonnelRate(context, key);
 }
 
-export async function deletePersonnelRate(context: RequestContext, key: PersonYearKey) {
+export async function deletePersonnelRate(
+  context: RequestContext,
+  key: PersonYearKey,
+  version: number | undefined,
+) {
   requireAdministrator(context, key.orgId);
   await getPersonnelRate(context, key);
-  await replaceCostEntries(context, key.orgId, [{ ...key, entries: [] }]);
+  await replaceCostEntries(context, key.orgId, [{ ...key, entries: [], version }]);
 }
 
 export async function getPersonnelYear(

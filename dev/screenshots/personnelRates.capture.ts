@@ -5,7 +5,7 @@ import { createStaffMember } from '../../e2e/factories/people';
 import { createWorkPackage } from '../../e2e/factories/plan';
 import { createProject } from '../../e2e/factories/projects';
 import { createDraftTimesheet } from '../../e2e/factories/timesheets';
-import { getText, openApp, pressButton } from '../../e2e/support/app';
+import { fillField, getText, openApp, pressButton } from '../../e2e/support/app';
 import { captureState } from './capture';
 
 async function openRates(page: Page) {
@@ -22,12 +22,22 @@ async function openRates(page: Page) {
   await setAnnualCost(account, account);
   await openApp(page, { account, link: 'personnel-rates?year=2025' });
   await getText(page, 'Jonas Weber').waitFor();
+  return account;
 }
 
-captureState('costs-rates', openRates);
+captureState('personnel-rates', openRates);
 
-captureState('costs-rate-sheet', async (page) => {
+captureState('personnel-rate-sheet', async (page) => {
   await openRates(page);
   await pressButton(page, /^Marta Lind/);
   await getText(page, 'Daily rate').waitFor();
+});
+
+captureState('personnel-rate-conflict', async (page) => {
+  const account = await openRates(page);
+  await pressButton(page, /^Marta Lind/);
+  await fillField(page, 'Annual personnel costs', '66 000');
+  await setAnnualCost(account, account, { annualCostEur: '65200' });
+  await pressButton(page, 'Save rate');
+  await getText(page, 'Changed somewhere else').waitFor();
 });
