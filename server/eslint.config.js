@@ -19,5 +19,5 @@ export default defineConfig(
     },
   },
   { files: ['src/commands/**', 'bench/**'], rules: { 'no-console': 'off' } },
-  { files: ['**/*.test.ts', '*.js'], extends: [typescript.configs.disableTypeChecked] },
+  { files: ['**/*.test.ts', '**/*.js'], extends: [typescript.configs.disableTypeChecked] },
 );

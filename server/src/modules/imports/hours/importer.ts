@@ -13,6 +13,7 @@ import { findProjectCalendar } from '../../projects/queries';
 import { selectTimesheets, upsertTimesheets } from '../../timesheets/queries';
 import { createAuditEvent, findRecord } from '../../timesheets/records';
 import { selectWorkPackages } from '../../workPackages/queries';
+import { flatMapInBatches } from '../batches';
 import type { Importer } from '../importer';
 import { createPersonReader, hasPersonColumn, type Person } from '../reading/people';
 import type { Table } from '../reading/table';
@@ -43,7 +44,9 @@ async function planMonths(database: Queryable, actor: ProjectMembership, rows: H
     }),
   );
   const timesheets = await selectTimesheets(database, actor, months);
-  return months.map((month) => planMonth(findRecord(timesheets, month), month.monthRows));
+  return flatMapInBatches(months, (month) =>
+    planMonth(findRecord(timesheets, month), month.monthRows),
+  );
 }
 
 /** Only drafts and returned months change. They count in no statement, so none is invalidated. */
@@ -115,7 +118,7 @@ export async function createHoursImporter(
       if (!project) {
         throw new NotFoundError('project');
       }
-      const rows = readHoursRows(table, {
+      const rows = await readHoursRows(table, {
         project: { ...project, workPackages: await selectWorkPackages(database, projectId) },
         months: listProjectMonths(project.startDate, project.durationMonths),
         dateOrder,
@@ -125,7 +128,7 @@ export async function createHoursImporter(
       const changedPlans = plans.filter(({ days }) => days.some((day) => day.isChanged));
       await checkMonthPlans(database, actor.orgId, table, changedPlans);
       return {
-        changes: plans.flatMap(listChanges),
+        changes: await flatMapInBatches(plans, listChanges),
         applyChanges: () => writeMonths(context, actor, changedPlans),
       };
     },

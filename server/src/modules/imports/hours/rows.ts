@@ -3,11 +3,13 @@ import type { Fraction } from '@consorta/domain/fraction';
 import type { DateOrder } from '@consorta/domain/importRules';
 import { MAX_HOURS_PER_DAY } from '@consorta/domain/timesheetRules';
 import { formatCalendarDate, type ProjectMonth } from '../../../calendar';
+import { flatMapInBatches } from '../batches';
 import { PERSON_FIELDS, type TableLayout } from '../reading/columns';
 import { parseDate } from '../reading/dates';
+import { getEncodingAdvice } from '../reading/encoding';
 import { parseDuration } from '../reading/numbers';
 import type { Person } from '../reading/people';
-import { isFilled, quoteCell, type SheetRow } from '../reading/sheet';
+import { getCellText, isFilled, quoteCell, type SheetRow } from '../reading/sheet';
 import type { Table } from '../reading/table';
 import {
   isOtherProject,
@@ -84,7 +86,7 @@ function readHours(table: Table, row: SheetRow): Fraction | undefined {
 function findSkipReason(table: Table, row: SheetRow, project: TargetProject): string | undefined {
   const projectCell = table.getCell(row, 'project');
   if (isOtherProject(projectCell, project)) {
-    return `The project is ${quoteCell(projectCell)}, not ${project.acronym}.`;
+    return `The project is ${quoteCell(projectCell)}, not ${project.acronym}.${getEncodingAdvice(getCellText(projectCell))}`;
   }
   const durationCell = table.getCell(row, 'duration');
   // Rounded as they would be stored: a timer that ran for a few seconds gives no hours.
@@ -94,8 +96,8 @@ function findSkipReason(table: Table, row: SheetRow, project: TargetProject): st
 }
 
 /** The rows without problems. The others are reported to `table`. */
-export function readHoursRows(table: Table, options: Options): HoursRow[] {
-  return table.rows.flatMap((row) => {
+export function readHoursRows(table: Table, options: Options): Promise<HoursRow[]> {
+  return flatMapInBatches(table.rows, (row) => {
     const skipReason = findSkipReason(table, row, options.project);
     if (skipReason) {
       table.skipRow(row, skipReason);

@@ -1,5 +1,5 @@
 import type { WorkPackage } from '../../workPackages/schemas';
-import { getEncodingAdvice } from '../reading/csv';
+import { getEncodingAdvice } from '../reading/encoding';
 import {
   getCellText,
   isFilled,

@@ -7,6 +7,7 @@ import { selectMembers } from '../../members/queries';
 import { lockPersonnelRecords } from '../../personnel/changes';
 import { replaceCostEntries } from '../../personnel/costEntryService';
 import { pickRecord, selectPersonnelRecords } from '../../personnel/records';
+import { flatMapInBatches } from '../batches';
 import type { Importer } from '../importer';
 import { planYear, type YearPlan } from './plan';
 import { PAYROLL_LAYOUT, readPayrollRows } from './rows';
@@ -38,15 +39,17 @@ export function createPayrollImporter(requestContext: RequestContext, orgId: str
     },
 
     async createPlan(context, table, { dateOrder, shouldLock }) {
-      const rows = readPayrollRows(table, await selectMembers(context.database, orgId), dateOrder);
+      const members = await selectMembers(context.database, orgId);
+      const rows = await readPayrollRows(table, members, dateOrder);
       const userIds = [...new Set(rows.map(({ person }) => person.userId))];
       const records = shouldLock
         ? await lockPersonnelRecords(context, orgId, userIds)
         : await selectPersonnelRecords(context.database, orgId, userIds);
-      const yearPlans = listGroups(
+      const personYears = listGroups(
         rows,
         ({ person, entry }) => `${person.userId}/${getYear(entry.startDate)}`,
-      ).map((yearRows) =>
+      );
+      const yearPlans = await flatMapInBatches(personYears, (yearRows) =>
         planYear(table, pickRecord(records, yearRows[0].person.userId), yearRows),
       );
       return {

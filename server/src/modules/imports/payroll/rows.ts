@@ -2,6 +2,7 @@ import { getYearRange, type DateRange } from '@consorta/domain/dateRange';
 import type { DateOrder } from '@consorta/domain/importRules';
 import type { PersonnelCostEntry } from '@consorta/domain/personnelCostEntries';
 import { getProjectMonth } from '../../../calendar';
+import { flatMapInBatches } from '../batches';
 import { PERSON_FIELDS, type TableLayout } from '../reading/columns';
 import { parseMonth, parseYear } from '../reading/dates';
 import { createAmbiguousAmountTest, parseEuros } from '../reading/numbers';
@@ -77,14 +78,14 @@ export function readPayrollRows(
   table: Table,
   members: readonly Person[],
   dateOrder: DateOrder,
-): PayrollRow[] {
+): Promise<PayrollRow[]> {
   const readPerson = createPersonReader(
     table,
     members,
     (text) => `${text} is not in your organisation. Invite them, correct the row or delete it.`,
   );
   const readCost = createCostReader(table);
-  return table.rows.flatMap((row) => {
+  return flatMapInBatches(table.rows, (row) => {
     if (!isFilled(table.getCell(row, 'cost'))) {
       table.skipRow(row, 'No cost is given.');
       return [];

@@ -1,7 +1,8 @@
-import { CsvError, parse, type Options } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { CsvError, parse, type Info, type Options } from 'csv-parse';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { RuleError } from '../../../http/errors';
+import { decodeText } from './encoding';
 import {
   createRowLimitError,
   isFilled,
@@ -12,76 +13,65 @@ import {
 } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 32_768;
-const CONTEXT_LENGTH = 8;
+const CHUNK_BYTES = 32_768;
 
-const ENCODING_ADVICE = 'save the file as XLSX or “CSV UTF-8”';
-
-/** A sentence to add when `text` matches nothing, and decoding could be the cause. Otherwise "". */
-export function getEncodingAdvice(text: string): string {
-  return /[^ -~]|\?/.test(text)
-    ? ` If the letters look wrong, the file’s encoding is the cause: ${ENCODING_ADVICE}.`
-    : '';
-}
-
-function decodeText(content: Buffer): string {
-  // jschardet reads only the start of its input, so it gets the part where the text stops being ASCII.
-  const index = content.findIndex((byte) => byte > 0x7f);
-  const sample = content.subarray(
-    index === -1 ? content.length : Math.max(index - CONTEXT_LENGTH, 0),
-  );
-  // It names UTF-8 with a byte order mark "UTF-8-SIG". iconv drops the mark by itself.
-  const encoding = detect(sample).encoding?.replace('-SIG', '') ?? '';
-  if (!iconv.encodingExists(encoding)) {
-    throw new RuleError(
-      'UNREADABLE_FILE',
-      `The text in this file could not be read. Please ${ENCODING_ADVICE}.`,
-    );
+/** Yields to the event loop between chunks, so that a large file does not delay other requests. */
+async function* splitIntoChunks(content: Buffer): AsyncIterable<Buffer> {
+  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
+    yield content.subarray(offset, offset + CHUNK_BYTES);
+    await setImmediate();
   }
-  return iconv.decode(content, encoding);
 }
 
-function parseRows(text: string, options: Options): SheetRow[] {
+async function parseRows(utf8Content: Buffer, options: Options): Promise<SheetRow[]> {
+  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
+    splitIntoChunks(utf8Content),
+  ).pipe(
+    parse({
+      ...options,
+      info: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      skip_empty_lines: true,
+      trim: true,
+    }),
+  );
   const rows: SheetRow[] = [];
-  parse(text, {
-    ...options,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    skip_empty_lines: true,
-    trim: true,
-    on_record(record, { records, empty_lines }) {
-      const cells = record.map((cell) => cell.trim());
-      if (cells.some(isFilled)) {
-        rows.push({ rowNumber: records + empty_lines, cells });
-      }
-      if (rows.length > MAX_SHEET_ROW_COUNT) {
-        throw createRowLimitError();
-      }
-      return null;
-    },
-  });
+  for await (const { record, info } of records) {
+    const cells = record.map((cell) => cell.trim());
+    if (cells.some(isFilled)) {
+      rows.push({ rowNumber: info.records + info.empty_lines, cells });
+    }
+    if (rows.length > MAX_SHEET_ROW_COUNT) {
+      throw createRowLimitError();
+    }
+  }
   return rows;
 }
 
+type HeaderCounter = (rows: SheetRow[]) => number;
+
 /**
- * The delimiter is the one under which `countHeaders` recognises the most columns. The parser's
- * `delimiter_auto` throws on quoted cells and on characters outside ASCII.
+ * The delimiter under which `countHeaders` recognises the most columns, if it recognises any. The
+ * parser's `delimiter_auto` throws on quoted cells and on characters outside ASCII.
  */
-export function readCsv(content: Buffer, countHeaders: (rows: SheetRow[]) => number): Sheet {
-  const text = decodeText(content);
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const headerCounts = DELIMITERS.map((delimiter) =>
-    countHeaders(parseRows(sample, { delimiter, quote: false, to: MAX_ROWS_ABOVE_HEADER + 1 })),
-  );
-  const maxHeaderCount = Math.max(...headerCounts);
-  if (maxHeaderCount === 0) {
-    return { rows: [] };
+async function findDelimiter(utf8Content: Buffer, countHeaders: HeaderCounter) {
+  const sample = utf8Content.subarray(0, CHUNK_BYTES);
+  const headerCounts = [];
+  for (const delimiter of DELIMITERS) {
+    const options = { delimiter, quote: false, to: MAX_ROWS_ABOVE_HEADER + 1 };
+    headerCounts.push(countHeaders(await parseRows(sample, options)));
   }
+  const maxHeaderCount = Math.max(...headerCounts);
+  return maxHeaderCount > 0 ? DELIMITERS[headerCounts.indexOf(maxHeaderCount)] : undefined;
+}
+
+export async function readCsv(content: Buffer, countHeaders: HeaderCounter): Promise<Sheet> {
+  const utf8Content = Buffer.from(decodeText(content));
+  const delimiter = await findDelimiter(utf8Content, countHeaders);
   try {
     // Quotes are strict, because an unmatched one would otherwise hide the rows after it.
-    return {
-      rows: parseRows(text, { delimiter: DELIMITERS[headerCounts.indexOf(maxHeaderCount)] }),
-    };
+    return { rows: delimiter ? await parseRows(utf8Content, { delimiter }) : [] };
   } catch (error) {
     if (error instanceof CsvError) {
       const rowNumber = Number(error.records) + Number(error.empty_lines) + 1;

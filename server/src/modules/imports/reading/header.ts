@@ -1,6 +1,14 @@
 import { RuleError } from '../../../http/errors';
 import { FIELD_HEADERS, type Field, type TableLayout } from './columns';
-import { MAX_ROWS_ABOVE_HEADER, normaliseText, quoteCell, type Cell, type SheetRow } from './sheet';
+import { ENCODING_ADVICE, ENCODING_DEPENDENT_PATTERN } from './encoding';
+import {
+  getCellText,
+  MAX_ROWS_ABOVE_HEADER,
+  normaliseText,
+  quoteCell,
+  type Cell,
+  type SheetRow,
+} from './sheet';
 
 export interface Header {
   row: SheetRow;
@@ -54,7 +62,36 @@ export function createNoHeaderError({ requirements }: TableLayout): RuleError {
   );
 }
 
-export function assertUsableHeader({ row, matches, missingTitles }: Header): void {
+/** True when `cell` is `header` with one letter that was decoded wrongly: "Miesi¹c" for "miesiac". */
+function isGarbledHeader(cell: Cell, header: string): boolean {
+  const text = getCellText(cell).toLowerCase();
+  const index = text.search(ENCODING_DEPENDENT_PATTERN);
+  return (
+    index >= 0 &&
+    text.length === header.length &&
+    text.replace(ENCODING_DEPENDENT_PATTERN, header.charAt(index)) === header
+  );
+}
+
+/** Such a column would be ignored. Without its month, a month's cost would count as a year's. */
+function assertNoGarbledHeader({ row, matches }: Header, { fields }: TableLayout): void {
+  const unmatchedHeaders = fields
+    .filter((field) => !matches.some((match) => match.field === field))
+    .flatMap((field) => FIELD_HEADERS[field].flat());
+  const garbledCell = row.cells.find((cell) =>
+    unmatchedHeaders.some((header) => isGarbledHeader(cell, header)),
+  );
+  if (garbledCell !== undefined) {
+    throw new RuleError(
+      'UNREADABLE_FILE',
+      `A letter of the column ${quoteCell(garbledCell)} could not be read. Correct it, and ${ENCODING_ADVICE}.`,
+    );
+  }
+}
+
+export function assertUsableHeader(header: Header, layout: TableLayout): void {
+  assertNoGarbledHeader(header, layout);
+  const { row, matches, missingTitles } = header;
   if (missingTitles.length > 0) {
     const titles = TITLE_LIST_FORMAT.format(missingTitles.map(quoteCell));
     const subject = missingTitles.length === 1 ? `column ${titles} is` : `columns ${titles} are`;

@@ -1,5 +1,5 @@
 import { PERSON_FIELDS, type Field } from './columns';
-import { getEncodingAdvice } from './csv';
+import { getEncodingAdvice } from './encoding';
 import { getCellText, isFilled, normaliseText, quoteCell, type SheetRow } from './sheet';
 import type { Table } from './table';
 

@@ -69,6 +69,17 @@ describe('a CSV file', () => {
     expect((await readCosts(file)).at(-1)).toEqual(['Łucja Żółć', '2']);
   });
 
+  it.each([
+    ['windows-1250', 'Michał Wiśniewski'],
+    ['windows-1250', 'Jiří Dvořák'],
+    ['windows-1251', 'Иван Петров'],
+    ['windows-1253', 'Ελένη Νικολάου'],
+  ])('reads a single row in %s: %s', async (encoding, name) => {
+    const file = iconv.encode(createCsv('Name;Year;Cost', `${name};2026;1`), encoding);
+
+    expect(await readCosts(file)).toEqual([[name, '1']]);
+  });
+
   it('numbers rows as a spreadsheet program does', async () => {
     const table = await readFile(
       'Payroll\n\nName,Year,Cost,Note\nAda,2026,1,"a\nb"\n\n,,\nBo,2026,2',
@@ -101,6 +112,12 @@ describe('the header', () => {
   it('names a missing column', async () => {
     await expect(readFile('Name,Year,Gross salary\nAda,2026,1')).rejects.toThrow(
       'The column “Cost (EUR)” is missing from the header in row 1.',
+    );
+  });
+
+  it.each(['Miesi¹c', 'Miesi?c'])('refuses the garbled month column %s', async (title) => {
+    await expect(readFile(`Name;Rok;${title};Koszt\nAda;2026;3;1`)).rejects.toThrow(
+      `A letter of the column “${title}” could not be read.`,
     );
   });
 

@@ -60,7 +60,7 @@ async function readSheets(content: Buffer, layout: TableLayout): Promise<Sheet[]
         'This is an old Excel file (.xls), or it has a password. Open it and save it as XLSX or CSV, without a password.',
       );
     default:
-      return [readCsv(content, (rows) => findHeader(rows, layout)?.matches.length ?? 0)];
+      return [await readCsv(content, (rows) => findHeader(rows, layout)?.matches.length ?? 0)];
   }
 }
 
@@ -74,7 +74,7 @@ function selectSheet(sheets: readonly Sheet[], layout: TableLayout) {
   if (!best) {
     throw createNoHeaderError(layout);
   }
-  assertUsableHeader(best.header);
+  assertUsableHeader(best.header, layout);
   if (secondBest?.header.missingTitles.length === 0) {
     throw new RuleError(
       'AMBIGUOUS_SHEET',

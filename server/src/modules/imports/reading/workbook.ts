@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
-import readExcelFile from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
 import { RuleError } from '../../../http/errors';
+import { parseWorkbook } from '../../../parseWorkbook';
 import {
   createRowLimitError,
   MAX_SHEET_ROW_COUNT,
@@ -90,7 +90,7 @@ function toRows(data: readonly unknown[][], errorPositions: ReadonlySet<string>)
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   try {
     const errorPositions = await inspectArchive(content);
-    const sheets = await readExcelFile(content);
+    const sheets = await parseWorkbook(content);
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: toRows(data, errorPositions) }));
   } catch (error) {
     if (error instanceof RuleError) {
