@@ -5,6 +5,7 @@ import { setAnnualCost } from '../../e2e/factories/costs';
 import { createStaffMember } from '../../e2e/factories/people';
 import { createWorkPackage } from '../../e2e/factories/plan';
 import { createProject } from '../../e2e/factories/projects';
+import { markStatementReady, submitPeriod } from '../../e2e/factories/reports';
 import {
   createApprovedTimesheet,
   createDraftTimesheet,
@@ -17,6 +18,10 @@ import { countStartedMonths } from '../../src/lib/projectProgress';
 import { captureState } from './capture';
 
 const LONG_NAME = 'Alexandra Papadopoulou-van der Westhuizen';
+const FURTHER_NAMES = ['Amara', 'Elin', 'Ines', 'Piet', 'Tiago', 'Zoë'].flatMap((firstName) => [
+  `${firstName} Berg`,
+  `${firstName} Okafor`,
+]);
 
 const TIMESHEET_FACTORIES = {
   draft: createDraftTimesheet,
@@ -73,10 +78,10 @@ async function createTeam() {
     'approved',
   ]);
   await createMonths(approver, '1', ['draft', 'submitted']);
-  return { approver, project, timesheets };
+  return { approver, project, timesheets, addPerson, createMonths };
 }
 
-// No capture changes a record, so they share one team.
+// The captures that change no record share one team.
 let team: ReturnType<typeof createTeam> | undefined;
 
 async function openOverview(page: Page) {
@@ -109,6 +114,17 @@ captureState('approvals-months', async (page) => {
   await page.getByRole('radio', { name: 'All months' }).click();
 });
 
+captureState('approvals-months-large-team', async (page) => {
+  const { approver, project, addPerson, createMonths } = await createTeam();
+  for (const displayName of FURTHER_NAMES) {
+    await createMonths(await addPerson(displayName), '4', [null, 'submitted', 'approved']);
+  }
+  await openApp(page, { account: approver, link: `timesheet-approvals?projectId=${project.id}` });
+  await page.getByRole('radio', { name: 'All months' }).click();
+  await getText(page, 'Ana Costa').hover();
+  await page.mouse.wheel(0, 600);
+});
+
 captureState('approvals-empty', async (page) => {
   const administrator = await createAdministrator();
   const { id } = await createProject(administrator);
@@ -119,6 +135,16 @@ captureState('approvals-empty', async (page) => {
 captureState('approvals-review', (page) => openReview(page, 'submitted'));
 
 captureState('approvals-review-returned', (page) => openReview(page, 'returned'));
+
+captureState('approvals-review-draft', (page) => openReview(page, 'draft'));
+
+captureState('approvals-review-locked', async (page) => {
+  const { administrator, project, timesheet } = await setUpSubmittedMonth();
+  await markStatementReady(administrator, project);
+  await submitPeriod(administrator, project);
+  await openApp(page, { account: administrator, link: getReviewLink(timesheet) });
+  await getText(page, 'Locked by period 1').waitFor();
+});
 
 captureState('approvals-review-day', async (page) => {
   await openReview(page, 'submitted');

@@ -7,6 +7,7 @@ import {
   createApprovedTimesheet,
   createDraftTimesheet,
   createReturnedTimesheet,
+  createSubmittedTimesheet,
 } from '../../e2e/factories/timesheets';
 import { fillField, getButton, getText, pressButton } from '../../e2e/support/app';
 import { openMonth } from '../../e2e/support/timesheetEditor';
@@ -45,6 +46,35 @@ captureState('timesheet-fill', async (page) => {
 captureState('timesheet-submit', async (page) => {
   await openDraft(page);
   await pressButton(page, 'Submit month');
+});
+
+captureState('timesheet-submitted', async (page) => {
+  const scenario = await createFilledMonth();
+  await createSubmittedTimesheet(scenario);
+  await openMonth(page, scenario, scenario.month);
+  await getButton(page, 'Review and approve').waitFor();
+});
+
+captureState('timesheet-month-picker', async (page) => {
+  const member = await createAdministrator();
+  const calendar = { startDate: '2025-03-01', durationMonths: 48, periodEndMonths: [18, 36, 48] };
+  const project = await createProject(member, calendar);
+  const workPackage = await createWorkPackage(member, project);
+  const createOptions = (month: string) => ({
+    project,
+    member,
+    approver: member,
+    month,
+    entries: [{ date: `${month}-10`, wpId: workPackage.id, hours: '8' }],
+  });
+  await createApprovedTimesheet(createOptions('2025-05'));
+  await createApprovedTimesheet(createOptions('2025-06'));
+  await createReturnedTimesheet({ ...createOptions('2025-07'), comment: 'You were on leave.' });
+  await createSubmittedTimesheet(createOptions('2025-08'));
+  await createDraftTimesheet(createOptions('2025-09'));
+  await openMonth(page, { member, project }, '2025-09');
+  await pressButton(page, /choose another month$/);
+  await getText(page, 'Choose a month').waitFor();
 });
 
 captureState('timesheet-returned', async (page) => {

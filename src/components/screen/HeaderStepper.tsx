@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { OVERLAYS } from '../../theme/colors';
-import { RADII } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
+import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
 
 type Props = {
   label: string;
@@ -11,9 +13,22 @@ type Props = {
   /** Omit a handler at the end of the range. */
   onPrevious?(): void;
   onNext?(): void;
+  /** Makes the label a button that opens a picker. */
+  onPressLabel?(): void;
 };
 
-export function HeaderStepper({ label, unit, onPrevious, onNext }: Props) {
+export function HeaderStepper({ label, unit, onPrevious, onNext, onPressLabel }: Props) {
+  const labelText = (
+    <AppText
+      variant="strong"
+      tone="onGradient"
+      align="center"
+      aria-live="polite"
+      style={styles.text}
+    >
+      {label}
+    </AppText>
+  );
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -24,15 +39,18 @@ export function HeaderStepper({ label, unit, onPrevious, onNext }: Props) {
         isDisabled={!onPrevious}
         onPress={() => onPrevious?.()}
       />
-      <AppText
-        variant="strong"
-        tone="onGradient"
-        align="center"
-        aria-live="polite"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {onPressLabel ? (
+        <Touchable
+          label={`${label}, choose another ${unit}`}
+          onPress={() => onPressLabel()}
+          style={styles.label}
+        >
+          {labelText}
+          <AppIcon name="chevron-down" size={16} tone="onGradient" />
+        </Touchable>
+      ) : (
+        <View style={styles.label}>{labelText}</View>
+      )}
       <IconButton
         icon="caret-forward"
         label={`Next ${unit}`}
@@ -52,5 +70,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     backgroundColor: OVERLAYS.headerOverlay,
   },
-  label: { flex: 1 },
+  label: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+  text: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
+import { Fraction } from '@consorta/domain/fraction';
 import { formatCount, formatQuantity } from '@consorta/domain/numberFormat';
-import { sumHours } from '@consorta/domain/timesheetRules';
 import { Notice } from '../../components/Notice';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useApproveTimesheets } from '../../hooks/timesheetApprovals';
@@ -15,7 +15,7 @@ type Props = {
 export function BatchApprovalSheet({ projectId, timesheets, onClose }: Props) {
   const approval = useApproveTimesheets(projectId);
   const countLabel = formatCount(timesheets.length, 'timesheet');
-  const hours = formatQuantity(sumHours(timesheets.map((item) => ({ hours: item.totalHours }))));
+  const hours = formatQuantity(Fraction.sum(timesheets.map((item) => item.totalHours)));
   const personCount = new Set(timesheets.map((item) => item.userId)).size;
 
   async function approveSelection() {

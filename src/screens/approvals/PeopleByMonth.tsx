@@ -1,12 +1,10 @@
-import { APPROVAL_STATUSES } from '@consorta/domain/approvalStatus';
+import { Fraction } from '@consorta/domain/fraction';
 import { formatQuantity } from '@consorta/domain/numberFormat';
-import { sumHours } from '@consorta/domain/timesheetRules';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { EmptyState } from '../../components/states/EmptyState';
-import { StatusBadge } from '../../components/StatusBadge';
 import { STATUSES } from '../../components/statuses';
 import { useCurrentUser } from '../../hooks/session';
 import { useTimesheetQueueBadges } from '../../hooks/timesheets';
@@ -14,6 +12,7 @@ import type { Schema } from '../../lib/apiContract';
 import { formatCalendarDate, formatProjectMonth } from '../../lib/calendar';
 import { findPeriodOfMonth } from '../../lib/projectProgress';
 import { SPACING } from '../../theme/metrics';
+import { StatusLegend } from '../timesheets/StatusLegend';
 import { MonthCell } from './MonthCell';
 
 type Overview = Schema<'TimesheetOverview'>;
@@ -53,7 +52,7 @@ function PersonRow({ project, person, overview, months, onOpen }: RowProps) {
     month,
     summary: items.find((item) => item.monthKey === month.key),
   }));
-  const totalHours = sumHours(cells.map(({ summary }) => ({ hours: summary?.totalHours ?? '0' })));
+  const totalHours = Fraction.sum(cells.map(({ summary }) => summary?.totalHours ?? 0));
 
   return (
     <View style={styles.person}>
@@ -89,13 +88,7 @@ export function PeopleByMonth(props: Props) {
         items={props.overview.people}
         getKey={(person) => person.userId}
         renderItem={(person) => <PersonRow {...props} person={person} />}
-        footer={
-          <View style={styles.legend}>
-            {APPROVAL_STATUSES.map((status) => (
-              <StatusBadge key={status} status={STATUSES[status]} isInline />
-            ))}
-          </View>
-        }
+        footer={<StatusLegend />}
         emptyState={
           <EmptyState
             icon="people"
@@ -133,5 +126,4 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   cells: { flexDirection: 'row' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
 });

@@ -1,5 +1,6 @@
+import { Fraction } from '@consorta/domain/fraction';
 import { formatQuantity } from '@consorta/domain/numberFormat';
-import { MAX_APPROVAL_BATCH_SIZE, sumHours } from '@consorta/domain/timesheetRules';
+import { MAX_APPROVAL_BATCH_SIZE } from '@consorta/domain/timesheetRules';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { ListRow } from '../../components/ListRow';
@@ -71,7 +72,7 @@ type Props = {
 
 export function WaitingList({ timesheets, selection, onSelect, onOpen }: Props) {
   const selectable = timesheets.filter((item) => item.canApprove).slice(0, MAX_APPROVAL_BATCH_SIZE);
-  const totalHours = sumHours(timesheets.map((item) => ({ hours: item.totalHours })));
+  const totalHours = Fraction.sum(timesheets.map((item) => item.totalHours));
   const selectionAction =
     selection.length < selectable.length
       ? { label: 'Select all', onPress: () => onSelect(selectable) }

@@ -13,7 +13,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { formatDayName, formatHours, isWorkingDay } from './timesheetDays';
 
-const CELL_HEIGHT = 52;
+const TILE_HEIGHT = 52;
 const MAX_FONT_SCALE = 1.15;
 /** "7.5" fits the narrowest cell in the large type; "7.25" does not. */
 const MAX_LARGE_FIGURE_LENGTH = 3;
@@ -76,15 +76,15 @@ function DayCellContent({
   const invitesHours = isEditable && !hasHours && isWorkingDay(date);
   const figure = formatQuantity(sumHours(segments));
   const label = describeDay(date, segments);
-  const style = [
-    styles.cell,
+  const tileStyle = [
+    styles.tile,
     hasHours && { backgroundColor: palette.surfaceInput },
-    invitesHours && [styles.emptyCell, { borderColor: palette.borderInput }],
+    invitesHours && [styles.emptyTile, { borderColor: palette.borderInput }],
     isSelected && { backgroundColor: palette.surfaceSelected, borderColor: palette.accentText },
   ];
 
-  const content = (
-    <>
+  const tile = (
+    <View style={tileStyle}>
       <AppText
         variant="caption"
         tone={showsMonthName ? 'accent' : 'muted'}
@@ -112,16 +112,16 @@ function DayCellContent({
           <AppIcon name="add" size={16} />
         </View>
       )}
-    </>
+    </View>
   );
 
   return onSelect && (isEditable || hasHours) ? (
-    <Touchable label={label} hitSlop={2} onPress={() => onSelect(date)} style={style}>
-      {content}
+    <Touchable label={label} onPress={() => onSelect(date)} style={styles.cell}>
+      {tile}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={label} style={style}>
-      {content}
+    <View accessible role="group" aria-label={label} style={styles.cell}>
+      {tile}
     </View>
   );
 }
@@ -134,15 +134,17 @@ export const DayCell = memo(
 );
 
 const styles = StyleSheet.create({
-  cell: {
-    minHeight: CELL_HEIGHT,
+  // The gaps between tiles lie inside the cells, so that they are part of the touch targets.
+  cell: { paddingHorizontal: 1.5, paddingVertical: 2 },
+  tile: {
+    minHeight: TILE_HEIGHT,
     justifyContent: 'space-between',
     padding: 3,
     borderRadius: RADII.cell,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  emptyCell: { borderStyle: 'dashed' },
+  emptyTile: { borderStyle: 'dashed' },
   addIcon: { flex: 1, alignItems: 'center', paddingTop: SPACING.xs },
   bar: { flexDirection: 'row', gap: 1, height: 4 },
   segment: { minWidth: 2, borderRadius: RADII.pill },

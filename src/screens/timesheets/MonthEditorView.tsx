@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppButton } from '../../components/AppButton';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
-import { STATUSES } from '../../components/statuses';
+import { STATUSES, type StatusAppearance } from '../../components/statuses';
 import { getQueueBadge } from '../../hooks/offlineRecords';
 import { DeclarationCard } from '../documents/DeclarationCard';
 import { HistoryRow } from '../history/HistoryRow';
@@ -14,16 +14,15 @@ import { MonthGrid } from './MonthGrid';
 import { MonthNotices } from './MonthNotices';
 import { MonthSummary } from './MonthSummary';
 import { NoWorkPackages } from './NoWorkPackages';
-import { TimesheetHeader } from './TimesheetHeader';
 import { useMonthEditor, type MonthData } from './useMonthEditor';
 import { WorkPackageTotals } from './WorkPackageTotals';
 
 type Props = {
   data: MonthData;
-  onSelectMonth(monthKey: string): void;
+  renderHeader(status: StatusAppearance): ReactElement;
 };
 
-export function MonthEditorView({ data, onSelectMonth }: Props) {
+export function MonthEditorView({ data, renderHeader }: Props) {
   const navigation = useNavigation();
   const editor = useMonthEditor(data);
   const { project, month, baseline, entries, visibleWorkPackages, isEditable } = editor;
@@ -31,14 +30,7 @@ export function MonthEditorView({ data, onSelectMonth }: Props) {
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const savedStatus = editor.lockedByPeriodIndex === undefined ? baseline.status : 'locked';
   const status = STATUSES[getQueueBadge(editor.queuedDraft?.status) ?? savedStatus];
-  const header = (
-    <TimesheetHeader
-      project={project}
-      month={month}
-      status={status}
-      onSelectMonth={onSelectMonth}
-    />
-  );
+  const header = renderHeader(status);
 
   if (isEditable && visibleWorkPackages.length === 0 && entries.length === 0) {
     return (

@@ -7,6 +7,7 @@ import type { Schema } from '../../lib/apiContract';
 import { SPACING } from '../../theme/metrics';
 import { DayCell, type DaySegment } from './DayCell';
 import { listWeeks } from './timesheetDays';
+import { useIsNarrowEditor } from './useIsNarrowEditor';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -23,6 +24,7 @@ type Props = {
 
 export function MonthGrid(props: Props) {
   const { month, entries, workPackages, isEditable = false, selectedDate, onSelectDate } = props;
+  const isNarrow = useIsNarrowEditor();
   const spansTwoMonths = month.startDate.slice(0, 7) !== month.endDate.slice(0, 7);
 
   function listSegments(date: string): DaySegment[] {
@@ -36,7 +38,7 @@ export function MonthGrid(props: Props) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.wideCard]}>
       <View aria-hidden style={styles.week}>
         {WEEKDAY_LABELS.map((label) => (
           <View key={label} style={styles.column}>
@@ -74,8 +76,10 @@ export function MonthGrid(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, padding: SPACING.sm, paddingTop: SPACING.md },
-  week: { flexDirection: 'row', gap: 3 },
-  weekday: { paddingLeft: SPACING.xs },
+  card: { gap: 0, padding: 6, paddingTop: SPACING.md },
+  // Extends into the gutters, so that seven 44-point columns fit on a 320-point screen.
+  wideCard: { marginHorizontal: -SPACING.md, paddingHorizontal: 1 },
+  week: { flexDirection: 'row' },
+  weekday: { paddingLeft: 6, paddingBottom: 2 },
   column: { flex: 1, minWidth: 0 },
 });

@@ -17,6 +17,7 @@ type Props = {
   month: ProjectMonth;
   status?: StatusAppearance;
   onSelectMonth(monthKey: string): void;
+  onOpenPicker(): void;
 };
 
 /** A range across New Year needs two lines, and breaks between its dates. */
@@ -25,7 +26,7 @@ function formatStepperLabel(month: ProjectMonth): string {
   return getYear(month.startDate) === getYear(month.endDate) ? label : label.replace('– ', '–\n');
 }
 
-export function TimesheetHeader({ project, month, status, onSelectMonth }: Props) {
+export function TimesheetHeader({ project, month, status, onSelectMonth, onOpenPicker }: Props) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isNarrow = useIsNarrowEditor();
@@ -58,6 +59,7 @@ export function TimesheetHeader({ project, month, status, onSelectMonth }: Props
             unit="month"
             onPrevious={createMonthSelector(month.number - 1)}
             onNext={createMonthSelector(month.number + 1)}
+            onPressLabel={onOpenPicker}
           />
         </View>
         {isNarrow ? badge : approvalsButton}

@@ -147,7 +147,7 @@ it('names the period that locks a month, and offers no editing', async () => {
   lockPeriod(scenario.project);
   await openMonth();
   expect(await screen.findByText('Locked by period 1')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /September|Fill weekdays/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: / September,|Fill weekdays/ })).toBeNull();
 });
 
 it('offers only the work packages that run in the month', async () => {
@@ -162,6 +162,22 @@ it('shows the days of a project month that starts mid-month', async () => {
   await openMonth('2026-03');
   await enterHours('Tuesday 14 April', '8');
   expect((await readSavedMonth('2026-03')).entries).toEqual([scenario.createEntry('2026-04-14')]);
+});
+
+describe('the month picker', () => {
+  it('opens a month of another year', async () => {
+    await openMonth();
+    await pressButton('September 2026, choose another month');
+    await pressControl('radio', 'March 2028, no hours');
+    expect(await screen.findByLabelText('Wednesday 1 March, no hours')).toBeOnTheScreen();
+  });
+
+  it("shows each month's status", async () => {
+    writeTimesheet(scenario.getPath('2026-05'), { status: 'returned' });
+    await openMonth();
+    await pressButton('September 2026, choose another month');
+    expect(await screen.findByRole('radio', { name: 'May 2026, Returned' })).toBeOnTheScreen();
+  });
 });
 
 describe('without a work package', () => {
