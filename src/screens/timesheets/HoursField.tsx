@@ -15,7 +15,7 @@ import { useAppTheme } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
 import { useIsNarrowEditor } from './useIsNarrowEditor';
 
-const PRESETS = ['2', '4', '8'].map((value) => ({ value, label: `${value} h` }));
+const HOUR_OPTIONS = ['2', '4', '8'].map((value) => ({ value, label: `${value} h` }));
 const STEP_HOURS = '0.5';
 const MAX_TEXT_LENGTH = '23.75'.length;
 
@@ -66,7 +66,7 @@ export function HoursField({ workPackage, hours, onChange }: Props) {
       <View style={styles.controls}>
         <ChipGroup
           label={`${name} presets`}
-          options={isNarrow ? PRESETS.slice(1) : PRESETS}
+          options={isNarrow ? HOUR_OPTIONS.slice(1) : HOUR_OPTIONS}
           selectedValue={hours}
           onSelect={(preset) => selectHours(Fraction.from(preset === hours ? 0 : preset))}
         />

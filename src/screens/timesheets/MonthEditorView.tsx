@@ -14,8 +14,33 @@ import { MonthGrid } from './MonthGrid';
 import { MonthNotices } from './MonthNotices';
 import { MonthSummary } from './MonthSummary';
 import { NoWorkPackages } from './NoWorkPackages';
-import { useMonthEditor, type MonthData } from './useMonthEditor';
+import { useMonthEditor, type MonthData, type MonthEditor } from './useMonthEditor';
 import { WorkPackageTotals } from './WorkPackageTotals';
+
+/** Holds the selected date, so that opening a day does not render the rest of the screen. */
+function EditorGrid({ editor }: { editor: MonthEditor }) {
+  const [selectedDate, setSelectedDate] = useState<string>();
+  return (
+    <>
+      <MonthGrid
+        month={editor.month}
+        entries={editor.entries}
+        workPackages={editor.visibleWorkPackages}
+        isEditable={editor.isEditable}
+        selectedDate={selectedDate}
+        onSelectDate={setSelectedDate}
+      />
+      {selectedDate && (
+        <DaySheet
+          editor={editor}
+          date={selectedDate}
+          onSelectDate={setSelectedDate}
+          onClose={() => setSelectedDate(undefined)}
+        />
+      )}
+    </>
+  );
+}
 
 type Props = {
   data: MonthData;
@@ -25,8 +50,7 @@ type Props = {
 export function MonthEditorView({ data, renderHeader }: Props) {
   const navigation = useNavigation();
   const editor = useMonthEditor(data);
-  const { project, month, baseline, entries, visibleWorkPackages, isEditable } = editor;
-  const [selectedDate, setSelectedDate] = useState<string>();
+  const { project, baseline, entries, visibleWorkPackages, isEditable } = editor;
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const savedStatus = editor.lockedByPeriodIndex === undefined ? baseline.status : 'locked';
   const status = STATUSES[getQueueBadge(editor.queuedDraft?.status) ?? savedStatus];
@@ -45,14 +69,7 @@ export function MonthEditorView({ data, renderHeader }: Props) {
       <ScreenScrollView>
         <MonthNotices editor={editor} />
         <WorkPackageTotals workPackages={visibleWorkPackages} entries={entries} />
-        <MonthGrid
-          month={month}
-          entries={entries}
-          workPackages={visibleWorkPackages}
-          isEditable={isEditable}
-          selectedDate={selectedDate}
-          onSelectDate={setSelectedDate}
-        />
+        <EditorGrid editor={editor} />
         <MonthSummary entries={entries} baseline={baseline} />
         {data.timesheet && <DeclarationCard timesheet={data.timesheet} />}
         {data.timesheet && <HistoryRow record={{ recordType: 'timesheet', ...data.timesheet }} />}
@@ -73,14 +90,6 @@ export function MonthEditorView({ data, renderHeader }: Props) {
           />
         )}
       </ScreenScrollView>
-      {selectedDate && (
-        <DaySheet
-          editor={editor}
-          date={selectedDate}
-          onSelectDate={setSelectedDate}
-          onClose={() => setSelectedDate(undefined)}
-        />
-      )}
       {isConfirmingClear && (
         <ConfirmationSheet
           title="Clear this month?"

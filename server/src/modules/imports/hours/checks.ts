@@ -8,7 +8,7 @@ import {
 } from '@consorta/domain/timesheetRules';
 import { convertHoursToDays } from '@consorta/domain/workingTime';
 import { setImmediate } from 'node:timers/promises';
-import { formatCalendarDate, getYear } from '../../../calendar';
+import { formatCalendarDate, formatCalendarMonth, getYear } from '../../../calendar';
 import type { Queryable } from '../../../database/query';
 import { listGroups } from '../../../groupBy';
 import { loadYearUsage, type YearUsage } from '../../personnel/yearUsage';
@@ -97,7 +97,7 @@ function checkPerson(table: Table, plans: readonly MonthPlan[], storedUsages: Ye
       table.problems.addNote(
         rows.map((row) => row.rowNumber),
         table.findColumnTitle(...fields),
-        `${displayName}, ${formatCalendarDate(startDate, 'MMMM yyyy')}: ${message}`,
+        `${displayName}, ${formatCalendarMonth(startDate)}: ${message}`,
       );
     }
     if (violations.length === 0) {
