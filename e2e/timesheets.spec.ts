@@ -70,3 +70,10 @@ test('a regular month takes six taps from Project home to submitted', async ({ p
   await submitMonth(page);
   await expect(getText(page, 'Submitted')).toBeVisible();
 });
+
+test('a day is 44 points wide on a 320-point screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openMonth(page, await createTimesheetScenario(), '2025-09');
+  const dayBox = await getButton(page, /^Monday 1 September,/).boundingBox();
+  expect(dayBox?.width).toBeGreaterThanOrEqual(44);
+});

@@ -53,7 +53,7 @@ captureState('personnel-cost-entry', async (page) => {
 captureState('personnel-parental-leave', async (page) => {
   await openDetails(page);
   await pressButton(page, /^1 Aug – 30 Sep 2025/);
-  await getText(page, 'Edit parental leave').waitFor();
+  await getText(page, 'Edit leave').waitFor();
 });
 
 captureState('personnel-outside-days', async (page) => {

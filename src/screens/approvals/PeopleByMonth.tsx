@@ -1,5 +1,6 @@
 import { Fraction } from '@consorta/domain/fraction';
 import { formatQuantity } from '@consorta/domain/numberFormat';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
@@ -80,7 +81,7 @@ function PersonRow({ project, person, overview, months, onOpen }: RowProps) {
 }
 
 /** The month headings stay in view while the people scroll. */
-export function PeopleByMonth(props: Props) {
+export function PeopleByMonth({ footer, ...props }: Props & { footer: ReactNode }) {
   return (
     <>
       <MonthHeadings project={props.project} months={props.months} />
@@ -88,7 +89,12 @@ export function PeopleByMonth(props: Props) {
         items={props.overview.people}
         getKey={(person) => person.userId}
         renderItem={(person) => <PersonRow {...props} person={person} />}
-        footer={<StatusLegend />}
+        footer={
+          <>
+            <StatusLegend />
+            {footer}
+          </>
+        }
         emptyState={
           <EmptyState
             icon="people"

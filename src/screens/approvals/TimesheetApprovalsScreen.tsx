@@ -10,6 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useProject } from '../../hooks/projects';
 import { useCurrentUser } from '../../hooks/session';
 import { useTimesheetOverview } from '../../hooks/timesheetApprovals';
@@ -34,6 +35,7 @@ type ContentProps = {
 function TimesheetApprovals({ project, overview }: ContentProps) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isNarrow = useIsNarrowWindow();
   const waiting = listWaitingTimesheets(project, overview, user.id);
   const monthPage = useMonthPage(project);
   const [tab, setTab] = useState<Tab>(waiting.length > 0 ? 'waiting' : 'months');
@@ -94,6 +96,11 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
       )}
     </ScreenFooter>
   );
+  const reminder = project.role !== 'staff' && (
+    <ReminderNotice projectId={projectId} subject="timesheets" />
+  );
+  // On a small screen, a fixed notice would leave no room for the list, so it follows the list.
+  const listFooter = isNarrow && reminder;
 
   return (
     <Screen header={header} footer={footer}>
@@ -101,18 +108,23 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
         <ChipGroup<Tab>
           label="Show"
           options={[
-            { value: 'waiting', label: `Waiting (${waiting.length})`, icon: 'paper-plane' },
-            { value: 'months', label: 'All months', icon: 'grid' },
+            {
+              value: 'waiting',
+              label: `Waiting (${waiting.length})`,
+              icon: isNarrow ? undefined : 'paper-plane',
+            },
+            { value: 'months', label: 'All months', icon: isNarrow ? undefined : 'grid' },
           ]}
           selectedValue={tab}
           onSelect={setTab}
         />
-        {project.role !== 'staff' && <ReminderNotice projectId={projectId} subject="timesheets" />}
+        {!isNarrow && reminder}
       </View>
       {tab === 'waiting' ? (
         <WaitingList
           timesheets={waiting}
           selection={selection}
+          footer={listFooter}
           onSelect={(items) => setSelectedKeys(items.map((item) => item.selectionKey))}
           onOpen={openTimesheet}
         />
@@ -121,6 +133,7 @@ function TimesheetApprovals({ project, overview }: ContentProps) {
           project={project}
           overview={overview}
           months={monthPage.months}
+          footer={listFooter}
           onOpen={openTimesheet}
         />
       )}

@@ -1,6 +1,7 @@
 import { Fraction } from '@consorta/domain/fraction';
 import { formatQuantity } from '@consorta/domain/numberFormat';
 import { MAX_APPROVAL_BATCH_SIZE } from '@consorta/domain/timesheetRules';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { ListRow } from '../../components/ListRow';
@@ -66,11 +67,12 @@ function WaitingRow({ timesheet, isSelected, onToggle, onOpen }: RowProps) {
 type Props = {
   timesheets: readonly WaitingTimesheet[];
   selection: readonly WaitingTimesheet[];
+  footer: ReactNode;
   onSelect(selection: readonly WaitingTimesheet[]): void;
   onOpen(timesheet: WaitingTimesheet): void;
 };
 
-export function WaitingList({ timesheets, selection, onSelect, onOpen }: Props) {
+export function WaitingList({ timesheets, selection, footer, onSelect, onOpen }: Props) {
   const selectable = timesheets.filter((item) => item.canApprove).slice(0, MAX_APPROVAL_BATCH_SIZE);
   const totalHours = Fraction.sum(timesheets.map((item) => item.totalHours));
   const selectionAction =
@@ -91,12 +93,13 @@ export function WaitingList({ timesheets, selection, onSelect, onOpen }: Props) 
         timesheets.length > 0 && (
           <View style={styles.heading}>
             <Section
-              title={`${formatQuantity(totalHours)} h to approve`}
+              title={`${formatQuantity(totalHours)} h waiting`}
               action={selectable.length > 0 ? selectionAction : undefined}
             />
           </View>
         )
       }
+      footer={footer}
       renderItem={(timesheet) => (
         <WaitingRow
           timesheet={timesheet}

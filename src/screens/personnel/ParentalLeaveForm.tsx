@@ -20,14 +20,14 @@ export function ParentalLeaveForm(props: RangeFormProps) {
     schema: createParentalLeaveSchema(otherRanges),
     defaultValues: editedRange ?? { startDate: '', endDate: '' },
     onSubmit: (leave) => save.mutateAsync({ parentalLeaves: [...otherRanges, leave] }),
-    onSuccess: useLeaveAfterSaving('parental leave'),
+    onSuccess: useLeaveAfterSaving('leave'),
   });
 
   return (
     <RangeFormScreen
       {...props}
       form={form}
-      noun="parental leave"
+      noun="leave"
       deletionConsequence="Its dates count as working time again, which changes the day cap and the daily rate."
       onDelete={() => save.mutateAsync({ parentalLeaves: otherRanges })}
     >

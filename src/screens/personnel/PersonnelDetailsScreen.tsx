@@ -40,7 +40,7 @@ function YearSummary({ record: { year, rate, usedDays, dayCap } }: RecordProps) 
         <Notice
           tone="danger"
           title={`${formatUnits(excessDays.toDecimalString(2), 'day')} above the cap`}
-          message="Correct the contract or return timesheets. Until then, statements with these hours cannot be marked ready."
+          message="Correct the contract or the days on other grants, or return timesheets. Until then, statements with these hours cannot be marked ready."
         />
       )}
     </Card>

@@ -81,7 +81,7 @@ describe('Contracts and costs', () => {
     await pressButton('Add leave');
     await selectDate('First day', '2026-01-01');
     await selectDate('Last day', '2026-06-30');
-    await pressButton('Save parental leave');
+    await pressButton('Save leave');
     expect(await screen.findByText('0 of 107.5 days')).toBeOnTheScreen();
   });
 

@@ -7,7 +7,7 @@ import { HeaderBadge } from '../../components/StatusBadge';
 import type { StatusAppearance } from '../../components/statuses';
 import { useCurrentUser } from '../../hooks/session';
 import type { Schema } from '../../lib/apiContract';
-import { formatProjectMonth, getYear } from '../../lib/calendar';
+import { formatMonthRange, formatProjectMonth, getYear } from '../../lib/calendar';
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowEditor } from './useIsNarrowEditor';
 import type { ProjectMonth } from './useMonthEditor';
@@ -21,8 +21,8 @@ type Props = {
 };
 
 /** A range across New Year needs two lines, and breaks between its dates. */
-function formatStepperLabel(month: ProjectMonth): string {
-  const label = formatProjectMonth(month);
+function formatStepperLabel(month: ProjectMonth, isNarrow: boolean): string {
+  const label = isNarrow ? formatMonthRange(month) : formatProjectMonth(month);
   return getYear(month.startDate) === getYear(month.endDate) ? label : label.replace('– ', '–\n');
 }
 
@@ -55,7 +55,7 @@ export function TimesheetHeader({ project, month, status, onSelectMonth, onOpenP
       <View style={isNarrow ? styles.stackedControls : styles.controls}>
         <View style={isNarrow ? styles.stackedStepper : styles.stepper}>
           <HeaderStepper
-            label={formatStepperLabel(month)}
+            label={formatStepperLabel(month, isNarrow)}
             unit="month"
             onPrevious={createMonthSelector(month.number - 1)}
             onNext={createMonthSelector(month.number + 1)}

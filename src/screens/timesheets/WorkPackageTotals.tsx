@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   tiles: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   tile: { flexGrow: 1, minWidth: MIN_TILE_WIDTH, padding: SPACING.sm, borderRadius: RADII.input },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  number: { flexGrow: 1 },
+  number: { flexGrow: 1, marginRight: SPACING.xs },
   // Takes the tile's width without widening it.
   title: { width: 0, minWidth: '100%' },
 });
