@@ -5,10 +5,9 @@ import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { Section } from '../../components/Section';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import type { StatementParams } from '../../hooks/statements';
 import { StatementHeader } from '../reports/StatementHeader';
 import { StatementLoader, type LoadedStatement } from '../reports/StatementLoader';
@@ -35,15 +34,12 @@ function PersonnelCalculation({
   const lastRow = rows[rows.length - 1];
   if (!lastRow) {
     return (
-      <Screen header={<ScreenHeader title={TITLE} />}>
-        <ScreenScrollView>
-          <EmptyState
-            icon="people"
-            title="Nothing to show"
-            message="This person has no approved hours here that you can see."
-          />
-        </ScreenScrollView>
-      </Screen>
+      <EmptyStateScreen
+        screenTitle={TITLE}
+        icon="people"
+        title="Nothing to show"
+        message="This person has no approved hours here that you can see."
+      />
     );
   }
 

@@ -8,7 +8,7 @@ import { ScreenFooter } from '../../components/screen/ScreenFooter';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyStateScreen } from '../../components/states/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { useQueuedDraft } from '../../hooks/offlineRecords';
 import { useCurrentUser } from '../../hooks/session';
@@ -35,16 +35,13 @@ export function TimesheetConflictScreen({ route }: Props) {
 
   if (!queuedDraft || !hasVersionConflict(queuedDraft)) {
     return (
-      <Screen header={<ScreenHeader title={TITLE} />}>
-        <ScreenScrollView>
-          <EmptyState
-            icon="checkmark-circle"
-            tone="success"
-            title="Nothing to choose"
-            message="This month has only one version."
-          />
-        </ScreenScrollView>
-      </Screen>
+      <EmptyStateScreen
+        screenTitle={TITLE}
+        icon="checkmark-circle"
+        tone="success"
+        title="Nothing to choose"
+        message="This month has only one version."
+      />
     );
   }
   // The cached copy is the draft's own base until the newer one arrives.
