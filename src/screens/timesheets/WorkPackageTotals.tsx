@@ -7,7 +7,7 @@ import { ColorDot } from '../../components/ColorDot';
 import type { Schema } from '../../lib/apiContract';
 import { RADII, SPACING } from '../../theme/metrics';
 
-const MIN_TILE_WIDTH = 112;
+const MIN_TILE_WIDTH = 104;
 
 type Props = {
   /** Those with hours come first. */
