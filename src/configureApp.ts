@@ -6,7 +6,7 @@ import { registerRecordKinds } from './offline/recordKind';
 import { registerServices } from './services/registry';
 import type { Services } from './services/types';
 import { useConnectionStore } from './store/connectionStore';
-import { endSession, useSessionStore } from './store/sessionStore';
+import { terminateSession, useSessionStore } from './store/sessionStore';
 
 function getAuthorizationHeader(): string | undefined {
   const { session } = useSessionStore.getState();
@@ -22,7 +22,7 @@ async function handleRequestFailure(error: unknown): Promise<never> {
   // A late answer to an earlier session's request must not end the current session.
   const sentHeader = error.config?.headers.Authorization;
   if (apiError.status === 401 && sentHeader && sentHeader === getAuthorizationHeader()) {
-    await endSession('expired');
+    await terminateSession('expired');
   }
   throw apiError;
 }

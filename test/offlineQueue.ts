@@ -7,7 +7,7 @@ import { timesheetKind } from '../src/offline/kinds/timesheetKind';
 import { flushOfflineQueue } from '../src/offline/offlineQueue';
 import { enqueueAction } from '../src/offline/recordActions';
 import type { QueueAction } from '../src/offline/recordKind';
-import { restoreSession, startSession } from '../src/store/sessionStore';
+import { restoreSession, activateSession } from '../src/store/sessionStore';
 import { clearAppMemory } from './appMemory';
 import type { TimesheetScenario } from './timesheetEditor';
 
@@ -21,7 +21,7 @@ export const SERVER_BUSY_FAULT: Fault = {
 };
 
 export function startUserSession(user: Schema<'User'>): Promise<void> {
-  return startSession({ user, accessToken: issueAccessToken(user) });
+  return activateSession({ user, accessToken: issueAccessToken(user) });
 }
 
 export async function restartProcess(): Promise<void> {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { issueAccessToken } from '../dev/fakeServer/handlers/accounts';
 import { App } from '../src/App';
 import type { Schema } from '../src/lib/apiContract';
-import { startSession } from '../src/store/sessionStore';
+import { activateSession } from '../src/store/sessionStore';
 import { clearAppMemory } from './appMemory';
 
 interface Options {
@@ -20,7 +20,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 /** Starts the whole app against the fake server. */
 export async function renderApp({ user, link }: Options = {}): Promise<void> {
   if (user) {
-    await startSession({ user, accessToken: issueAccessToken(user) });
+    await activateSession({ user, accessToken: issueAccessToken(user) });
     clearAppMemory();
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link ? `consorta://${link}` : null);

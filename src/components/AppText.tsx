@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ON_GRADIENT_COLOR, type Palette, type StatusTone } from '../theme/colors';
+import { ON_GRADIENT_COLOR, type ThemePalette, type StatusTone } from '../theme/colors';
 import { usePalette } from '../theme/theme';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
 
@@ -10,7 +10,7 @@ export type ContentTone = 'default' | 'secondary' | 'muted' | 'accent' | 'onGrad
 /** How far text follows the phone's text size setting. */
 export const MaxFontScaleContext = createContext(2);
 
-export function getToneColor(palette: Palette, tone: ContentTone): string {
+export function getToneColor(palette: ThemePalette, tone: ContentTone): string {
   switch (tone) {
     case 'default':
       return palette.text;

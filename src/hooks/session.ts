@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { RequestBody, Schema } from '../lib/apiContract';
 import { sendRequest, sendWrite } from '../lib/httpClient';
-import { endSession, startSession, storeProfile } from '../store/sessionStore';
+import { terminateSession, activateSession, storeProfile } from '../store/sessionStore';
 
 /** Screens read the user from here, so that they keep it while they unmount after sign-out. */
 export const CurrentUserContext = createContext<Schema<'User'> | undefined>(undefined);
@@ -40,7 +40,7 @@ export function useRequestSignInCode() {
 export function useVerifySignInCode() {
   return useMutation({
     mutationFn: async (body: RequestBody<'post', '/auth/verify'>) =>
-      startSession(await sendRequest('post', '/auth/verify', { body })),
+      activateSession(await sendRequest('post', '/auth/verify', { body })),
   });
 }
 
@@ -56,7 +56,7 @@ export function useSignOut() {
     mutationFn() {
       // Signing out must work offline. A token that was not revoked is deleted here, and expires.
       sendRequest('delete', '/auth/session', {}).catch(() => {});
-      return endSession('signedOut');
+      return terminateSession('signedOut');
     },
   });
 }

@@ -10,7 +10,7 @@ import {
 import { createTimesheetScenario, type TimesheetScenario } from '../../test/timesheetEditor';
 import { TIMESHEET_PATH } from '../hooks/timesheetQueries';
 import { ApiError } from '../lib/apiError';
-import { endSession } from '../store/sessionStore';
+import { terminateSession } from '../store/sessionStore';
 import { flushOfflineQueue } from './offlineQueue';
 import { enqueueAction } from './recordActions';
 import { registerRecordKinds, type RecordKind } from './recordKind';
@@ -130,7 +130,7 @@ describe('a kind with an upload step', () => {
 
   it('deletes its files on sign-out', async () => {
     await enqueueAction(noteKind, 'save', 'note-1', {});
-    await endSession('signedOut');
+    await terminateSession('signedOut');
     expect(deleteFiles).toHaveBeenCalledWith('note-1');
   });
 });

@@ -5,7 +5,7 @@ import type { Schema } from '../lib/apiContract';
 import { ApiError } from '../lib/apiError';
 import { sendRequest } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
-import { endSession, storeProfile } from '../store/sessionStore';
+import { terminateSession, storeProfile } from '../store/sessionStore';
 import { saveQueryCache, setPersistedQueryData } from './persistedQueries';
 
 let user: Schema<'User'>;
@@ -63,7 +63,7 @@ it("is cleared when the user's organisation changes", async () => {
 it('takes no answer that arrives after its session has ended', async () => {
   fakeServer.injectFault('get', '/projects', { type: 'delay', durationMs: 1000 });
   const outcome = sendRequest('get', '/projects', {}).catch((error: unknown) => error);
-  await endSession('signedOut');
+  await terminateSession('signedOut');
   await jest.advanceTimersByTimeAsync(1000);
   expect(await outcome).toMatchObject({ code: 'SESSION_ENDED' });
 });

@@ -56,7 +56,7 @@ export async function restoreSession(): Promise<void> {
   useSessionStore.setState({ session, hasExpired: false });
 }
 
-export async function startSession(session: Session): Promise<void> {
+export async function activateSession(session: Session): Promise<void> {
   // The process may have ended before the previous session's files were deleted.
   await getServices().fileStore.clearCache();
   await getServices().tokenStore.writeToken(session.accessToken);
@@ -76,7 +76,7 @@ export async function storeProfile(user: User): Promise<void> {
 }
 
 /** An expired session keeps the account's drafts, queue and queries, but no downloaded file. */
-export async function endSession(reason: 'signedOut' | 'expired'): Promise<void> {
+export async function terminateSession(reason: 'signedOut' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: undefined, hasExpired: reason === 'expired' });
   await Promise.all([
     reason === 'signedOut' ? deleteAccountData() : closeAccountData(),

@@ -2,7 +2,7 @@ export type StatusTone = 'neutral' | 'info' | 'warning' | 'success' | 'danger' |
 
 export type Gradient = readonly [string, string, ...string[]];
 
-export interface Palette {
+export interface ThemePalette {
   background: Gradient;
   surface: string;
   surfaceInput: string;
@@ -21,7 +21,7 @@ export interface Palette {
   categoryColors: readonly string[];
 }
 
-export const DARK_PALETTE: Palette = {
+export const DARK_PALETTE: ThemePalette = {
   background: ['#1A1A2E', '#16213E', '#0F172A'],
   surface: '#222548',
   surfaceInput: '#2D3154',
@@ -47,7 +47,7 @@ export const DARK_PALETTE: Palette = {
   divider: '#363A5E',
 };
 
-export const LIGHT_PALETTE: Palette = {
+export const LIGHT_PALETTE: ThemePalette = {
   background: ['#F7F5FF', '#F1F2FC', '#EEF2F9'],
   surface: '#FFFFFF',
   surfaceInput: '#F5F3FF',
@@ -100,6 +100,6 @@ export const LOGO_COLORS = {
 };
 
 /** Work packages and cost categories take these colours in turn. */
-export function getCategoryColor(palette: Palette, index: number): string {
+export function getCategoryColor(palette: ThemePalette, index: number): string {
   return palette.categoryColors[index % palette.categoryColors.length] ?? palette.accent;
 }

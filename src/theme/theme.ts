@@ -1,15 +1,15 @@
 import { DarkTheme, DefaultTheme as LightTheme, type Theme } from '@react-navigation/native';
 import { DefaultTheme as PaperTheme, useTheme, type MD3Theme } from 'react-native-paper';
-import { DARK_PALETTE, LIGHT_PALETTE, ON_GRADIENT_COLOR, type Palette } from './colors';
+import { DARK_PALETTE, LIGHT_PALETTE, ON_GRADIENT_COLOR, type ThemePalette } from './colors';
 
 interface AppTheme extends MD3Theme {
-  palette: Palette;
+  palette: ThemePalette;
   navigationTheme: Theme;
 }
 
 // Both schemes extend Paper's DefaultTheme. Its Babel plugin has no mapping for MD3DarkTheme, so
 // importing that would bundle the whole library.
-function createTheme(navigationTheme: Theme, palette: Palette): AppTheme {
+function createTheme(navigationTheme: Theme, palette: ThemePalette): AppTheme {
   const [background] = palette.background;
   return {
     ...PaperTheme,
@@ -46,6 +46,6 @@ export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
 }
 
-export function usePalette(): Palette {
+export function usePalette(): ThemePalette {
   return useAppTheme().palette;
 }

@@ -8,7 +8,7 @@ import { cachedFileIds } from '../../../test/fakeFileServices';
 import { fakeServices, setConnection } from '../../../test/fakeServices';
 import { pressButton } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { endSession } from '../../store/sessionStore';
+import { terminateSession } from '../../store/sessionStore';
 
 const STATEMENT_DOCUMENT_PATH = '/periods/{periodId}/statements/{orgId}/document';
 const ARCHIVE_PATH = '/periods/{periodId}/statements/{orgId}/audit-archive';
@@ -62,7 +62,7 @@ describe("a statement's documents", () => {
     await openDocuments();
     await pressButton(/^Audit archive/);
     expect(cachedFileIds.size).toBe(1);
-    await act(() => endSession('signedOut'));
+    await act(() => terminateSession('signedOut'));
     expect(cachedFileIds.size).toBe(0);
   });
 

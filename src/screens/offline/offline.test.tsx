@@ -36,7 +36,7 @@ async function submitOffline() {
   await submitMonth();
 }
 
-async function reconnect() {
+async function restoreConnection() {
   setConnection(true);
   await advanceTime(SETTLE_TIME_MS);
 }
@@ -73,7 +73,7 @@ describe('without a connection', () => {
   it('only saves a submission that was withdrawn', async () => {
     await submitOffline();
     await pressButton('Withdraw and edit');
-    await reconnect();
+    await restoreConnection();
     expect(scenario.readServerCopy()).toMatchObject({ status: 'draft', totalHours: '8' });
   });
 
@@ -85,7 +85,7 @@ describe('without a connection', () => {
     setConnection(false);
     await restartApp(scenario.getLink('2026-03'));
     await enterHours('Monday 2 March', '8');
-    await reconnect();
+    await restoreConnection();
     expect(scenario.readServerCopy('2026-03').totalHours).toBe('8');
   });
 
@@ -108,7 +108,7 @@ describe('without a connection', () => {
     setConnection(false);
     await restartApp(scenario.getLink('2026-03'));
     await enterHours('Monday 2 March', '8');
-    await reconnect();
+    await restoreConnection();
     expect(scenario.readServerCopy('2026-03').totalHours).toBe('4');
     expect(screen.getByRole('button', { name: 'Compare' })).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('when the token expires while a submission waits', () => {
   beforeEach(async () => {
     await submitOffline();
     accessTokens.clear();
-    await reconnect();
+    await restoreConnection();
   });
 
   it('sends it once after the same account signs in', async () => {
@@ -197,7 +197,7 @@ describe('when the token expires while a submission waits', () => {
 it('keeps the draft and says why when the period was locked meanwhile', async () => {
   await submitOffline();
   lockPeriod(scenario.project);
-  await reconnect();
+  await restoreConnection();
   expect(screen.getByText('Period 1 has been submitted.')).toBeOnTheScreen();
   expect(screen.getByLabelText(DRAFT_DAY_LABEL)).toBeOnTheScreen();
 });
@@ -207,7 +207,7 @@ describe('when the day cap was reached meanwhile', () => {
     await submitOffline();
     const entries = [scenario.createEntry('2026-01-05', '1720')];
     writeTimesheet(scenario.getPath('2026-01'), { entries });
-    await reconnect();
+    await restoreConnection();
   });
 
   it('keeps the draft and says why', () => {
@@ -241,7 +241,7 @@ describe('when the same month was edited on another device', () => {
   beforeEach(async () => {
     await submitOffline();
     writeTimesheet(scenario.getPath(), { entries: [scenario.createEntry('2026-09-01', '3')] });
-    await reconnect();
+    await restoreConnection();
     await pressButton('Compare');
   });
 
