@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createAdministrator } from '../../e2e/factories/accounts';
+import { createDeliverable } from '../../e2e/factories/plan';
 import { createProject } from '../../e2e/factories/projects';
 import { fillField, getButton, getText, openApp, pressButton } from '../../e2e/support/app';
 import { captureState, failRequests, replaceResponses, stallRequests } from './capture';
@@ -79,4 +80,16 @@ captureState('states-snackbar', async (page) => {
   await failRequests(page, /email-preferences$/);
   await topicSwitch.click();
   await getText(page, /^Something went wrong/).waitFor();
+});
+
+captureState('states-stacked-sheets', async (page) => {
+  const account = await createAdministrator();
+  const project = await createProject(account);
+  await createDeliverable(account, project);
+  await openApp(page, { account, link: `deliverables?projectId=${project.id}` });
+  await pressButton(page, /Due \d/);
+  await pressButton(page, 'Update status');
+  await page.getByRole('radio', { name: 'Submitted' }).click();
+  await pressButton(page, /^Submitted on, /);
+  await page.getByLabel('Chosen date').waitFor();
 });
