@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+import { showFailure } from '../../store/snackbarStore';
 import { usePalette } from '../../theme/theme';
 
 /** A refresh control that fetches every mounted query again. */
@@ -11,7 +12,7 @@ export function usePullToRefresh() {
 
   async function refreshQueries() {
     setIsRefreshing(true);
-    await queryClient.refetchQueries({ type: 'active' });
+    await queryClient.refetchQueries({ type: 'active' }, { throwOnError: true }).catch(showFailure);
     setIsRefreshing(false);
   }
 
