@@ -41,14 +41,14 @@ export function checkPurchaseCosts(
   buildBreakdown: () => Breakdown,
 ): FailedCheck[] {
   const excess = calculatePurchaseCostExcess(figures);
-  const describe = () => ({
+  const describeFailure = () => ({
     title: `Purchases are above ${PURCHASE_COST_PERCENTAGE}% of personnel`,
     summary: `${formatEuros(excess)} to explain in the report`,
     findings: listItemsToExplain(listPurchases(buildBreakdown()), excess).map(
       ({ amountEur, ...purchase }) => ({ ...purchase, detail: formatEuros(amountEur) }),
     ),
   });
-  return excess.isGreaterThan(0) ? [{ code: 'purchaseCosts', describe }] : [];
+  return excess.isGreaterThan(0) ? [{ code: 'purchaseCosts', describe: describeFailure }] : [];
 }
 
 export function checkCertificate(
@@ -60,7 +60,7 @@ export function checkCertificate(
     { ...claim, title: 'This statement' },
   ];
   const contribution = Fraction.sum(claims.map((item) => item.euContributionEur));
-  const describe = () => ({
+  const describeFailure = () => ({
     title: 'An auditor’s certificate is needed',
     summary: `${formatEuros(contribution)} requested, and the threshold is ${formatEuros(CERTIFICATE_THRESHOLD_EUR, 0)}`,
     findings: claims.map(({ title, euContributionEur }) => ({
@@ -68,7 +68,9 @@ export function checkCertificate(
       detail: `EU contribution of ${formatEuros(euContributionEur)}`,
     })),
   });
-  return isCertificateRequired(contribution) ? [{ code: 'certificateRequired', describe }] : [];
+  return isCertificateRequired(contribution)
+    ? [{ code: 'certificateRequired', describe: describeFailure }]
+    : [];
 }
 
 /** Passes when the partner has no budget. */
@@ -81,7 +83,7 @@ export function checkBudget(
   if (plannedTotalEur === undefined || !total.isGreaterThan(plannedTotalEur)) {
     return [];
   }
-  const describe = () => ({
+  const describeFailure = () => ({
     title: 'Costs are above the budget',
     summary: `${formatEuros(total.subtract(plannedTotalEur))} more than planned`,
     findings: [
@@ -92,5 +94,5 @@ export function checkBudget(
       },
     ],
   });
-  return [{ code: 'overBudget', describe }];
+  return [{ code: 'overBudget', describe: describeFailure }];
 }
