@@ -4,4 +4,4 @@ import { Buffer } from 'node:buffer';
 import { parentPort, workerData } from 'node:worker_threads';
 import readExcelFile from 'read-excel-file/node';
 
-parentPort.postMessage(await readExcelFile(Buffer.from(workerData)));
+parentPort?.postMessage(await readExcelFile(Buffer.from(workerData)));
