@@ -1,10 +1,13 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { AppIcon, type IconName } from '../AppIcon';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
+
+/** A longer error scrolls, so that the form above it stays reachable on a small phone. */
+const MAX_ERROR_HEIGHT_RATIO = 0.2;
 
 type Props = {
   /** Why the action is disabled, or what it will do. */
@@ -16,10 +19,15 @@ type Props = {
 
 export function ScreenFooter({ hint, errorMessage, children }: Props) {
   const borderColor = usePalette().border;
+  const maxHeight = useWindowDimensions().height * MAX_ERROR_HEIGHT_RATIO;
   const buttons = Children.toArray(children).filter(isValidElement);
   return (
     <View style={[styles.footer, { borderColor }]}>
-      {errorMessage ? <Notice tone="danger" title={errorMessage} /> : null}
+      {errorMessage ? (
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar style={{ maxHeight }}>
+          <Notice tone="danger" title={errorMessage} />
+        </ScrollView>
+      ) : null}
       {hint && (
         <View style={styles.hint}>
           <AppIcon name={hint.icon} size={14} tone="secondary" />
