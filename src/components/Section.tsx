@@ -14,7 +14,7 @@ type Props = {
 
 export function Section({ title, summary, action, children }: Props) {
   return (
-    <View>
+    <View style={children === undefined && styles.headingOnly}>
       <View style={styles.heading}>
         <AppText variant="heading" role="heading" style={styles.title}>
           {title}
@@ -38,6 +38,8 @@ export function Section({ title, summary, action, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Its rows follow in a list, so this cancels the gap between the two.
+  headingOnly: { marginBottom: -SPACING.md },
   heading: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

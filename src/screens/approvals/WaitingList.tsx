@@ -121,7 +121,7 @@ export function WaitingList({ timesheets, selection, footer, onSelect, onOpen }:
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  heading: { marginTop: -SPACING.sm },
   row: { flexDirection: 'row' },
   // It covers the row's own left padding, so that the two touch targets meet.
   checkbox: {

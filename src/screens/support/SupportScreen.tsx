@@ -5,7 +5,6 @@ import {
   type SupportStatus,
 } from '@consorta/domain/supportStatus';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { ListRow } from '../../components/ListRow';
 import { HeaderStats } from '../../components/screen/HeaderStats';
@@ -20,7 +19,6 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useSupportRequests } from '../../hooks/support';
 import { useQueuedReplies, useQueuedRequests } from '../../hooks/supportDrafts';
 import type { Schema } from '../../lib/apiContract';
-import { SPACING } from '../../theme/metrics';
 import { RequestCard } from './RequestCard';
 import { getRequestStatus, toQueuedRow, toSentRow, type RequestRow } from './requestRows';
 import {
@@ -121,11 +119,7 @@ export function SupportScreen() {
       {awaitingRequests.map((request) => (
         <AwaitingRequestCard key={request.id} request={request} />
       ))}
-      {rows.length > 0 && (
-        <View style={styles.sectionHeading}>
-          <Section title="Other requests" />
-        </View>
-      )}
+      {rows.length > 0 && <Section title="Other requests" />}
     </>
   );
   const footer = !(isLoaded && isEmpty) && (
@@ -151,8 +145,3 @@ export function SupportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Both the heading and the list's header end with a gap.
-  sectionHeading: { marginBottom: -SPACING.md },
-});

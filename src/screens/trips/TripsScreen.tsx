@@ -1,7 +1,6 @@
 import { formatCount, formatEuros } from '@consorta/domain/numberFormat';
 import { ASSOCIATED_PARTNER_MESSAGE } from '@consorta/domain/partnerRules';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -19,7 +18,6 @@ import { useProject } from '../../hooks/projects';
 import { useTrips } from '../../hooks/trips';
 import { useIsAssociatedPartner } from '../../hooks/useIsAssociatedPartner';
 import type { Schema } from '../../lib/apiContract';
-import { SPACING } from '../../theme/metrics';
 import { TripCard } from './TripCard';
 
 function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseReport'>[] }) {
@@ -41,9 +39,7 @@ function PendingReports({ reports }: { reports: readonly Schema<'PendingExpenseR
           ))}
         </ListCard>
       </Section>
-      <View style={styles.listHeading}>
-        <Section title="All trips" />
-      </View>
+      <Section title="All trips" />
     </>
   );
 }
@@ -113,8 +109,3 @@ export function TripsScreen({ route }: Props) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The heading belongs to the list, so it cancels the gap below the list's header.
-  listHeading: { marginBottom: -SPACING.md },
-});
