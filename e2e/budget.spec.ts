@@ -38,18 +38,18 @@ test('a late deliverable is named one tap from Project home', async ({ page }) =
 });
 
 test("the demo consortium's budget equals its period reports", async () => {
-  const { sendRequest } = getDemoAccount('coordinator');
-  const { items: projects } = await sendRequest('get', '/projects', {});
+  const { sendApiRequest } = getDemoAccount('coordinator');
+  const { items: projects } = await sendApiRequest('get', '/projects', {});
   const coordinatedProjects = projects.filter(({ role }) => role === 'coordinator');
   expect(coordinatedProjects).toHaveLength(1);
 
   for (const { id: projectId, periods } of coordinatedProjects) {
-    const budget = await sendRequest('get', '/projects/{projectId}/budget', {
+    const budget = await sendApiRequest('get', '/projects/{projectId}/budget', {
       path: { projectId },
     });
     const reports = await Promise.all(
       periods.map(({ id: periodId }) =>
-        sendRequest('get', '/periods/{periodId}/report', { path: { periodId } }),
+        sendApiRequest('get', '/periods/{periodId}/report', { path: { periodId } }),
       ),
     );
     const statements = reports.flatMap((report) => report.statements);

@@ -59,7 +59,7 @@ test('an administrator imports a draft for a staff member', async ({ page }) => 
     `${member.email},2025-03-03,WP1,8:00`,
   ]);
   await confirmImport(page);
-  const timesheet = await member.sendRequest(
+  const timesheet = await member.sendApiRequest(
     'get',
     '/projects/{projectId}/timesheets/{userId}/{month}',
     {

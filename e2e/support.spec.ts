@@ -56,7 +56,7 @@ test('a request sent offline goes out once, with its attachments', async ({ page
   await context.setOffline(false);
 
   await getText(page, 'We will email you when we answer.').waitFor();
-  const { items } = await user.sendRequest('get', '/support-requests', {});
+  const { items } = await user.sendApiRequest('get', '/support-requests', {});
   expect(items).toMatchObject([{ attachmentCount: 3 }]);
 });
 

@@ -61,7 +61,7 @@ test('acceptance check 6: a traveller files an expense report', async ({ page })
   await pressButton(page, 'Expense report');
   await submitItemWithReceipt(page);
   await expect(getText(page, 'Submitted')).toBeVisible();
-  const { ownReport } = await traveller.sendRequest('get', '/trips/{tripId}', {
+  const { ownReport } = await traveller.sendApiRequest('get', '/trips/{tripId}', {
     path: { tripId: trip.id },
   });
   expect(ownReport?.items).toMatchObject([
@@ -102,7 +102,7 @@ test('an approved report reaches line C.1 of the statement', async ({ page }) =>
   await pressButton(page, /^Jonas Weber/);
   await pressButton(page, 'Approve');
   await getText(page, 'Approved by Marta Lind').waitFor();
-  const statement = await administrator.sendRequest(
+  const statement = await administrator.sendApiRequest(
     'get',
     '/periods/{periodId}/statements/{orgId}',
     {

@@ -6,11 +6,11 @@ import { getNumberedItem, type DemoProject, type DemoProjects } from './projects
 /** `personMonths` follows the order of the project's work packages. */
 function createBudgetPlan(
   project: DemoProject,
-  { orgId, sendRequest }: DemoPerson,
+  { orgId, sendApiRequest }: DemoPerson,
   costsEur: Partial<PlannedCosts>,
   personMonths: readonly number[],
 ) {
-  return sendRequest('put', '/projects/{projectId}/budget-plans/{orgId}', {
+  return sendApiRequest('put', '/projects/{projectId}/budget-plans/{orgId}', {
     path: { projectId: project.id, orgId },
     body: {
       costsEur: mapCategories((category) => costsEur[category] ?? '0'),

@@ -11,7 +11,7 @@ type CostDetails = Omit<Schema<'CostItemInput'>, 'date' | 'currency'> & { curren
 async function setAnnualCosts(person: DemoPerson): Promise<void> {
   const administrator = person.administrator ?? person;
   for (const yearsAgo of YEARS_AGO) {
-    await administrator.sendRequest(
+    await administrator.sendApiRequest(
       'put',
       '/organisations/{orgId}/personnel-rates/{userId}/{year}',
       {
@@ -29,7 +29,7 @@ function createCostItem(
   details: CostDetails,
 ) {
   const date = addCalendarDays(getNumberedItem(project.months, monthNumber).startDate, 11);
-  return administrator.sendRequest('post', '/projects/{projectId}/cost-items', {
+  return administrator.sendApiRequest('post', '/projects/{projectId}/cost-items', {
     path: { projectId: project.id },
     body: { currency: 'EUR', date, ...details },
   });

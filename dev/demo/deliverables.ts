@@ -14,7 +14,7 @@ export async function createDeliverables({ id, coordinator, workPackages }: Demo
   for (const { isSubmitted, ...details } of DELIVERABLES) {
     // D2.1 belongs to work package 2.
     const workPackage = getNumberedItem(workPackages, Number(details.number[1]));
-    const deliverable = await coordinator.sendRequest(
+    const deliverable = await coordinator.sendApiRequest(
       'post',
       '/projects/{projectId}/deliverables',
       {
@@ -29,7 +29,7 @@ export async function createDeliverables({ id, coordinator, workPackages }: Demo
       },
     );
     if (isSubmitted) {
-      await coordinator.sendRequest(
+      await coordinator.sendApiRequest(
         'put',
         '/projects/{projectId}/deliverables/{deliverableId}/status',
         {
@@ -43,7 +43,7 @@ export async function createDeliverables({ id, coordinator, workPackages }: Demo
       );
     }
   }
-  await coordinator.sendRequest('post', '/projects/{projectId}/deliverables', {
+  await coordinator.sendApiRequest('post', '/projects/{projectId}/deliverables', {
     path,
     body: {
       kind: 'milestone',

@@ -3,8 +3,8 @@ import type { DemoProject, DemoProjects } from './projects';
 
 const PARTNER_PATH = '/projects/{projectId}/partners/{orgId}';
 
-function setPic(project: DemoProject, { orgId, sendRequest }: DemoPerson, pic: string) {
-  return sendRequest('patch', PARTNER_PATH, {
+function setPic(project: DemoProject, { orgId, sendApiRequest }: DemoPerson, pic: string) {
+  return sendApiRequest('patch', PARTNER_PATH, {
     path: { projectId: project.id, orgId },
     body: { pic },
   });
@@ -22,7 +22,7 @@ export async function createPartnerDetails(people: DemoPeople, { gridx, heatloop
     setPic(heatloop, marta, '100200301'),
     setPic(heatloop, piet, '100200303'),
   ]);
-  await marta.sendRequest('patch', PARTNER_PATH, {
+  await marta.sendApiRequest('patch', PARTNER_PATH, {
     path: { projectId: gridx.id, orgId: piet.orgId },
     body: { fundingRate: '0.70' },
   });
@@ -30,7 +30,7 @@ export async function createPartnerDetails(people: DemoPeople, { gridx, heatloop
 
 /** Amara works half time. Everybody else has no contract on record, and so counts as full time. */
 export function createEmployments({ marta, amara }: DemoPeople) {
-  return marta.sendRequest('put', '/organisations/{orgId}/employments/{userId}', {
+  return marta.sendApiRequest('put', '/organisations/{orgId}/employments/{userId}', {
     path: { orgId: amara.orgId, userId: amara.id },
     body: { items: [{ startDate: '2019-09-01', workingTimeFactor: '0.5' }] },
   });

@@ -14,7 +14,7 @@ type PersonDetails = [email: string, displayName: string, annualCostEur: string]
 
 async function signInPerson(backend: Backend, email: string, displayName: string) {
   const account = await signInAccount(backend, email);
-  await account.sendRequest('patch', '/me', { body: { displayName } });
+  await account.sendApiRequest('patch', '/me', { body: { displayName } });
   return account;
 }
 
@@ -25,7 +25,7 @@ export async function createPeople(backend: Backend) {
     organisation: Schema<'OrganisationInput'>,
   ): Promise<DemoPerson> {
     const account = await signInPerson(backend, email, displayName);
-    const { id } = await account.sendRequest('post', '/organisations', { body: organisation });
+    const { id } = await account.sendApiRequest('post', '/organisations', { body: organisation });
     return { ...account, orgId: id, annualCostEur };
   }
 
@@ -35,11 +35,11 @@ export async function createPeople(backend: Backend) {
   ): Promise<DemoPerson> {
     const { orgId } = administrator;
     const account = await signInPerson(backend, email, displayName);
-    const { code } = await administrator.sendRequest('post', '/organisations/{orgId}/invites', {
+    const { code } = await administrator.sendApiRequest('post', '/organisations/{orgId}/invites', {
       path: { orgId },
       body: {},
     });
-    await account.sendRequest('post', '/invites/accept', { body: { code } });
+    await account.sendApiRequest('post', '/invites/accept', { body: { code } });
     return { ...account, orgId, administrator, annualCostEur };
   }
 

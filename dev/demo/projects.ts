@@ -32,24 +32,26 @@ export function getNumberedItem<Item>(items: readonly Item[], number: number): I
 async function createProject(details: ProjectDetails): Promise<DemoProject> {
   const { coordinator, currentMonth } = details;
   const startDate = toCalendarDate(addMonths(startOfMonth(new Date()), 1 - currentMonth));
-  const project = await coordinator.sendRequest('post', '/projects', {
+  const project = await coordinator.sendApiRequest('post', '/projects', {
     body: { ...details.input, startDate },
   });
   const path = { projectId: project.id };
 
   for (const administrator of details.partnerAdministrators) {
-    const invite = await coordinator.sendRequest('post', '/projects/{projectId}/invites', { path });
-    await administrator.sendRequest('post', '/invites/accept', { body: { code: invite.code } });
+    const invite = await coordinator.sendApiRequest('post', '/projects/{projectId}/invites', {
+      path,
+    });
+    await administrator.sendApiRequest('post', '/invites/accept', { body: { code: invite.code } });
   }
   for (const { person, canApprove } of details.staff) {
-    await person.administrator?.sendRequest('put', '/projects/{projectId}/team/{userId}', {
+    await person.administrator?.sendApiRequest('put', '/projects/{projectId}/team/{userId}', {
       path: { ...path, userId: person.id },
       body: { canApprove },
     });
   }
   const workPackages = await Promise.all(
     details.workPackages.map(([title, lead, startMonth, endMonth], index) =>
-      coordinator.sendRequest('post', '/projects/{projectId}/work-packages', {
+      coordinator.sendApiRequest('post', '/projects/{projectId}/work-packages', {
         path,
         body: { number: index + 1, title, leadOrgId: lead.orgId, startMonth, endMonth },
       }),

@@ -8,18 +8,18 @@ function getFirstPeriodId(project: DemoProject): string {
   return getNumberedItem(project.periods, 1).id;
 }
 
-async function markStatementReady(project: DemoProject, { orgId, sendRequest }: DemoPerson) {
+async function markStatementReady(project: DemoProject, { orgId, sendApiRequest }: DemoPerson) {
   const path = { periodId: getFirstPeriodId(project), orgId };
-  const { totalEur } = await sendRequest('get', STATEMENT_PATH, { path });
+  const { totalEur } = await sendApiRequest('get', STATEMENT_PATH, { path });
   const body = { expectedTotalEur: totalEur };
-  await sendRequest('post', `${STATEMENT_PATH}/mark-ready`, { path, body });
+  await sendApiRequest('post', `${STATEMENT_PATH}/mark-ready`, { path, body });
 }
 
 async function submitFirstPeriod(project: DemoProject): Promise<void> {
-  const { sendRequest } = project.coordinator;
+  const { sendApiRequest } = project.coordinator;
   const path = { periodId: getFirstPeriodId(project) };
-  const { totalEur } = await sendRequest('get', '/periods/{periodId}/report', { path });
-  await sendRequest('post', '/periods/{periodId}/submit', {
+  const { totalEur } = await sendApiRequest('get', '/periods/{periodId}/report', { path });
+  await sendApiRequest('post', '/periods/{periodId}/submit', {
     path,
     body: { expectedTotalEur: totalEur },
   });
@@ -27,7 +27,7 @@ async function submitFirstPeriod(project: DemoProject): Promise<void> {
 
 /** Back pay for a year of the submitted period, which makes the app propose an adjustment. */
 function raiseAnnualCost(project: DemoProject, administrator: DemoPerson, person: DemoPerson) {
-  return administrator.sendRequest(
+  return administrator.sendApiRequest(
     'put',
     '/organisations/{orgId}/personnel-rates/{userId}/{year}',
     {
@@ -44,7 +44,7 @@ export async function createReports(people: DemoPeople, { gridx, heatloop }: Dem
     await markStatementReady(gridx, administrator);
   }
   await markStatementReady(gridx, tiago);
-  await marta.sendRequest('post', `${STATEMENT_PATH}/return`, {
+  await marta.sendApiRequest('post', `${STATEMENT_PATH}/return`, {
     path: { periodId: getFirstPeriodId(gridx), orgId: tiago.orgId },
     body: { comment: 'Please claim only the depreciation of the equipment, not its full price.' },
   });

@@ -21,16 +21,16 @@ async function createRequest(
   { requester, reply, finalAction, ...input }: DemoRequest,
 ) {
   const body = { ...APP_DETAILS, ...input };
-  const { id } = await requester.sendRequest('post', '/support-requests', { body });
+  const { id } = await requester.sendApiRequest('post', '/support-requests', { body });
   const path = { requestId: id };
   if (reply) {
-    await agent.sendRequest('post', '/support-requests/{requestId}/messages', {
+    await agent.sendApiRequest('post', '/support-requests/{requestId}/messages', {
       path,
       body: reply,
     });
   }
   if (finalAction) {
-    await agent.sendRequest('post', `/support-requests/{requestId}/${finalAction}`, { path });
+    await agent.sendApiRequest('post', `/support-requests/{requestId}/${finalAction}`, { path });
   }
 }
 

@@ -52,23 +52,23 @@ async function createMonth(project: DemoProject, details: MonthDetails): Promise
   const { person, approver, status } = details;
   const { key: month } = getNumberedItem(project.months, details.monthNumber);
   const path = { projectId: project.id, userId: person.id, month };
-  const draft = await person.sendRequest('put', MONTH_PATH, {
+  const draft = await person.sendApiRequest('put', MONTH_PATH, {
     path,
     body: { entries: createEntries(project, details), version: 0 },
   });
   if (status === 'draft') {
     return;
   }
-  const { version } = await person.sendRequest('post', `${MONTH_PATH}/submit`, {
+  const { version } = await person.sendApiRequest('post', `${MONTH_PATH}/submit`, {
     path,
     body: { version: draft.version },
   });
   if (status === 'approved') {
-    await approver.sendRequest('post', `${MONTH_PATH}/approve`, { path, body: { version } });
+    await approver.sendApiRequest('post', `${MONTH_PATH}/approve`, { path, body: { version } });
   } else if (status === 'returned') {
     const comment =
       'You were at the training course in the first week. Please take those days out.';
-    await approver.sendRequest('post', `${MONTH_PATH}/return`, {
+    await approver.sendApiRequest('post', `${MONTH_PATH}/return`, {
       path,
       body: { version, comment },
     });

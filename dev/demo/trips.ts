@@ -60,7 +60,7 @@ async function fileReport(
       ),
     ),
   );
-  const draft = await traveller.sendRequest('post', '/trips/{tripId}/expense-reports', {
+  const draft = await traveller.sendApiRequest('post', '/trips/{tripId}/expense-reports', {
     path: { tripId: trip.id },
     body: { items },
   });
@@ -68,16 +68,19 @@ async function fileReport(
     return;
   }
   const path = { reportId: draft.id };
-  const { version } = await traveller.sendRequest('post', '/expense-reports/{reportId}/submit', {
+  const { version } = await traveller.sendApiRequest('post', '/expense-reports/{reportId}/submit', {
     path,
     body: { version: draft.version },
   });
-  const { sendRequest } = details.administrator;
+  const { sendApiRequest } = details.administrator;
   if (status === 'approved') {
-    await sendRequest('post', '/expense-reports/{reportId}/approve', { path, body: { version } });
+    await sendApiRequest('post', '/expense-reports/{reportId}/approve', {
+      path,
+      body: { version },
+    });
   } else if (status === 'returned') {
     const comment = 'Please add the receipt for the conference fee.';
-    await sendRequest('post', '/expense-reports/{reportId}/return', {
+    await sendApiRequest('post', '/expense-reports/{reportId}/return', {
       path,
       body: { version, comment },
     });
@@ -87,7 +90,7 @@ async function fileReport(
 async function createTrip(backend: Backend, project: DemoProject, details: TripDetails) {
   const { destination, purpose, monthNumber, administrator, claims } = details;
   const startDate = addCalendarDays(getNumberedItem(project.months, monthNumber).startDate, 14);
-  const trip = await administrator.sendRequest('post', '/projects/{projectId}/trips', {
+  const trip = await administrator.sendApiRequest('post', '/projects/{projectId}/trips', {
     path: { projectId: project.id },
     body: {
       destination,

@@ -64,7 +64,7 @@ captureState('adjustments-earlier-documents', async (page) => {
 
 captureState('adjustments-blocked', async (page) => {
   const { coordinator, project, member } = await setUpChangedRate();
-  await coordinator.sendRequest(
+  await coordinator.sendApiRequest(
     'put',
     '/organisations/{orgId}/personnel-years/{userId}/{year}/outside-days',
     {

@@ -101,7 +101,7 @@ captureState('budget-exceeded', async (page) => {
   const project = await createProject(account);
   await createPartnerAdministrator(account, project);
   await createCostItem(account, project, { amount: '12345678.90' });
-  await account.sendRequest('put', '/projects/{projectId}/budget-plans/{orgId}', {
+  await account.sendApiRequest('put', '/projects/{projectId}/budget-plans/{orgId}', {
     path: { projectId: project.id, orgId: account.orgId },
     body: {
       costsEur: mapCategories((category) => (category === 'otherGoods' ? '10000000' : '0')),

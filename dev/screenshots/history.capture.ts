@@ -17,7 +17,7 @@ captureState('history-timesheet', async (page) => {
   const { member, project, timesheet } = await setUpReturnedMonth();
   const workPackage = { id: timesheet.entries[0]?.wpId ?? '' };
   const range = { startDate: '2025-03-05', endDate: '2025-03-21' };
-  await member.sendRequest('put', '/projects/{projectId}/timesheets/{userId}/{month}', {
+  await member.sendApiRequest('put', '/projects/{projectId}/timesheets/{userId}/{month}', {
     path: { projectId: project.id, userId: member.id, month: '2025-03' },
     body: { entries: createWeekdayEntries(workPackage, range, '7.5'), version: timesheet.version },
   });
@@ -48,7 +48,7 @@ captureState('history-pay', async (page) => {
 
 captureState('history-period', async (page) => {
   const account = getDemoAccount('coordinator');
-  const { items } = await account.sendRequest('get', '/projects', {});
+  const { items } = await account.sendApiRequest('get', '/projects', {});
   const periodId = items.find(({ acronym }) => acronym === 'GRIDX')?.periods[0]?.id ?? '';
   await openHistory(page, account, 'period', periodId);
   await getText(page, 'Period 1 report').waitFor();

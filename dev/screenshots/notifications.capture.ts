@@ -26,7 +26,7 @@ captureState('notifications-reminded', async (page) => {
 
 captureState('notifications-late-deliverables', async (page) => {
   const account = getDemoAccount('coordinator');
-  const { items } = await account.sendRequest('get', '/projects', {});
+  const { items } = await account.sendApiRequest('get', '/projects', {});
   const projectId = items.find(({ acronym }) => acronym === 'GRIDX')?.id;
   await openApp(page, { account, link: `deliverables?projectId=${projectId}` });
   await getButton(page, 'Remind').waitFor();
@@ -34,7 +34,7 @@ captureState('notifications-late-deliverables', async (page) => {
 
 captureState('notifications-late-statements', async (page) => {
   const account = getDemoAccount('coordinator');
-  const { items } = await account.sendRequest('get', '/projects', {});
+  const { items } = await account.sendApiRequest('get', '/projects', {});
   const period = items.find(({ acronym }) => acronym === 'GRIDX')?.periods[0];
   const link = `period-report?projectId=${period?.projectId}&periodId=${period?.id}`;
   await openApp(page, { account, link });

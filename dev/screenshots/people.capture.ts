@@ -122,7 +122,7 @@ captureState('people-partner-pic', async (page) => {
 captureState('people-partner-outdated', async (page) => {
   const { account, project } = await openOwnPartner(page);
   await pressButton(page, /^Funding rate/);
-  await account.sendRequest('patch', '/projects/{projectId}/partners/{orgId}', {
+  await account.sendApiRequest('patch', '/projects/{projectId}/partners/{orgId}', {
     path: { projectId: project.id, orgId: account.orgId },
     body: { fundingRate: '0.70' },
   });

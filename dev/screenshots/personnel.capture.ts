@@ -26,7 +26,7 @@ async function openDetails(
   personnelCostMethod: 'annual' | 'reportingPeriod' = 'annual',
 ) {
   const { account, project, member } = await setUpHalfTime();
-  await account.sendRequest('patch', '/projects/{projectId}/partners/{orgId}', {
+  await account.sendApiRequest('patch', '/projects/{projectId}/partners/{orgId}', {
     path: { projectId: project.id, orgId: account.orgId },
     body: { personnelCostMethod },
   });

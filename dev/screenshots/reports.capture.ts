@@ -76,7 +76,7 @@ async function setUpConsortium() {
   }
   const returnedPartner = await createReadyPartner('Maravel Islands', '96418.75');
   const readyPartner = await createReadyPartner('Brenholt Tech', '12345678.90');
-  await coordinator.sendRequest('post', '/periods/{periodId}/statements/{orgId}/return', {
+  await coordinator.sendApiRequest('post', '/periods/{periodId}/statements/{orgId}/return', {
     path: { periodId: getPeriodId(project), orgId: returnedPartner.orgId },
     body: { comment: 'The ferry invoice belongs under travel, not subcontracting.' },
   });

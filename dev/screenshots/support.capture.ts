@@ -81,9 +81,13 @@ captureState('support-reply-refused', async (page) => {
   await getButton(page, 'Send').waitFor();
   await page.context().setOffline(true);
   await sendReply(page, 'I found the difference.');
-  await getDemoAccount('supportAgent').sendRequest('post', '/support-requests/{requestId}/close', {
-    path: { requestId },
-  });
+  await getDemoAccount('supportAgent').sendApiRequest(
+    'post',
+    '/support-requests/{requestId}/close',
+    {
+      path: { requestId },
+    },
+  );
   await page.context().setOffline(false);
   await getText(page, 'Not sent').waitFor();
 });

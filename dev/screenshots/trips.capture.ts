@@ -23,7 +23,7 @@ const PDF_RENDER_DELAY_MS = 2000;
 
 async function openDemoTrips(page: Page, loginName: DemoLoginName, acronym = 'GRIDX') {
   const account = getDemoAccount(loginName);
-  const { items } = await account.sendRequest('get', '/projects', {});
+  const { items } = await account.sendApiRequest('get', '/projects', {});
   const project = items.find((item) => item.acronym === acronym);
   await openApp(page, { account, link: `trips?projectId=${project?.id}` });
   await getText(page, 'Add trip').waitFor();
@@ -74,7 +74,7 @@ captureState('trips-associated-partner', async (page) => {
   const coordinator = await createAdministrator();
   const project = await createProject(coordinator);
   const account = await createPartnerAdministrator(coordinator, project);
-  await coordinator.sendRequest('patch', '/projects/{projectId}/partners/{orgId}', {
+  await coordinator.sendApiRequest('patch', '/projects/{projectId}/partners/{orgId}', {
     path: { projectId: project.id, orgId: account.orgId },
     body: { kind: 'associated' },
   });
@@ -138,7 +138,7 @@ captureState('trips-report-upload-failed', async (page) => {
 
 captureState('trips-report-conflict', async (page) => {
   const { account, report } = await openNewReport(page);
-  await account.sendRequest('put', '/expense-reports/{reportId}', {
+  await account.sendApiRequest('put', '/expense-reports/{reportId}', {
     path: { reportId: report.id },
     body: { version: report.version, items: [createExpenseItem({ amount: '310.00' })] },
   });
@@ -149,7 +149,7 @@ captureState('trips-report-conflict', async (page) => {
 captureState('trips-report-blocked', async (page) => {
   const { account, project, trip } = await openNewReport(page);
   const colleague = await createStaffMember(account, project, { displayName: 'Jonas Weber' });
-  await account.sendRequest('put', '/trips/{tripId}', {
+  await account.sendApiRequest('put', '/trips/{tripId}', {
     path: { tripId: trip.id },
     body: { ...trip, travellerIds: [colleague.id] },
   });

@@ -17,7 +17,7 @@ function createRequestSender(apiUrl: string, accessToken?: string) {
     headers: { Authorization: accessToken && `Bearer ${accessToken}` },
   });
 
-  return async function sendRequest<Method extends HttpMethod, Path extends ApiPath<Method>>(
+  return async function sendApiRequest<Method extends HttpMethod, Path extends ApiPath<Method>>(
     method: Method,
     path: Path,
     parts: RequestParts<Method, Path> & UntypedRequestParts,
@@ -39,22 +39,22 @@ export interface ApiAccount {
   id: string;
   email: string;
   accessToken: string;
-  sendRequest: ReturnType<typeof createRequestSender>;
+  sendApiRequest: ReturnType<typeof createRequestSender>;
 }
 
 export function createApiAccount(
   { apiUrl }: Backend,
-  { id, email, accessToken }: Omit<ApiAccount, 'sendRequest'>,
+  { id, email, accessToken }: Omit<ApiAccount, 'sendApiRequest'>,
 ): ApiAccount {
-  return { id, email, accessToken, sendRequest: createRequestSender(apiUrl, accessToken) };
+  return { id, email, accessToken, sendApiRequest: createRequestSender(apiUrl, accessToken) };
 }
 
 /** Signs in as any user does: with the code that the server emails to the SMTP sink. */
 export async function signInAccount(backend: Backend, email: string): Promise<ApiAccount> {
-  const sendRequest = createRequestSender(backend.apiUrl);
-  await sendRequest('post', '/auth/session', { body: { email } });
+  const sendApiRequest = createRequestSender(backend.apiUrl);
+  await sendApiRequest('post', '/auth/session', { body: { email } });
   const code = await readSignInCode(backend.mailboxPath, email);
-  const { accessToken, user } = await sendRequest('post', '/auth/verify', {
+  const { accessToken, user } = await sendApiRequest('post', '/auth/verify', {
     body: { email, code },
   });
   return createApiAccount(backend, { id: user.id, email, accessToken });

@@ -5,6 +5,6 @@ import { runServerCommand, type Backend } from './backend';
 export async function appointSupportAgent(backend: Backend, email: string): Promise<ApiAccount> {
   await runServerCommand(backend.databaseUrl, 'grantSupportAgent', email);
   const agent = await signInAccount(backend, email);
-  await agent.sendRequest('patch', '/me', { body: { displayName: 'Inês Carvalho' } });
+  await agent.sendApiRequest('patch', '/me', { body: { displayName: 'Inês Carvalho' } });
   return agent;
 }

@@ -14,7 +14,7 @@ export async function uploadAttachment(
   owner: ApiAccount,
   { fileName, mimeType, content }: FileContent,
 ): Promise<string> {
-  const { id, uploadUrl } = await owner.sendRequest('post', '/attachments', {
+  const { id, uploadUrl } = await owner.sendApiRequest('post', '/attachments', {
     body: { fileName, mimeType, sizeBytes: content.length },
   });
   const response = await fetch(apiUrl + uploadUrl, {

@@ -40,7 +40,7 @@ async function openCoordinatorApp(page: Page, screenPath?: string) {
     throw new Error('Expected demoAccounts.coordinator from the global set-up');
   }
   const account = createApiAccount(backend, demoAccounts.coordinator);
-  const { items } = await account.sendRequest('get', '/projects', {});
+  const { items } = await account.sendApiRequest('get', '/projects', {});
   await openApp(page, { account, link: screenPath && `${screenPath}?projectId=${items[0]?.id}` });
 }
 

@@ -22,8 +22,8 @@ export async function createAdministrator({
   shortName = 'Nordvik Energy',
 } = {}): Promise<MemberAccount> {
   const account = await createAccount();
-  await account.sendRequest('patch', '/me', { body: { displayName } });
-  const organisation = await account.sendRequest('post', '/organisations', {
+  await account.sendApiRequest('patch', '/me', { body: { displayName } });
+  const organisation = await account.sendApiRequest('post', '/organisations', {
     body: { legalName, shortName, country: 'SE' },
   });
   return { ...account, orgId: organisation.id };

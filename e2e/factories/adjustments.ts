@@ -33,18 +33,18 @@ export async function setUpChangedRate() {
 
 /** In period 2, for period 1. */
 export function createAdjustment(
-  { sendRequest }: MemberAccount,
+  { sendApiRequest }: MemberAccount,
   project: Project,
   input: Omit<Schema<'CostAdjustmentInput'>, 'adjustedPeriodId'>,
 ) {
-  return sendRequest('post', '/periods/{periodId}/adjustments', {
+  return sendApiRequest('post', '/periods/{periodId}/adjustments', {
     path: { periodId: getPeriodId(project, 2) },
     body: { ...input, adjustedPeriodId: getPeriodId(project) },
   });
 }
 
-export function reopenPeriod({ sendRequest }: MemberAccount, project: Project) {
-  return sendRequest('post', '/periods/{periodId}/reopen', {
+export function reopenPeriod({ sendApiRequest }: MemberAccount, project: Project) {
+  return sendApiRequest('post', '/periods/{periodId}/reopen', {
     path: { periodId: getPeriodId(project) },
     body: { reason: 'The project officer asked us to correct the personnel costs.' },
   });

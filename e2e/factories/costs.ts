@@ -7,7 +7,7 @@ export function setAnnualCost(
   person: { id: string },
   { year = 2025, annualCostEur = '64500.00' } = {},
 ) {
-  return administrator.sendRequest(
+  return administrator.sendApiRequest(
     'put',
     '/organisations/{orgId}/personnel-rates/{userId}/{year}',
     { path: { orgId: administrator.orgId, userId: person.id, year }, body: { annualCostEur } },
@@ -20,7 +20,7 @@ export function createCostItem(
   project: Schema<'Project'>,
   overrides: Partial<Schema<'CostItemInput'>> = {},
 ) {
-  return administrator.sendRequest('post', '/projects/{projectId}/cost-items', {
+  return administrator.sendApiRequest('post', '/projects/{projectId}/cost-items', {
     path: { projectId: project.id },
     body: {
       category: 'otherGoods',

@@ -12,7 +12,7 @@ export async function findEmailedLink(address: string): Promise<string | undefin
 export async function setUpReturnedMonth() {
   const scenario = await setUpSubmittedMonth();
   const { projectId, userId, monthKey, version } = scenario.timesheet;
-  const timesheet = await scenario.administrator.sendRequest(
+  const timesheet = await scenario.administrator.sendApiRequest(
     'post',
     '/projects/{projectId}/timesheets/{userId}/{month}/return',
     {

@@ -6,13 +6,13 @@ interface ProjectReference {
 }
 
 export function createPartnerInvite(coordinator: ApiAccount, project: ProjectReference) {
-  return coordinator.sendRequest('post', '/projects/{projectId}/invites', {
+  return coordinator.sendApiRequest('post', '/projects/{projectId}/invites', {
     path: { projectId: project.id },
   });
 }
 
 export function createStaffInvite(administrator: MemberAccount, project?: ProjectReference) {
-  return administrator.sendRequest('post', '/organisations/{orgId}/invites', {
+  return administrator.sendApiRequest('post', '/organisations/{orgId}/invites', {
     path: { orgId: administrator.orgId },
     body: { projectId: project?.id },
   });
@@ -25,11 +25,11 @@ export async function createStaffMember(
   { displayName = 'Jonas Weber', canApprove = false } = {},
 ): Promise<MemberAccount> {
   const account = await createAccount();
-  await account.sendRequest('patch', '/me', { body: { displayName } });
+  await account.sendApiRequest('patch', '/me', { body: { displayName } });
   const { code } = await createStaffInvite(administrator, project);
-  await account.sendRequest('post', '/invites/accept', { body: { code } });
+  await account.sendApiRequest('post', '/invites/accept', { body: { code } });
   if (project && canApprove) {
-    await administrator.sendRequest('put', '/projects/{projectId}/team/{userId}', {
+    await administrator.sendApiRequest('put', '/projects/{projectId}/team/{userId}', {
       path: { projectId: project.id, userId: account.id },
       body: { canApprove },
     });
@@ -45,12 +45,12 @@ export async function createPartnerAdministrator(
 ): Promise<MemberAccount> {
   const administrator = await createAdministrator({ displayName, legalName, shortName });
   const { code } = await createPartnerInvite(coordinator, project);
-  await administrator.sendRequest('post', '/invites/accept', { body: { code } });
+  await administrator.sendApiRequest('post', '/invites/accept', { body: { code } });
   return administrator;
 }
 
 export function deactivateMember(administrator: MemberAccount, member: MemberAccount) {
-  return administrator.sendRequest('patch', '/organisations/{orgId}/members/{userId}', {
+  return administrator.sendApiRequest('patch', '/organisations/{orgId}/members/{userId}', {
     path: { orgId: member.orgId, userId: member.id },
     body: { isActive: false },
   });

@@ -12,7 +12,7 @@ export function setEmployments(
   body: Schema<'EmploymentsInput'>,
 ) {
   const path = { orgId: administrator.orgId, userId: person.id };
-  return administrator.sendRequest('put', '/organisations/{orgId}/employments/{userId}', {
+  return administrator.sendApiRequest('put', '/organisations/{orgId}/employments/{userId}', {
     path,
     body,
   });

@@ -7,7 +7,7 @@ export function createWorkPackage(
   project: Schema<'Project'>,
   overrides: Partial<Schema<'WorkPackageInput'>> = {},
 ) {
-  return coordinator.sendRequest('post', '/projects/{projectId}/work-packages', {
+  return coordinator.sendApiRequest('post', '/projects/{projectId}/work-packages', {
     path: { projectId: project.id },
     body: {
       number: 1,
@@ -26,7 +26,7 @@ export function createDeliverable(
   project: Schema<'Project'>,
   overrides: Partial<Schema<'DeliverableInput'>> = {},
 ) {
-  return coordinator.sendRequest('post', '/projects/{projectId}/deliverables', {
+  return coordinator.sendApiRequest('post', '/projects/{projectId}/deliverables', {
     path: { projectId: project.id },
     body: {
       kind: 'deliverable',

@@ -6,7 +6,7 @@ export function createProject(
   coordinator: ApiAccount,
   overrides: Partial<Schema<'ProjectInput'>> = {},
 ) {
-  return coordinator.sendRequest('post', '/projects', {
+  return coordinator.sendApiRequest('post', '/projects', {
     body: {
       acronym: 'GRIDX',
       title: 'Flexible grids for island communities',

@@ -13,26 +13,32 @@ export function getPeriodId(project: Project, periodIndex = 1): string {
 }
 
 export async function markStatementReady(
-  { sendRequest, orgId }: MemberAccount,
+  { sendApiRequest, orgId }: MemberAccount,
   project: Project,
   periodIndex = 1,
 ) {
   const path = { periodId: getPeriodId(project, periodIndex), orgId };
-  const { totalEur } = await sendRequest('get', '/periods/{periodId}/statements/{orgId}', { path });
-  return sendRequest('post', '/periods/{periodId}/statements/{orgId}/mark-ready', {
+  const { totalEur } = await sendApiRequest('get', '/periods/{periodId}/statements/{orgId}', {
+    path,
+  });
+  return sendApiRequest('post', '/periods/{periodId}/statements/{orgId}/mark-ready', {
     path,
     body: { expectedTotalEur: totalEur },
   });
 }
 
 /** Leaves out every partner whose statement is not ready. */
-export async function submitPeriod({ sendRequest }: ApiAccount, project: Project, periodIndex = 1) {
+export async function submitPeriod(
+  { sendApiRequest }: ApiAccount,
+  project: Project,
+  periodIndex = 1,
+) {
   const path = { periodId: getPeriodId(project, periodIndex) };
-  const report = await sendRequest('get', '/periods/{periodId}/report', { path });
+  const report = await sendApiRequest('get', '/periods/{periodId}/report', { path });
   const excludedOrgIds = report.statements
     .filter(({ status }) => status !== 'ready')
     .map(({ orgId }) => orgId);
-  return sendRequest('post', '/periods/{periodId}/submit', {
+  return sendApiRequest('post', '/periods/{periodId}/submit', {
     path,
     body: { expectedTotalEur: report.readyTotalEur, excludedOrgIds },
   });

@@ -5,7 +5,7 @@ export function createSupportRequest(
   requester: ApiAccount,
   overrides: Partial<Schema<'SupportRequestInput'>> = {},
 ) {
-  return requester.sendRequest('post', '/support-requests', {
+  return requester.sendApiRequest('post', '/support-requests', {
     body: {
       subject: 'Exchange rate',
       category: 'costs',
@@ -23,5 +23,5 @@ export function createSupportMessage(
   body: Schema<'SupportMessageInput'>,
 ) {
   const path = { requestId };
-  return author.sendRequest('post', '/support-requests/{requestId}/messages', { path, body });
+  return author.sendApiRequest('post', '/support-requests/{requestId}/messages', { path, body });
 }

@@ -29,7 +29,7 @@ export function createWeekdayEntries(
 }
 
 export function createDraftTimesheet(options: TimesheetOptions) {
-  return options.member.sendRequest('put', MONTH_PATH, {
+  return options.member.sendApiRequest('put', MONTH_PATH, {
     path: getPathParams(options),
     body: { entries: options.entries, version: 0 },
   });
@@ -37,7 +37,7 @@ export function createDraftTimesheet(options: TimesheetOptions) {
 
 export async function createSubmittedTimesheet(options: TimesheetOptions) {
   const { version } = await createDraftTimesheet(options);
-  return options.member.sendRequest('post', `${MONTH_PATH}/submit`, {
+  return options.member.sendApiRequest('post', `${MONTH_PATH}/submit`, {
     path: getPathParams(options),
     body: { version },
   });
@@ -47,7 +47,7 @@ export async function createApprovedTimesheet(
   options: TimesheetOptions & { approver: ApiAccount },
 ) {
   const { version } = await createSubmittedTimesheet(options);
-  return options.approver.sendRequest('post', `${MONTH_PATH}/approve`, {
+  return options.approver.sendApiRequest('post', `${MONTH_PATH}/approve`, {
     path: getPathParams(options),
     body: { version },
   });
@@ -57,7 +57,7 @@ export async function createReturnedTimesheet(
   options: TimesheetOptions & { approver: ApiAccount; comment: string },
 ) {
   const { version } = await createSubmittedTimesheet(options);
-  return options.approver.sendRequest('post', `${MONTH_PATH}/return`, {
+  return options.approver.sendApiRequest('post', `${MONTH_PATH}/return`, {
     path: getPathParams(options),
     body: { version, comment: options.comment },
   });

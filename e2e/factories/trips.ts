@@ -9,7 +9,7 @@ export function createTrip(
   project: { id: string },
   overrides: Partial<Schema<'TripInput'>> = {},
 ) {
-  return creator.sendRequest('post', '/projects/{projectId}/trips', {
+  return creator.sendApiRequest('post', '/projects/{projectId}/trips', {
     path: { projectId: project.id },
     body: {
       destination: 'Brno, Czechia',
@@ -38,7 +38,7 @@ export function createDraftReport(
   trip: { id: string },
   items = [createExpenseItem()],
 ) {
-  return filer.sendRequest('post', '/trips/{tripId}/expense-reports', {
+  return filer.sendApiRequest('post', '/trips/{tripId}/expense-reports', {
     path: { tripId: trip.id },
     body: { items },
   });
@@ -50,14 +50,14 @@ export async function createSubmittedReport(
   items?: ItemInput[],
 ) {
   const { id, version } = await createDraftReport(filer, trip, items);
-  return filer.sendRequest('post', '/expense-reports/{reportId}/submit', {
+  return filer.sendApiRequest('post', '/expense-reports/{reportId}/submit', {
     path: { reportId: id },
     body: { version },
   });
 }
 
 export function approveReport(approver: ApiAccount, { id, version }: Schema<'ExpenseReport'>) {
-  return approver.sendRequest('post', '/expense-reports/{reportId}/approve', {
+  return approver.sendApiRequest('post', '/expense-reports/{reportId}/approve', {
     path: { reportId: id },
     body: { version },
   });

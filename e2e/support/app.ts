@@ -18,7 +18,9 @@ export async function openApp(page: Page, { account, link = '' }: Options = {}):
   const storedValues: Record<string, string> = { [API_URL_STORAGE_KEY]: backend.apiUrl };
   if (account) {
     storedValues[TOKEN_STORAGE_KEY] = account.accessToken;
-    storedValues[PROFILE_STORAGE_KEY] = JSON.stringify(await account.sendRequest('get', '/me', {}));
+    storedValues[PROFILE_STORAGE_KEY] = JSON.stringify(
+      await account.sendApiRequest('get', '/me', {}),
+    );
   }
 
   // Storage belongs to an origin, so some document of the preview must be open to write it.

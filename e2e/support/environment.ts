@@ -4,7 +4,7 @@ import type { Backend } from '../../dev/stack/backend';
 export interface TestEnvironment {
   backend: Backend;
   previewUrl: string;
-  demoAccounts: Record<string, Omit<ApiAccount, 'sendRequest'>>;
+  demoAccounts: Record<string, Omit<ApiAccount, 'sendApiRequest'>>;
 }
 
 // Playwright's workers inherit the environment variables that the global set-up sets.

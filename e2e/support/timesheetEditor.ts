@@ -30,7 +30,7 @@ export function openMonth(
 }
 
 export function readServerCopy({ member, project }: MemberOnProject, month: string) {
-  return member.sendRequest('get', '/projects/{projectId}/timesheets/{userId}/{month}', {
+  return member.sendApiRequest('get', '/projects/{projectId}/timesheets/{userId}/{month}', {
     path: { projectId: project.id, userId: member.id, month },
   });
 }

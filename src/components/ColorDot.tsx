@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getCategoryColor } from '../theme/colors';
+import { getChartColor } from '../theme/colors';
 import { usePalette } from '../theme/theme';
 
 type Props = {
@@ -8,7 +8,7 @@ type Props = {
 };
 
 export function ColorDot({ colorIndex }: Props) {
-  const backgroundColor = getCategoryColor(usePalette(), colorIndex);
+  const backgroundColor = getChartColor(usePalette(), colorIndex);
   return <View style={[styles.dot, { backgroundColor }]} />;
 }
 

@@ -2,7 +2,7 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
 import type { AttachedFile } from '../lib/attachedFile';
 import { uploadAttachment } from '../lib/fileTransfer';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
 type Adjustment = Schema<'CostAdjustment'>;
@@ -23,7 +23,7 @@ interface AdjustmentSource {
 function getAdjustmentsQuery(periodId: string) {
   return queryOptions({
     queryKey: ['adjustments', periodId],
-    queryFn: () => sendRequest('get', '/periods/{periodId}/adjustments', { path: { periodId } }),
+    queryFn: () => sendApiRequest('get', '/periods/{periodId}/adjustments', { path: { periodId } }),
   });
 }
 

@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
 const PLAN_PATH = '/projects/{projectId}/budget-plans/{orgId}';
@@ -18,8 +18,8 @@ export function useBudget(projectId: string, orgId: string | undefined) {
     queryKey: ['budgets', projectId, orgId],
     queryFn: (): Promise<Budget> =>
       orgId === undefined
-        ? sendRequest('get', '/projects/{projectId}/budget', { path: { projectId } })
-        : sendRequest('get', '/projects/{projectId}/budget/{orgId}', {
+        ? sendApiRequest('get', '/projects/{projectId}/budget', { path: { projectId } })
+        : sendApiRequest('get', '/projects/{projectId}/budget/{orgId}', {
             path: { projectId, orgId },
           }),
   });
@@ -28,7 +28,7 @@ export function useBudget(projectId: string, orgId: string | undefined) {
 function getBudgetPlanQuery({ projectId, orgId }: BudgetKey) {
   return queryOptions({
     queryKey: ['budgetPlans', projectId, orgId],
-    queryFn: () => sendRequest('get', PLAN_PATH, { path: { projectId, orgId } }),
+    queryFn: () => sendApiRequest('get', PLAN_PATH, { path: { projectId, orgId } }),
   });
 }
 

@@ -2,7 +2,7 @@ import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-
 import type { Schema } from '../lib/apiContract';
 import type { AttachedFile } from '../lib/attachedFile';
 import { uploadAttachment } from '../lib/fileTransfer';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
 type CostItem = Schema<'CostItem'>;
@@ -13,7 +13,7 @@ function getCostItemQuery(costItemId: string | undefined) {
   return queryOptions({
     queryKey: ['costItem', costItemId],
     queryFn: costItemId
-      ? () => sendRequest('get', '/cost-items/{costItemId}', { path: { costItemId } })
+      ? () => sendApiRequest('get', '/cost-items/{costItemId}', { path: { costItemId } })
       : skipToken,
     // The form takes its values from the first result, which must not be an old one.
     gcTime: 0,
@@ -24,7 +24,7 @@ export function useCostItems(projectId: string, periodId: string) {
   return useQuery({
     queryKey: ['costItems', projectId, periodId],
     queryFn: () =>
-      sendRequest('get', '/projects/{projectId}/cost-items', {
+      sendApiRequest('get', '/projects/{projectId}/cost-items', {
         path: { projectId },
         query: { periodId },
       }),

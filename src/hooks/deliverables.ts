@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 type Deliverable = Schema<'Deliverable'>;
@@ -11,7 +11,7 @@ function getDeliverablesQuery(projectId: string) {
   return queryOptions({
     queryKey: ['deliverables', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/deliverables', { path: { projectId } }))
+      (await sendApiRequest('get', '/projects/{projectId}/deliverables', { path: { projectId } }))
         .items,
     ...PERSISTED_QUERY_OPTIONS,
   });

@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import { cacheOwnReport } from './tripQueries';
 
@@ -9,7 +9,7 @@ type Report = Schema<'ExpenseReport'>;
 function getReportQuery(reportId: string) {
   return queryOptions({
     queryKey: ['expenseReports', reportId],
-    queryFn: () => sendRequest('get', '/expense-reports/{reportId}', { path: { reportId } }),
+    queryFn: () => sendApiRequest('get', '/expense-reports/{reportId}', { path: { reportId } }),
   });
 }
 
@@ -27,7 +27,8 @@ export function usePendingReports({ id: projectId, canApprove }: Schema<'Project
   return useQuery({
     queryKey: ['pendingExpenseReports', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/pending-expense-reports', { path })).items,
+      (await sendApiRequest('get', '/projects/{projectId}/pending-expense-reports', { path }))
+        .items,
     enabled: canApprove,
   });
 }

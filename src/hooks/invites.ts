@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import { useOrganisationId } from './organisations';
 import { refreshProfile } from './session';
@@ -11,7 +11,7 @@ function getPartnerInvitesQuery(projectId: string) {
   return queryOptions({
     queryKey: ['invites', 'partner', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/invites', { path: { projectId } })).items,
+      (await sendApiRequest('get', '/projects/{projectId}/invites', { path: { projectId } })).items,
   });
 }
 
@@ -19,7 +19,7 @@ function getStaffInvitesQuery(orgId: string) {
   return queryOptions({
     queryKey: ['invites', 'staff', orgId],
     queryFn: async () =>
-      (await sendRequest('get', '/organisations/{orgId}/invites', { path: { orgId } })).items,
+      (await sendApiRequest('get', '/organisations/{orgId}/invites', { path: { orgId } })).items,
   });
 }
 
@@ -71,7 +71,7 @@ export function useRevokeInvite() {
 
 export function usePreviewInvite() {
   return useMutation({
-    mutationFn: (body: { code: string }) => sendRequest('post', '/invites/preview', { body }),
+    mutationFn: (body: { code: string }) => sendApiRequest('post', '/invites/preview', { body }),
   });
 }
 

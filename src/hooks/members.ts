@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 import { useOrganisationId } from './organisations';
 
@@ -8,7 +8,7 @@ function getMemberListQuery(orgId: string) {
   return queryOptions({
     queryKey: ['members', orgId],
     queryFn: async () =>
-      (await sendRequest('get', '/organisations/{orgId}/members', { path: { orgId } })).items,
+      (await sendApiRequest('get', '/organisations/{orgId}/members', { path: { orgId } })).items,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }

@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 const REMINDERS_PATH = '/projects/{projectId}/reminders/{subject}';
@@ -9,7 +9,7 @@ export type ReminderPath = { projectId: string; subject: Schema<'ReminderSubject
 
 const emailPreferencesQuery = queryOptions({
   queryKey: ['emailPreferences'],
-  queryFn: () => sendRequest('get', '/me/email-preferences', {}),
+  queryFn: () => sendApiRequest('get', '/me/email-preferences', {}),
   ...PERSISTED_QUERY_OPTIONS,
 });
 
@@ -29,7 +29,7 @@ export function useUpdateEmailPreferences() {
 export function useReminders(path: ReminderPath) {
   return useQuery({
     queryKey: ['reminders', path.projectId, path.subject],
-    queryFn: async () => (await sendRequest('get', REMINDERS_PATH, { path })).items,
+    queryFn: async () => (await sendApiRequest('get', REMINDERS_PATH, { path })).items,
   });
 }
 

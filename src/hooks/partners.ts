@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 const PARTNER_PATH = '/projects/{projectId}/partners/{orgId}';
@@ -9,7 +9,8 @@ function getPartnersQuery(projectId: string) {
   return queryOptions({
     queryKey: ['partners', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/partners', { path: { projectId } })).items,
+      (await sendApiRequest('get', '/projects/{projectId}/partners', { path: { projectId } }))
+        .items,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }
@@ -38,7 +39,7 @@ export function useMethodComparison(projectId: string, orgId: string) {
   return useQuery({
     queryKey: ['methodComparison', projectId, orgId],
     queryFn: async () =>
-      (await sendRequest('get', `${PARTNER_PATH}/method-comparison`, { path })).items,
+      (await sendApiRequest('get', `${PARTNER_PATH}/method-comparison`, { path })).items,
   });
 }
 
@@ -47,7 +48,7 @@ export function useTeam(projectId: string) {
   return useQuery({
     queryKey: ['team', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/team', { path: { projectId } })).items,
+      (await sendApiRequest('get', '/projects/{projectId}/team', { path: { projectId } })).items,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }

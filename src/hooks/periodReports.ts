@@ -1,13 +1,13 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { RequestBody } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
 function getPeriodReportQuery(periodId: string, submission?: string) {
   return queryOptions({
     queryKey: ['periodReports', periodId, submission],
     queryFn: () =>
-      sendRequest('get', '/periods/{periodId}/report', {
+      sendApiRequest('get', '/periods/{periodId}/report', {
         path: { periodId },
         query: { submission: submission ? Number(submission) : undefined },
       }),

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import { useOrganisationId } from './organisations';
 
@@ -21,7 +21,7 @@ export function useMemberRates(year: number) {
     queryKey: [QUERY_KEY, orgId, year],
     queryFn: async () => {
       const parts = { path: { orgId }, query: { year } };
-      return (await sendRequest('get', '/organisations/{orgId}/personnel-rates', parts)).items;
+      return (await sendApiRequest('get', '/organisations/{orgId}/personnel-rates', parts)).items;
     },
   });
 }

@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import { useOrganisationId } from './organisations';
 
@@ -17,7 +17,7 @@ function toPath({ orgId, userId, year }: PersonYearKey): PersonYearKey {
 function getPersonnelYearQuery(key: PersonYearKey) {
   return queryOptions({
     queryKey: ['personnelYears', key.orgId, key.userId, key.year],
-    queryFn: () => sendRequest('get', YEAR_PATH, { path: toPath(key) }),
+    queryFn: () => sendApiRequest('get', YEAR_PATH, { path: toPath(key) }),
   });
 }
 

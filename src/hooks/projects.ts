@@ -1,18 +1,18 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 export const projectListQuery = queryOptions({
   queryKey: ['projects'],
-  queryFn: async () => (await sendRequest('get', '/projects', {})).items,
+  queryFn: async () => (await sendApiRequest('get', '/projects', {})).items,
   ...PERSISTED_QUERY_OPTIONS,
 });
 
 function getProjectQuery(projectId: string) {
   return queryOptions({
     queryKey: ['projects', projectId],
-    queryFn: () => sendRequest('get', '/projects/{projectId}', { path: { projectId } }),
+    queryFn: () => sendApiRequest('get', '/projects/{projectId}', { path: { projectId } }),
     // The list holds whole projects, so a project opens at once, and offline too.
     initialData: () =>
       queryClient.getQueryData(projectListQuery.queryKey)?.find(({ id }) => id === projectId),

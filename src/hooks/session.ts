@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { RequestBody, Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { terminateSession, activateSession, storeProfile } from '../store/sessionStore';
 
 /** Screens read the user from here, so that they keep it while they unmount after sign-out. */
@@ -16,7 +16,7 @@ export function useCurrentUser(): Schema<'User'> {
 }
 
 export async function refreshProfile(): Promise<Schema<'User'>> {
-  const user = await sendRequest('get', '/me', {});
+  const user = await sendApiRequest('get', '/me', {});
   await storeProfile(user);
   return user;
 }
@@ -33,14 +33,14 @@ export function useProfileRefresh(userId: string | undefined): void {
 export function useRequestSignInCode() {
   return useMutation({
     mutationFn: (body: RequestBody<'post', '/auth/session'>) =>
-      sendRequest('post', '/auth/session', { body }),
+      sendApiRequest('post', '/auth/session', { body }),
   });
 }
 
 export function useVerifySignInCode() {
   return useMutation({
     mutationFn: async (body: RequestBody<'post', '/auth/verify'>) =>
-      activateSession(await sendRequest('post', '/auth/verify', { body })),
+      activateSession(await sendApiRequest('post', '/auth/verify', { body })),
   });
 }
 
@@ -55,7 +55,7 @@ export function useSignOut() {
   return useMutation({
     mutationFn() {
       // Signing out must work offline. A token that was not revoked is deleted here, and expires.
-      sendRequest('delete', '/auth/session', {}).catch(() => {});
+      sendApiRequest('delete', '/auth/session', {}).catch(() => {});
       return terminateSession('signedOut');
     },
   });

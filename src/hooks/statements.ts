@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 
 const STATEMENT_PATH = '/periods/{periodId}/statements/{orgId}';
@@ -15,7 +15,7 @@ function getStatementQuery({ periodId, orgId, submission }: StatementParams) {
   return queryOptions({
     queryKey: ['statements', periodId, orgId, submission],
     queryFn: () =>
-      sendRequest('get', STATEMENT_PATH, {
+      sendApiRequest('get', STATEMENT_PATH, {
         path: { periodId, orgId },
         query: { submission: submission ? Number(submission) : undefined },
       }),

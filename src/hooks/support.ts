@@ -1,6 +1,6 @@
 import type { SupportStatus } from '@consorta/domain/supportStatus';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import {
   getSupportRequestQuery,
@@ -29,7 +29,7 @@ export function useSupportQueue(status: QueueFilter, search: string) {
   return useInfiniteQuery({
     queryKey: ['supportQueue', status, search],
     queryFn: ({ pageParam: cursor }) =>
-      sendRequest('get', '/support-queue', { query: { status, search, cursor } }),
+      sendApiRequest('get', '/support-queue', { query: { status, search, cursor } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     // The counts stay in view while another filter loads.

@@ -1,7 +1,7 @@
 import { getMessageAction, getNextSupportStatus } from '@consorta/domain/supportStatus';
 import { queryOptions } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 import { setPersistedQueryData } from '../offline/persistedQueries';
 
@@ -13,7 +13,7 @@ const THREAD_POLLING_INTERVAL_MS = 5000;
 /** The user's own requests, with their threads. Other people's requests are never persisted. */
 export const supportRequestListQuery = queryOptions({
   queryKey: ['supportRequests'],
-  queryFn: async () => (await sendRequest('get', '/support-requests', {})).items,
+  queryFn: async () => (await sendApiRequest('get', '/support-requests', {})).items,
   refetchInterval: LIST_POLLING_INTERVAL_MS,
   ...PERSISTED_QUERY_OPTIONS,
 });
@@ -49,7 +49,7 @@ export function getSupportRequestQuery(requestId: string) {
     queryKey: ['supportRequests', requestId],
     async queryFn() {
       const path = { requestId };
-      const request = await sendRequest('get', '/support-requests/{requestId}', { path });
+      const request = await sendApiRequest('get', '/support-requests/{requestId}', { path });
       updateListEntry(request);
       return request;
     },

@@ -1,13 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { RequestBody, Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { queryClient } from '../lib/queryClient';
 import { getTimesheetQuery, TIMESHEET_PATH, type TimesheetPath } from './timesheetQueries';
 
 export function useTimesheetOverview(projectId: string) {
   return useQuery({
     queryKey: ['timesheetOverview', projectId],
-    queryFn: () => sendRequest('get', '/projects/{projectId}/timesheets', { path: { projectId } }),
+    queryFn: () =>
+      sendApiRequest('get', '/projects/{projectId}/timesheets', { path: { projectId } }),
   });
 }
 

@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS } from '../lib/queryClient';
 
 export const TIMESHEET_PATH = '/projects/{projectId}/timesheets/{userId}/{month}';
@@ -15,7 +15,7 @@ export type TimesheetPath = {
 export function getTimesheetQuery({ projectId, userId, month }: TimesheetPath) {
   return queryOptions({
     queryKey: ['timesheets', projectId, userId, month],
-    queryFn: () => sendRequest('get', TIMESHEET_PATH, { path: { projectId, userId, month } }),
+    queryFn: () => sendApiRequest('get', TIMESHEET_PATH, { path: { projectId, userId, month } }),
   });
 }
 
@@ -28,7 +28,7 @@ export function getOwnSummariesQuery(projectId: string, userId: string) {
     queryKey: ['timesheetSummaries', projectId, userId],
     async queryFn() {
       const path = { projectId, userId };
-      return (await sendRequest('get', '/projects/{projectId}/timesheets/{userId}', { path }))
+      return (await sendApiRequest('get', '/projects/{projectId}/timesheets/{userId}', { path }))
         .items;
     },
     ...PERSISTED_QUERY_OPTIONS,

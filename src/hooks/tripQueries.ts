@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 type Trip = Schema<'Trip'>;
@@ -10,7 +10,7 @@ export function getTripListQuery(projectId: string) {
   return queryOptions({
     queryKey: ['trips', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/trips', { path: { projectId } })).items,
+      (await sendApiRequest('get', '/projects/{projectId}/trips', { path: { projectId } })).items,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { flushOfflineQueue } from '../offline/offlineQueue';
 import { saveQueryCache } from '../offline/persistedQueries';
 import { getServices } from '../services/registry';
@@ -48,7 +48,7 @@ export function useAppLifecycle(userId: string | undefined): void {
       return;
     }
     // The response interceptor records the outcome. An answer repeats the requests that failed.
-    const checkHealth = () => sendRequest('get', '/health', {}).then(resumeRequests, () => {});
+    const checkHealth = () => sendApiRequest('get', '/health', {}).then(resumeRequests, () => {});
     const interval = setInterval(() => void checkHealth(), HEALTH_CHECK_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [connectionStatus]);

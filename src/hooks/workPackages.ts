@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { Schema } from '../lib/apiContract';
-import { sendRequest, sendWrite } from '../lib/httpClient';
+import { sendApiRequest, sendWrite } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 
 type WorkPackage = Schema<'WorkPackage'>;
@@ -9,7 +9,7 @@ export function getWorkPackagesQuery(projectId: string) {
   return queryOptions({
     queryKey: ['workPackages', projectId],
     queryFn: async () =>
-      (await sendRequest('get', '/projects/{projectId}/work-packages', { path: { projectId } }))
+      (await sendApiRequest('get', '/projects/{projectId}/work-packages', { path: { projectId } }))
         .items,
     ...PERSISTED_QUERY_OPTIONS,
   });

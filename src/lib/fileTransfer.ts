@@ -5,7 +5,7 @@ import { useSessionStore } from '../store/sessionStore';
 import { setUploadState } from '../store/uploadStore';
 import { ApiError, createApiError } from './apiError';
 import type { AttachedFile } from './attachedFile';
-import { httpClient, sendRequest } from './httpClient';
+import { httpClient, sendApiRequest } from './httpClient';
 
 /** A transfer may take any time as long as bytes keep moving. */
 const STALL_TIMEOUT_MS = 60_000;
@@ -88,7 +88,7 @@ export async function uploadAttachment(file: AttachedFile): Promise<void> {
   setUploadState(file.id, { status: 'uploading', progress: 0 });
   try {
     // No idempotency key: a replayed answer would hide the current upload state.
-    const { uploadState, uploadUrl } = await sendRequest('post', '/attachments', { body: file });
+    const { uploadState, uploadUrl } = await sendApiRequest('post', '/attachments', { body: file });
     if (uploadState !== 'uploaded') {
       await sendContent(file, uploadUrl);
     }

@@ -18,7 +18,7 @@ export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
 let unansweredWrite: { signature: string; idempotencyKey: string } | undefined;
 
 /** Sends a request as the OpenAPI file describes it. Writes without a key use sendWrite. */
-export async function sendRequest<Method extends HttpMethod, Path extends ApiPath<Method>>(
+export async function sendApiRequest<Method extends HttpMethod, Path extends ApiPath<Method>>(
   method: Method,
   path: Path,
   parts: RequestParts<Method, Path> & UntypedRequestParts,
@@ -50,7 +50,7 @@ export async function sendWrite<
       : getServices().createId();
   unansweredWrite = undefined;
   try {
-    return await sendRequest(method, path, parts, idempotencyKey);
+    return await sendApiRequest(method, path, parts, idempotencyKey);
   } catch (error) {
     if (error instanceof ApiError && error.isTransient) {
       unansweredWrite = { signature, idempotencyKey };

@@ -11,7 +11,7 @@ import {
 } from './apiContract';
 import { ApiError, createApiError } from './apiError';
 import { parseJson, runTransfer } from './fileTransfer';
-import { sendRequest } from './httpClient';
+import { sendApiRequest } from './httpClient';
 
 export interface Spreadsheet extends LocalFile {
   sizeBytes: number;
@@ -58,7 +58,7 @@ export async function uploadSpreadsheet<Path extends ApiPath<'put'>>(
   }
   if (status === 401) {
     // A native upload bypasses the HTTP client, whose interceptor ends an expired session.
-    await sendRequest('get', '/me', {});
+    await sendApiRequest('get', '/me', {});
   }
   throw createApiError(status, responseBody);
 }

@@ -3,7 +3,7 @@ import { createStaffMember } from '../../test/factories/accounts';
 import { restartProcess, startUserSession } from '../../test/offlineQueue';
 import type { Schema } from '../lib/apiContract';
 import { ApiError } from '../lib/apiError';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../lib/queryClient';
 import { terminateSession, storeProfile } from '../store/sessionStore';
 import { saveQueryCache, setPersistedQueryData } from './persistedQueries';
@@ -62,7 +62,7 @@ it("is cleared when the user's organisation changes", async () => {
 
 it('takes no answer that arrives after its session has ended', async () => {
   fakeServer.injectFault('get', '/projects', { type: 'delay', durationMs: 1000 });
-  const outcome = sendRequest('get', '/projects', {}).catch((error: unknown) => error);
+  const outcome = sendApiRequest('get', '/projects', {}).catch((error: unknown) => error);
   await terminateSession('signedOut');
   await jest.advanceTimersByTimeAsync(1000);
   expect(await outcome).toMatchObject({ code: 'SESSION_ENDED' });

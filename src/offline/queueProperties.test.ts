@@ -10,7 +10,7 @@ import {
 } from '../../test/offlineQueue';
 import { createTimesheetScenario, type TimesheetScenario } from '../../test/timesheetEditor';
 import { TIMESHEET_PATH } from '../hooks/timesheetQueries';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { useConnectionStore } from '../store/connectionStore';
 import { flushOfflineQueue } from './offlineQueue';
 import { useRecordStore } from './recordStore';
@@ -78,7 +78,7 @@ async function applyEvent(event: QueueEvent, expectedMonths: ExpectedMonths) {
       return restartProcess();
     case 'tokenExpiry':
       accessTokens.clear();
-      await sendRequest('get', '/me', {}).catch(() => {});
+      await sendApiRequest('get', '/me', {}).catch(() => {});
       await startUserSession(scenario.user);
       return flushOfflineQueue();
   }

@@ -6,14 +6,14 @@ import { cachedFileIds, durableFileIds } from '../../test/fakeFileServices';
 import { startUserSession } from '../../test/offlineQueue';
 import type { AttachedFile } from '../lib/attachedFile';
 import { loadAttachment } from '../lib/fileTransfer';
-import { sendRequest } from '../lib/httpClient';
+import { sendApiRequest } from '../lib/httpClient';
 import { createDurableCopies } from '../offline/fileSteps';
 
 let file: AttachedFile;
 
 async function expireSession(): Promise<void> {
   accessTokens.clear();
-  await expect(sendRequest('get', '/me', {})).rejects.toMatchObject({ status: 401 });
+  await expect(sendApiRequest('get', '/me', {})).rejects.toMatchObject({ status: 401 });
 }
 
 beforeEach(async () => {

@@ -100,6 +100,6 @@ export const LOGO_COLORS = {
 };
 
 /** Work packages and cost categories take these colours in turn. */
-export function getCategoryColor(palette: ThemePalette, index: number): string {
+export function getChartColor(palette: ThemePalette, index: number): string {
   return palette.categoryColors[index % palette.categoryColors.length] ?? palette.accent;
 }

@@ -36,7 +36,7 @@ const BAD_FILES = [
   Buffer.alloc(11 * 1024 * 1024, 'a'),
 ];
 
-const { consortium, sendRequest } = await setUpOperations();
+const { consortium, sendApiRequest } = await setUpOperations();
 const foreignConsortium = await createConsortium();
 
 function listFieldChanges(validRequest: SampleRequest, seed: number): Field[] {
@@ -96,7 +96,7 @@ async function listFailures(
   const failures = [];
   for (const change of changes) {
     const badRequest = replaceField(validRequest, change);
-    const { response, changedTables } = await sendRequest(operation, actor, badRequest);
+    const { response, changedTables } = await sendApiRequest(operation, actor, badRequest);
     const partialWrites = changedTables.filter((name) => !writableTables.includes(name));
     if (!isExpectedStatus(response.status) || partialWrites.length > 0) {
       const input = `${change.path.join('.')}=${inspect(change.value).slice(0, 60)}`;
@@ -125,6 +125,6 @@ it('detects what a refused request wrote', async () => {
   await anonymousClient.post('/auth/session').send({ email }).expect(204);
   const wrongCode = getLatestSignInCode(email) === '00000000' ? '11111111' : '00000000';
   const request = { body: { email, code: wrongCode } };
-  const { changedTables } = await sendRequest(operation, 'anonymous', request);
+  const { changedTables } = await sendApiRequest(operation, 'anonymous', request);
   expect(changedTables).toEqual(['sign_in_codes']);
 });

@@ -43,14 +43,14 @@ export async function createSampleRequest(
   return { ...parts, params: Object.fromEntries(names.map((name) => [name, allParams[name]])) };
 }
 
-/** Creates the sample records, and a `sendRequest` that leaves them as they are. */
+/** Creates the sample records, and a `sendApiRequest` that leaves them as they are. */
 export async function setUpOperations() {
   const consortium = await createConsortium();
   const { server, runAndRollBack } = await startRollbackServer();
   const agent = new Agent({ keepAlive: true });
   afterAll(() => agent.destroy());
 
-  function sendRequest(
+  function sendApiRequest(
     { method, path }: Operation,
     actor: Actor,
     { params = {}, query = {}, body }: SampleRequest,
@@ -69,5 +69,5 @@ export async function setUpOperations() {
     return runAndRollBack(() => httpRequest);
   }
 
-  return { consortium, sendRequest };
+  return { consortium, sendApiRequest };
 }

@@ -16,9 +16,9 @@ const OUTCOMES_BY_STATUS: Record<number, string> = {
   422: 'rejected',
 };
 
-const { consortium, sendRequest } = await setUpOperations();
+const { consortium, sendApiRequest } = await setUpOperations();
 
-type Result = Awaited<ReturnType<typeof sendRequest>> & { operationId: string; actor: Actor };
+type Result = Awaited<ReturnType<typeof sendApiRequest>> & { operationId: string; actor: Actor };
 
 function getExpectedOutcome({ allowedActors, rejectedActors = [] }: Sample, actor: Actor) {
   if (allowedActors.includes(actor)) {
@@ -37,7 +37,7 @@ describe('every operation, sent by every actor', () => {
     for (const operation of SAMPLED_OPERATIONS) {
       const sampleRequest = await createSampleRequest(operation, consortium);
       for (const actor of ACTORS) {
-        const result = await sendRequest(operation, actor, sampleRequest);
+        const result = await sendApiRequest(operation, actor, sampleRequest);
         results.push({ operationId: operation.operationId, actor, ...result });
       }
     }

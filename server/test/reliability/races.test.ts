@@ -114,9 +114,9 @@ describe('a period submit', () => {
 describe('an idempotency key', () => {
   it('creates one record when both processes receive it', async () => {
     const { project, coordinator } = await setUpProject();
-    const sendRequest = (server: ServerProcess) =>
+    const sendApiRequest = (server: ServerProcess) =>
       sendCostItem(server.connectUser(coordinator), project, 'key');
-    await sendOverlapping(sendRequest, sendRequest);
+    await sendOverlapping(sendApiRequest, sendApiRequest);
     expect(await listStoredKeys(coordinator, project)).toEqual(['key']);
   });
 

@@ -20,9 +20,9 @@ function requestCode(server: ServerProcess, email: string, forwardedFor: string)
 
 async function countConcurrentOutcomes(
   requestCount: number,
-  sendRequest: (index: number) => Promise<Response>,
+  sendApiRequest: (index: number) => Promise<Response>,
 ) {
-  const requests = Array.from({ length: requestCount }, (_, index) => sendRequest(index));
+  const requests = Array.from({ length: requestCount }, (_, index) => sendApiRequest(index));
   return countOutcomes(await Promise.all(requests));
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { cacheOwnReport } from '../../hooks/tripQueries';
 import type { Schema } from '../../lib/apiContract';
 import { attachedFileSchema, type AttachedFile } from '../../lib/attachedFile';
-import { sendRequest } from '../../lib/httpClient';
+import { sendApiRequest } from '../../lib/httpClient';
 import { showSuccess } from '../../store/snackbarStore';
 import { deleteDurableCopies, listUploadSteps, recoverFromMissingFile } from '../fileSteps';
 import type { QueueStep, RecordKind } from '../recordKind';
@@ -61,10 +61,10 @@ function saveReport({ tripId, items: draftItems }: Draft, { report }: ServerStat
   }));
   if (!report) {
     const parts = { path: { tripId }, body: { items } };
-    return sendRequest('post', '/trips/{tripId}/expense-reports', parts, key);
+    return sendApiRequest('post', '/trips/{tripId}/expense-reports', parts, key);
   }
   const parts = { path: { reportId: report.id }, body: { items, version: report.version } };
-  return sendRequest('put', '/expense-reports/{reportId}', parts, key);
+  return sendApiRequest('put', '/expense-reports/{reportId}', parts, key);
 }
 
 function createSubmitStep(report: { id: string; version: number }): QueueStep<ServerState> {
@@ -72,7 +72,12 @@ function createSubmitStep(report: { id: string; version: number }): QueueStep<Se
   return {
     name: 'submit',
     async send(key) {
-      const response = await sendRequest('post', '/expense-reports/{reportId}/submit', parts, key);
+      const response = await sendApiRequest(
+        'post',
+        '/expense-reports/{reportId}/submit',
+        parts,
+        key,
+      );
       showSuccess('Your expense report was sent for approval');
       return applyResponse(response);
     },

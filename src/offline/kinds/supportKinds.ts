@@ -2,7 +2,7 @@ import { SUPPORT_CATEGORIES } from '@consorta/domain/supportRules';
 import { z } from 'zod';
 import { cacheCreatedRequest, cacheSentMessage } from '../../hooks/supportQueries';
 import { attachedFileSchema } from '../../lib/attachedFile';
-import { sendRequest } from '../../lib/httpClient';
+import { sendApiRequest } from '../../lib/httpClient';
 import { deleteDurableCopies, listUploadSteps, recoverFromMissingFile } from '../fileSteps';
 import type { QueueAction, QueueStep, RecordKind } from '../recordKind';
 
@@ -65,7 +65,9 @@ export const supportRequestKind: RecordKind<RequestDraft, SupportServerState> = 
   listSteps: createStepLister<RequestDraft>(async (draft, attachmentIds, idempotencyKey) => {
     const { id, subject, category = 'other', body: description, appVersion, platform } = draft;
     const body = { id, subject, category, description, attachmentIds, appVersion, platform };
-    cacheCreatedRequest(await sendRequest('post', '/support-requests', { body }, idempotencyKey));
+    cacheCreatedRequest(
+      await sendApiRequest('post', '/support-requests', { body }, idempotencyKey),
+    );
   }),
   describeDraft: (draft) => ({ title: 'Support request', subtitle: draft.subject }),
   openEditor: (navigation, draft) =>
@@ -81,7 +83,7 @@ export const supportReplyKind: RecordKind<ReplyDraft, SupportServerState> = {
     const { id, requestId, body, isInformationRequest } = draft;
     const parts = { path: { requestId }, body: { id, body, attachmentIds, isInformationRequest } };
     cacheSentMessage(
-      await sendRequest('post', '/support-requests/{requestId}/messages', parts, idempotencyKey),
+      await sendApiRequest('post', '/support-requests/{requestId}/messages', parts, idempotencyKey),
     );
   }),
   describeDraft: (draft) => ({ title: `Reply to “${draft.requestSubject}”`, subtitle: draft.body }),

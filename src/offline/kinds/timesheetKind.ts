@@ -7,7 +7,7 @@ import {
   type TimesheetPath,
 } from '../../hooks/timesheetQueries';
 import type { Schema } from '../../lib/apiContract';
-import { sendRequest } from '../../lib/httpClient';
+import { sendApiRequest } from '../../lib/httpClient';
 import { queryClient } from '../../lib/queryClient';
 import { showSuccess } from '../../store/snackbarStore';
 import { setPersistedQueryData } from '../persistedQueries';
@@ -54,8 +54,8 @@ export const timesheetKind: RecordKind<TimesheetDraft, ServerState> = {
       name: 'save',
       async send(key) {
         const timesheet = isDeletion
-          ? await sendRequest('delete', TIMESHEET_PATH, { path, query: { version } }, key)
-          : await sendRequest('put', TIMESHEET_PATH, { path, body: { entries, version } }, key);
+          ? await sendApiRequest('delete', TIMESHEET_PATH, { path, query: { version } }, key)
+          : await sendApiRequest('put', TIMESHEET_PATH, { path, body: { entries, version } }, key);
         return cacheTimesheet(path, timesheet);
       },
     };
@@ -63,7 +63,7 @@ export const timesheetKind: RecordKind<TimesheetDraft, ServerState> = {
       name: 'submit',
       async send(key) {
         const parts = { path, body: { version } };
-        const timesheet = await sendRequest('post', `${TIMESHEET_PATH}/submit`, parts, key);
+        const timesheet = await sendApiRequest('post', `${TIMESHEET_PATH}/submit`, parts, key);
         showSuccess(`${monthName} was sent for approval`);
         return cacheTimesheet(path, timesheet);
       },

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import type { Budget } from '../../hooks/budgets';
 import type { Schema } from '../../lib/apiContract';
 import { getToday } from '../../lib/calendar';
-import { getCategoryColor } from '../../theme/colors';
+import { getChartColor } from '../../theme/colors';
 import { usePalette } from '../../theme/theme';
 import { getMonthPosition } from '../timeline/monthScale';
 import { BudgetCard, LegendItem } from './BudgetCard';
@@ -48,7 +48,7 @@ export function PersonMonthsCard({ project, budget }: Props) {
           planned={workPackage.plannedPersonMonths}
           formatAmount={formatPersonMonths}
           elapsedShare={Math.min(Math.max(getMonthPosition(workPackage, elapsedMonths), 0), 1)}
-          color={getCategoryColor(palette, workPackage.number - 1)}
+          color={getChartColor(palette, workPackage.number - 1)}
         />
       ))}
       {hasPlan && (

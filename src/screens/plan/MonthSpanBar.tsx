@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../lib/apiContract';
-import { getCategoryColor } from '../../theme/colors';
+import { getChartColor } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 
@@ -16,7 +16,7 @@ export function MonthSpanBar({ workPackage, durationMonths }: Props) {
   const spanStyle = {
     left: `${((startMonth - 1) / durationMonths) * 100}%`,
     width: `${((endMonth - startMonth + 1) / durationMonths) * 100}%`,
-    backgroundColor: getCategoryColor(palette, number - 1),
+    backgroundColor: getChartColor(palette, number - 1),
   } as const;
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: palette.divider }]}>

@@ -1,7 +1,7 @@
 import { Fraction } from '@consorta/domain/fraction';
 import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../lib/apiContract';
-import { getCategoryColor } from '../../theme/colors';
+import { getChartColor } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { getLineAmount, ROW_KEYS, STATEMENT_LINES } from './statementLines';
@@ -16,7 +16,7 @@ export function CostShareBar({ statement }: Props) {
   const segments = ROW_KEYS.map((key) => ({
     key,
     amount: Fraction.from(getLineAmount(statement, key)).toNumber(),
-    color: getCategoryColor(palette, STATEMENT_LINES[key].colorIndex),
+    color: getChartColor(palette, STATEMENT_LINES[key].colorIndex),
   })).filter(({ amount }) => amount > 0);
   const total = Fraction.from(statement.periodCostsEur).toNumber();
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getCategoryColor } from '../../theme/colors';
+import { getChartColor } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { DueMarker, getMarkerAppearance, MARKER_SIZE } from './DueMarker';
@@ -33,7 +33,7 @@ export function LaneTrack({ lane: { workPackage, deliverables }, scale }: Props)
           style={[
             styles.span,
             getSpanLayout(range, workPackage),
-            { backgroundColor: getCategoryColor(palette, workPackage.number - 1) },
+            { backgroundColor: getChartColor(palette, workPackage.number - 1) },
           ]}
         />
       )}

@@ -8,7 +8,7 @@ import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { formatCalendarDate } from '../../lib/calendar';
-import { getCategoryColor } from '../../theme/colors';
+import { getChartColor } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import { formatDayName, formatHours, isWorkingDay } from './timesheetDays';
@@ -53,7 +53,7 @@ function HoursBar({ segments }: Pick<Props, 'segments'>) {
             styles.segment,
             {
               flex: Fraction.from(hours).toNumber(),
-              backgroundColor: getCategoryColor(palette, workPackageNumber - 1),
+              backgroundColor: getChartColor(palette, workPackageNumber - 1),
             },
           ]}
         />

@@ -203,8 +203,8 @@ describe('a submitted period', () => {
       'moving a cost in': ({ coordinator, openItem }: Fixture) =>
         putCostItem(coordinator, openItem, { date: '2026-12-31' }),
     }),
-  )('refuses %s in the API', async (_name, sendRequest) => {
-    const response = await sendRequest(await setUpLockedPeriod());
+  )('refuses %s in the API', async (_name, sendApiRequest) => {
+    const response = await sendApiRequest(await setUpLockedPeriod());
     expect(response).toMatchObject({ status: 422, body: { code: 'PERIOD_LOCKED' } });
   });
 

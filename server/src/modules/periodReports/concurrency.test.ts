@@ -59,8 +59,8 @@ async function sendConcurrently(project: Project, sendRequests: (() => Test)[]) 
   await lockHolder.query('BEGIN');
   await acquireLocks(lockHolder, { exclusiveProjectIds: [project.id] });
   const responses = [];
-  for (const sendRequest of sendRequests) {
-    responses.push(Promise.resolve(sendRequest()));
+  for (const sendApiRequest of sendRequests) {
+    responses.push(Promise.resolve(sendApiRequest()));
     await waitUntil(async () => (await countLockWaiters(project.id)) === responses.length);
   }
   await lockHolder.query('COMMIT');
