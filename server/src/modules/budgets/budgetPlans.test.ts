@@ -129,10 +129,10 @@ describe('planned person-months', () => {
 describe('selectPlannedTotals', () => {
   it('includes indirect costs, and omits partners without a budget', async () => {
     const { coordinator, project } = await setUpProject();
-    await createPartnerAdministrator(project);
+    const partner = await createPartnerAdministrator(project);
     const costsEur = { personnel: '8000', subcontracting: '2000' };
     await saveBudgetPlan(coordinator, project, { costsEur });
-    expect(await selectPlannedTotals(pool, project.id)).toEqual(
+    expect(await selectPlannedTotals(pool, project.id, [coordinator.orgId, partner.orgId])).toEqual(
       new Map([[coordinator.orgId, '12000.00']]),
     );
   });
