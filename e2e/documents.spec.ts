@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { receiveSharedFile, setUpClaim } from './factories/documents';
+import { setUpClaim } from './factories/documents';
 import { getPeriodReportLink, getStatementLink } from './factories/reports';
 import { openApp, pressButton } from './support/app';
+import { receiveSharedFile } from './support/files';
 
 async function openStatementDocuments(page: Page) {
   const { coordinator, project } = await setUpClaim();

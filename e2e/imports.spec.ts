@@ -1,11 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { createAdministrator } from './factories/accounts';
-import { chooseCsvFile } from './factories/imports';
 import { createStaffMember } from './factories/people';
 import { createWorkPackage } from './factories/plan';
 import { createProject } from './factories/projects';
 import { getButton, getText, openApp, pressButton, pressSheetButton } from './support/app';
+import { chooseCsvFile } from './support/files';
 
 async function setUpTeam() {
   const administrator = await createAdministrator();

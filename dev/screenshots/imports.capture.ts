@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { createAdministrator } from '../../e2e/factories/accounts';
 import { setAnnualCost } from '../../e2e/factories/costs';
-import { chooseCsvFile } from '../../e2e/factories/imports';
 import { createStaffMember } from '../../e2e/factories/people';
 import { createWorkPackage } from '../../e2e/factories/plan';
 import { createProject } from '../../e2e/factories/projects';
 import { getText, openApp, pressButton, pressSheetButton } from '../../e2e/support/app';
+import { chooseCsvFile } from '../../e2e/support/files';
 import { captureState, failRequests, stallRequests } from './capture';
 
 const LONG_NAME = 'Maria-Aleksandra Papadopoulou-Wiśniewska';

@@ -1,7 +1,7 @@
 export const DEEP_LINK_PREFIX = 'consorta://';
 
 /** The screens that emails and invites link to, with their route parameters. */
-export interface DeepLinkParams {
+interface DeepLinkParams {
   Deliverable: { projectId: string; deliverableId: string };
   EnterInviteCode: { code: string };
   ExpenseReport: { projectId: string; tripId: string };

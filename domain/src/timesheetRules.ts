@@ -54,7 +54,7 @@ export interface WorkPackageMonths {
   endMonth: number;
 }
 
-export interface RuleViolation {
+interface RuleViolation {
   code: string;
   /** For the user. */
   message: string;

@@ -1,6 +1,3 @@
-import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
-import { pressButton } from '../support/app';
 import { createAdministrator } from './accounts';
 import { createAttachment, createPdf } from './attachments';
 import { createCostItem, setAnnualCost } from './costs';
@@ -35,16 +32,4 @@ export async function setUpClaim() {
     amount: '24000.00',
   });
   return { coordinator, project, member };
-}
-
-/**
- * Presses a button that shares `fileName`, which the preview saves as a download. A browser without
- * a PDF viewer also downloads the viewer's frame, under another name.
- */
-export async function receiveSharedFile(page: Page, buttonName: string | RegExp, fileName: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download', (candidate) => candidate.suggestedFilename() === fileName),
-    pressButton(page, buttonName),
-  ]);
-  return readFile(await download.path());
 }

@@ -1,7 +1,7 @@
 import type { ApiAccount } from '../../dev/stack/apiAccount';
 import type { Backend } from '../../dev/stack/backend';
 
-export interface TestEnvironment {
+interface TestEnvironment {
   backend: Backend;
   previewUrl: string;
   demoAccounts: Record<string, Omit<ApiAccount, 'sendApiRequest'>>;

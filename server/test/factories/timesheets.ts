@@ -5,7 +5,7 @@ import type { TimesheetMonth } from '../../src/modules/timesheets/schemas';
 import type { TestMember } from './accounts';
 import { createStaffMember, setUpProject } from './projects';
 
-export interface TimesheetOptions {
+interface TimesheetOptions {
   project: Project;
   member: TestMember;
   /** The month's key. By default the calendar month of the first entry. */
