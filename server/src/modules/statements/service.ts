@@ -12,11 +12,21 @@ import {
   requirePeriodRole,
 } from './guards';
 import { loadStatements } from './loadStatements';
-import { upsertStatementStatus } from './queries';
+import { selectStatementStates, upsertStatementStatus } from './queries';
 import { toFinancialStatement, toStatementSummary } from './responses';
 import type { FinancialStatement, StatementKey, StatementResponse } from './schemas';
 import { insertSnapshot, loadSubmittedStatements, selectSubmissions } from './snapshots';
-import type { Statement } from './types';
+import type { Statement, StatementState } from './types';
+
+async function throwMissingStatement(
+  context: RequestContext,
+  period: ReportingPeriod,
+  orgId: string,
+): Promise<never> {
+  await assertBeneficiary(context, { projectId: period.projectId, orgId });
+  const message = `This organisation was not a beneficiary when period ${period.index} was submitted.`;
+  throw new HttpError(404, 'NOT_IN_SUBMISSION', message);
+}
 
 async function requireStatement(
   context: RequestContext,
@@ -28,29 +38,28 @@ async function requireStatement(
   const [statement] = submissionNumber
     ? await loadSubmittedStatements(database, period.id, { orgId, submissionNumber })
     : await loadStatements(database, period, orgId);
-  if (statement) {
-    return statement;
-  }
-  await assertBeneficiary(context, { projectId: period.projectId, orgId });
-  const message = `This organisation was not a beneficiary when period ${period.index} was submitted.`;
-  throw new HttpError(404, 'NOT_IN_SUBMISSION', message);
+  return statement ?? throwMissingStatement(context, period, orgId);
 }
 
-async function getOwnStatement(
+/** The status and signature in an open period, without calculating the figures. */
+async function requireState(context: RequestContext, period: ReportingPeriod, orgId: string) {
+  const [state] = await selectStatementStates(context.database, period.id, orgId);
+  return state ?? throwMissingStatement(context, period, orgId);
+}
+
+async function createOwnResponse(
   context: RequestContext,
   period: ReportingPeriod,
-  orgId: string,
-  submissionNumber?: number,
+  statement: Statement,
 ): Promise<FinancialStatement> {
-  const statement = await requireStatement(context, period, orgId, submissionNumber);
-  const submissions = await selectSubmissions(context.database, period.id, orgId);
+  const submissions = await selectSubmissions(context.database, period.id, statement.orgId);
   return toFinancialStatement(period, statement, submissions);
 }
 
 function appendStatementEvent(
   context: RequestContext,
   period: ReportingPeriod,
-  { orgId, status }: Statement,
+  { orgId, status }: StatementState,
   event: Pick<AuditEvent, 'action' | 'newValues'>,
 ): Promise<void> {
   return appendAuditEvent(context, {
@@ -80,16 +89,14 @@ export async function getStatement(
   submissionNumber?: number,
 ): Promise<StatementResponse> {
   const { period, membership } = await requirePeriodRole(context, periodId, 'partnerAdmin');
-  if (membership.orgId === orgId) {
-    return getOwnStatement(context, period, orgId, submissionNumber);
-  }
-  if (membership.role !== 'coordinator') {
+  const isOwn = membership.orgId === orgId;
+  if (!isOwn && membership.role !== 'coordinator') {
     throw new ForbiddenError("You can only see your own organisation's statement.");
   }
-  return toStatementSummary(
-    period,
-    await requireStatement(context, period, orgId, submissionNumber),
-  );
+  const statement = await requireStatement(context, period, orgId, submissionNumber);
+  return isOwn
+    ? createOwnResponse(context, period, statement)
+    : toStatementSummary(period, statement);
 }
 
 export async function markStatementReady(
@@ -113,7 +120,8 @@ export async function markStatementReady(
     action: 'markedReady',
     newValues: { status: 'ready', snapshotNumber, totalEur },
   });
-  return getOwnStatement(context, period, key.orgId);
+  const readyState = await requireState(context, period, key.orgId);
+  return createOwnResponse(context, period, { ...statement, ...readyState });
 }
 
 export async function returnStatement(
@@ -123,13 +131,13 @@ export async function returnStatement(
 ): Promise<StatementResponse> {
   const access = await requirePeriodRole(context, key.periodId, 'coordinator');
   const period = await acquireOpenPeriod(context, access.period);
-  const statement = await requireStatement(context, period, key.orgId);
-  if (!canReturnStatement(statement.status)) {
+  const state = await requireState(context, period, key.orgId);
+  if (!canReturnStatement(state.status)) {
     throw new RuleError('INVALID_STATUS', 'Only a statement that is ready can be returned.');
   }
 
   await upsertStatementStatus(context.database, key, 'returned', comment);
-  await appendStatementEvent(context, period, statement, {
+  await appendStatementEvent(context, period, state, {
     action: 'returned',
     newValues: { status: 'returned', comment },
   });
