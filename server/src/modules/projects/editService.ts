@@ -78,7 +78,9 @@ export async function updateProject(
   }
 
   const months = listProjectMonths(plan.startDate, plan.durationMonths);
-  const timesheets = await queries.deleteEmptyTimesheetsOutsideMonths(database, projectId, months);
+  const timesheets = hasNewDates
+    ? await queries.deleteEmptyTimesheetsOutsideMonths(database, projectId, months)
+    : [];
   await queries.updateProject(database, projectId, plan);
   const changedPeriodIds = [
     ...changedPeriods.map(({ id }) => id),

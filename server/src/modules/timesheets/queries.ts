@@ -156,6 +156,8 @@ export function selectTimesheetWithYearHours(
 
 /** The organisation's saved months in the project, or only those of `userId` when it is given. */
 export function selectSummaries(database: Queryable, viewer: ProjectMembership, userId?: string) {
+  // Two statements, because one shared plan would read the whole organisation's rows for a person.
+  const userCondition = userId === undefined ? '$3::uuid IS NULL' : 'user_id = $3';
   return queryRows<TimesheetSummary>(
     database,
     `SELECT user_id AS "userId", to_char(timesheets.start_date, 'YYYY-MM') AS "monthKey", status,
@@ -167,7 +169,7 @@ export function selectSummaries(database: Queryable, viewer: ProjectMembership, 
      FROM timesheets
      JOIN reporting_periods periods ON periods.project_id = timesheets.project_id
        AND timesheets.start_date BETWEEN periods.start_date AND periods.end_date
-     WHERE timesheets.project_id = $1 AND org_id = $2 AND ($3::uuid IS NULL OR user_id = $3)
+     WHERE timesheets.project_id = $1 AND org_id = $2 AND ${userCondition}
      ORDER BY timesheets.start_date, user_id`,
     [viewer.projectId, viewer.orgId, userId],
   );
