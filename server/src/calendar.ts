@@ -1,13 +1,11 @@
 import type { DateRange } from '@consorta/domain/dateRange';
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  format,
-  formatISO,
-  parseISO,
-  startOfISOWeek,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 // Calendar dates are "YYYY-MM-DD" strings, which compare correctly with < and >. date-fns parses
 // and formats them in the same zone, so no result depends on the process's time zone.

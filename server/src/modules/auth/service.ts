@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@consorta/domain/accountRules';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { randomBytes, randomInt } from 'node:crypto';
 import { runInTransaction } from '../../database/transaction';
 import type { Dependencies } from '../../dependencies';
