@@ -6,6 +6,8 @@ import { listAccessibilityViolations, scaleText } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SETTLE_DELAY_MS = 350;
+// Chromium's PDF viewer reports no event to the page. Its headless shell has no viewer at all.
+const PDF_RENDER_DELAY_MS = 2000;
 const LARGE_FONT_SCALE = 1.3;
 
 const DEVICES = [
@@ -44,6 +46,11 @@ export function captureState(name: string, prepareState: (page: Page) => Promise
     await saveScreenshots(page, name);
     expect([...pageErrors, ...(await listAccessibilityViolations(page))]).toEqual([]);
   });
+}
+
+export async function waitForPdf(page: Page): Promise<void> {
+  await page.getByTitle('PDF').waitFor();
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
 }
 
 function matchApiPath(pathPattern: RegExp) {

@@ -7,7 +7,7 @@ import {
   submitPeriod,
 } from '../../e2e/factories/reports';
 import { getButton, getText, openApp, pressButton } from '../../e2e/support/app';
-import { captureState, failRequests, stallRequests } from './capture';
+import { captureState, failRequests, stallRequests, waitForPdf } from './capture';
 
 async function openStatementDocuments(page: Page) {
   const { coordinator, project } = await setUpClaim();
@@ -35,7 +35,7 @@ captureState('documents-download-states', async (page) => {
 captureState('documents-viewer', async (page) => {
   await openStatementDocuments(page);
   await pressButton(page, /^PDF/);
-  await getButton(page, 'Share').waitFor();
+  await waitForPdf(page);
 });
 
 captureState('documents-period-report', async (page) => {

@@ -16,10 +16,7 @@ import { attachFiles } from '../../e2e/support/files';
 import type { DemoLoginName } from '../demo/logins';
 import { DENIED_PERMISSIONS_STORAGE_KEY } from '../preview/storageKeys';
 import type { FileContent } from '../stack/uploadAttachment';
-import { captureState, failRequests } from './capture';
-
-// Chromium's PDF viewer reports no event to the page. Its headless shell has no viewer at all.
-const PDF_RENDER_DELAY_MS = 2000;
+import { captureState, failRequests, waitForPdf } from './capture';
 
 async function openDemoTrips(page: Page, loginName: DemoLoginName, acronym = 'GRIDX') {
   const account = getDemoAccount(loginName);
@@ -201,8 +198,7 @@ async function openPickedFile(page: Page, file: FileContent) {
 
 captureState('attachments-viewer-pdf', async (page) => {
   await openPickedFile(page, createPdf());
-  await page.getByTitle('PDF').waitFor();
-  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
+  await waitForPdf(page);
 });
 
 captureState('attachments-viewer-unreadable', async (page) => {
